@@ -1,0 +1,33 @@
+import type { Activity } from '../records/activities';
+import { bookletRoles, type BookletRole, type Role } from '../records/people';
+import type { Respondent, Template } from '../records/templates';
+
+type Setting = Pick<Template, 'kind' | 'place'>;
+
+export function supervisorRole({ place }: Pick<Template, 'place'>): 'tutor' | 'referent' {
+  return place === 'company' ? 'tutor' : 'referent';
+}
+
+/** Whose questions this role answers on a form, if anyone's. */
+export function sideOf(role: Role, template: Pick<Template, 'place'>): Respondent | null {
+  if (role === 'apprentice') return 'apprentice';
+  return role === supervisorRole(template) ? 'supervisor' : null;
+}
+
+export function canValidate(role: Role, template: Pick<Template, 'place'>): boolean {
+  return role === 'referent' || role === supervisorRole(template);
+}
+
+/** An apprentice must be able to speak freely about their company, so tutors never read these surveys. */
+export function canReadAnswers(role: Role, { kind, place }: Setting): boolean {
+  return !(role === 'tutor' && kind === 'satisfaction' && place === 'center');
+}
+
+/** Admins read every form as well. */
+export function readersOf(template: Setting): BookletRole[] {
+  return bookletRoles.filter((role) => canReadAnswers(role, template));
+}
+
+export function activityAsSeenBy(role: Role, template: Setting, activity: Activity): Activity {
+  return canReadAnswers(role, template) ? activity : { ...activity, answers: {}, timeline: [] };
+}

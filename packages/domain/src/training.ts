@@ -1,0 +1,32 @@
+import { addDays, type Day } from './days';
+import type { Cohort, Enrollment } from './records/cohorts';
+
+const catchUpDays = 14;
+
+export function memberIdsOf(
+  enrollment: Pick<Enrollment, 'apprenticeId' | 'tutorIds' | 'referentIds'>,
+): string[] {
+  return [enrollment.apprenticeId, ...enrollment.tutorIds, ...enrollment.referentIds];
+}
+
+export function trainingEnd(enrollment: Pick<Enrollment, 'endedOn'>, cohort: Pick<Cohort, 'endDate'>): Day {
+  return enrollment.endedOn ?? cohort.endDate;
+}
+
+/** From the day after an early end, nothing more is distributed, reminded or counted in monitoring. */
+export function hasLeft({ endedOn }: Pick<Enrollment, 'endedOn'>, today: Day): boolean {
+  return endedOn !== null && endedOn < today;
+}
+
+export function isRecordAvailable(
+  enrollment: Pick<Enrollment, 'endedOn'>,
+  cohort: Pick<Cohort, 'endDate' | 'closed'>,
+  today: Day,
+): boolean {
+  return cohort.closed || trainingEnd(enrollment, cohort) < today;
+}
+
+/** Someone who joins after a due date gets time to catch up. */
+export function dueDateOnJoining(dueDate: Day, joinedOn: Day): Day {
+  return dueDate < joinedOn ? addDays(joinedOn, catchUpDays) : dueDate;
+}
