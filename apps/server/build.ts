@@ -1,0 +1,17 @@
+import { readFile } from 'node:fs/promises';
+import { build } from 'esbuild';
+
+const manifest = JSON.parse(await readFile('package.json', 'utf8')) as {
+  dependencies: Record<string, string>;
+};
+
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  sourcemap: true,
+  // Our own packages are TypeScript source, so they are bundled. Libraries load from node_modules.
+  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@tenon/')),
+});

@@ -1,0 +1,39 @@
+import { runMigrations } from 'graphile-worker';
+import { Migrator, sql } from 'kysely';
+import { jobLogger } from '../jobs/logger';
+import type { Services } from '../services';
+import people from './migrations/001-people';
+import signIn from './migrations/002-sign-in';
+import content from './migrations/003-content';
+import booklets from './migrations/004-booklets';
+import calendar from './migrations/005-calendar';
+import records from './migrations/006-records';
+
+const scripts: Record<string, string> = {
+  '001-people': people,
+  '002-sign-in': signIn,
+  '003-content': content,
+  '004-booklets': booklets,
+  '005-calendar': calendar,
+  '006-records': records,
+};
+
+const migrationLock = 0x7e404;
+
+/** Brings the database up to date. Servers that start together take turns. */
+export async function migrate({ db, pool, log }: Pick<Services, 'db' | 'pool' | 'log'>): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(scripts).map(([name, script]) => [
+      name,
+      { up: async (trx: typeof db) => void (await sql.raw(script).execute(trx)) },
+    ]),
+  );
+  await db.transaction().execute(async (holder) => {
+    await sql`set local lock_timeout = 0; set local idle_in_transaction_session_timeout = 0`.execute(holder);
+    await sql`select pg_advisory_xact_lock(${migrationLock})`.execute(holder);
+    await runMigrations({ pgPool: pool, logger: jobLogger(log) });
+    const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+    const { error } = await migrator.migrateToLatest();
+    if (error) throw error;
+  });
+}

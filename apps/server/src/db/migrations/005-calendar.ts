@@ -1,0 +1,17 @@
+export default `
+create table highlights (
+  id uuid primary key default gen_random_uuid(),
+  org_id uuid not null references organizations,
+  cohort_id uuid not null references cohorts on delete cascade,
+  title text not null,
+  kind text not null check (kind in ('center', 'company', 'exam', 'other')),
+  start date not null,
+  "end" date not null check ("end" >= start),
+  weekdays smallint[],
+  source text not null default 'manual' check (source in ('manual', 'rhythm', 'import')),
+  -- A removed highlight keeps its row, so that phones are told.
+  removed boolean not null default false,
+  stamp bigint not null
+);
+create index on highlights (cohort_id, stamp);
+`;

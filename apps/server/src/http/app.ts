@@ -1,0 +1,62 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import websocket from '@fastify/websocket';
+import { limits } from '@tenon/domain';
+import fastify, { LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { guardRoutes } from '../auth/guard';
+import { registerRoutes } from '../routes';
+import type { Services } from '../services';
+import type { Api } from './api';
+import { serveConsole } from './console';
+import { answerError } from './errors';
+import { describeApi } from './openapi';
+import { Refusal } from './refusal';
+
+export async function createHttpApp(services: Services): Promise<Api> {
+  const api = fastify({
+    loggerInstance: services.log,
+    // Addresses can hold secrets and phones poll all day, so only failures are logged.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: services.settings.TRUST_PROXY,
+    bodyLimit: limits.changesRequestBytes,
+    frameworkErrors: answerError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(answerError).setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is no such route.');
+  });
+
+  await api.register(helmet, {
+    contentSecurityPolicy: {
+      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
+    },
+  });
+  // Any origin may call with a bearer token. Credentials are not allowed, so none can use the console's cookie.
+  await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7_200 });
+  await api.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: 4_096,
+    globalDecompression: false,
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 3 },
+  });
+  await api.register(cookie);
+  await api.register(multipart);
+  await api.register(websocket, { options: { maxPayload: 4_096 } });
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  guardRoutes(api, services);
+  await describeApi(api);
+  await serveConsole(api);
+  registerRoutes(api, services);
+  return api;
+}

@@ -1,0 +1,23 @@
+import { cohortRoutes } from './cohorts/routes';
+import { distributionRoutes } from './distributions/routes';
+import { enrollmentRoutes } from './enrollments/routes';
+import { fileRoutes } from './files/routes';
+import { frameworkRoutes } from './frameworks/routes';
+import type { Api } from './http/api';
+import { healthRoutes } from './http/health';
+import { liveRoutes } from './live/routes';
+import type { Services } from './services';
+import { syncRoutes } from './sync/routes';
+import { templateRoutes } from './templates/routes';
+
+export function registerRoutes(api: Api, services: Services): void {
+  cohortRoutes(api, services);
+  distributionRoutes(api, services);
+  enrollmentRoutes(api, services);
+  fileRoutes(api, services);
+  frameworkRoutes(api, services);
+  healthRoutes(api, services);
+  liveRoutes(api, services);
+  syncRoutes(api, services);
+  templateRoutes(api, services);
+}

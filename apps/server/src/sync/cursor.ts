@@ -1,0 +1,29 @@
+import { idSchema } from '@tenon/domain';
+import { z } from 'zod';
+
+const stampSchema = z.int().min(0);
+/** A value of the organization's counter, and the random tag that it was given. */
+const markSchema = z.object({ value: stampSchema, tag: idSchema });
+export type Mark = z.infer<typeof markSchema>;
+
+const positionSchema = z.object({ enrollmentId: idSchema, stamp: stampSchema, id: idSchema });
+export type Position = z.infer<typeof positionSchema>;
+
+const cursorSchema = z.object({
+  /** The phone holds everything up to here, or will once it has the remaining pages. */
+  upTo: markSchema,
+  paging: z.object({ since: stampSchema, after: positionSchema }).optional(),
+});
+export type Cursor = z.infer<typeof cursorSchema>;
+
+export function encodeCursor(cursor: Cursor): string {
+  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
+}
+
+export function decodeCursor(text: string): Cursor | undefined {
+  try {
+    return cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString()));
+  } catch {
+    return undefined;
+  }
+}

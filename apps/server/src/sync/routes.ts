@@ -1,0 +1,52 @@
+import {
+  changesRequestSchema,
+  changesResponseSchema,
+  checkChanges,
+  syncResponseSchema,
+  type BookletRole,
+} from '@tenon/domain';
+import { z } from 'zod';
+import { bookletMembers } from '../auth/access';
+import type { Api } from '../http/api';
+import type { Services } from '../services';
+import { pull } from './pull';
+import { createPusher } from './push';
+
+// These replies are selected field by field from their schemas, so checking them again would only cost time.
+const serializerCompiler = (): typeof JSON.stringify => JSON.stringify;
+
+export function syncRoutes(api: Api, services: Services): void {
+  const push = createPusher(services);
+
+  api.get(
+    '/sync',
+    {
+      config: bookletMembers,
+      serializerCompiler,
+      schema: {
+        summary: 'What has changed in your booklets since a cursor',
+        querystring: z.object({ since: z.string().default('') }),
+        response: { 200: syncResponseSchema },
+      },
+    },
+    ({ caller, query }) => pull(services, caller, query.since),
+  );
+
+  api.post(
+    '/changes',
+    {
+      config: bookletMembers,
+      serializerCompiler,
+      schema: {
+        summary: 'Apply queued changes, in order',
+        body: changesRequestSchema,
+        response: { 200: changesResponseSchema },
+      },
+    },
+    async ({ caller, body }) => {
+      const { userId, role, sessionId, orgId } = caller;
+      const author = { userId, role: role as BookletRole, deviceId: body.deviceId ?? sessionId };
+      return { results: await push(orgId, { author, changes: checkChanges(body) }) };
+    },
+  );
+}
