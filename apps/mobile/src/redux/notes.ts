@@ -1,0 +1,22 @@
+import { createAction, createReducer } from '@reduxjs/toolkit';
+import type { Notes } from '../sync/notes';
+import { accountOpened } from './session';
+
+const blankNotes: Notes = {
+  conflicts: {},
+  serverRestored: false,
+  lastSyncAt: null,
+  tutorialSeen: false,
+  chosenEnrollmentId: null,
+  awaitedPhoto: null,
+  messageDrafts: {},
+  messagesReadUpTo: {},
+};
+
+export const notesChanged = createAction<Partial<Notes>>('notes/changed');
+
+export const notesReducer = createReducer(blankNotes, (builder) =>
+  builder
+    .addCase(notesChanged, (notes, { payload }) => void Object.assign(notes, payload))
+    .addCase(accountOpened, (_, { payload }) => ({ ...blankNotes, ...payload.notes })),
+);

@@ -1,0 +1,73 @@
+import type { ApiClient } from '@tenon/api-client';
+import type { BookletRole, User } from '@tenon/domain';
+import type { DeviceStorage, KeyValueStore } from '../infrastructure/storage';
+import { accountOpened } from '../redux/session';
+import type { AppStore } from '../redux/store';
+import { CacheStore } from './cache/cacheStore';
+import { emptyFolder, folder } from './folder';
+import { NoteStore } from './notes';
+import { Outbox } from './outbox/outbox';
+import { SyncLoop } from './syncLoop';
+import { Writes } from './writes';
+
+/** A signed-in user's data on this phone. No other account can see or send it. */
+export interface Account {
+  writes: Writes;
+  sync: SyncLoop;
+  notes: NoteStore;
+  /** Settles once every write so far is stored, and sends drafts without waiting for a pause. */
+  saveDrafts(): Promise<void>;
+  /** The cache always goes. Unsent work can stay for this user's return. */
+  close(unsentWork: 'keep' | 'drop'): Promise<void>;
+}
+
+export interface AccountOptions extends DeviceStorage {
+  api: ApiClient;
+  store: AppStore;
+  deviceId: string;
+  now(): Date;
+}
+
+/** The cache can be fetched again and the user's work cannot, so on a full disk the cache makes room. */
+function withPriorityOver(cacheStore: CacheStore, storage: KeyValueStore): KeyValueStore {
+  return {
+    ...storage,
+    setItem: (key, value) =>
+      storage.setItem(key, value).catch(async () => {
+        await cacheStore.evict();
+        await storage.setItem(key, value);
+      }),
+  };
+}
+
+/** Reads an account from storage. `show` puts it on screen. */
+export async function loadAccount(user: User, options: AccountOptions): Promise<Account & { show(): void }> {
+  const { store, photoFiles, deviceId } = options;
+  const home = folder(options.storage, user.id);
+  const cacheStore = new CacheStore(folder(home, 'cache'), options.newId);
+  const ownWork = withPriorityOver(cacheStore, home);
+  const outbox = new Outbox(store, folder(ownWork, 'queue'), photoFiles);
+  const notes = new NoteStore(store, folder(ownWork, 'notes'));
+  const author = { userId: user.id, role: user.role as BookletRole, deviceId };
+  const workspace = { ...options, author, outbox, cacheStore, notes };
+  const sync = new SyncLoop(workspace);
+  const [queue, storedNotes, cache] = await Promise.all([outbox.read(), notes.read(), cacheStore.load()]);
+
+  return {
+    writes: new Writes(workspace, (urgency) => sync.afterWrite(urgency)),
+    sync,
+    notes,
+    show: () => store.dispatch(accountOpened({ user, deviceId, cache, notes: storedNotes, ...queue })),
+    saveDrafts() {
+      sync.afterWrite('now');
+      return outbox.flush();
+    },
+    async close(unsentWork) {
+      await sync.stop();
+      await cacheStore.evict();
+      if (unsentWork === 'keep') return outbox.flush();
+      await outbox.remove(outbox.changes.map(({ clientId }) => clientId));
+      await emptyFolder(home);
+    },
+  };
+}

@@ -1,0 +1,178 @@
+import {
+  applyAction,
+  changeSchema,
+  type ActivityAction,
+  type ActivityPayload,
+  type AnswerEdits,
+  type Change,
+  type RatingPayload,
+  type RejectionReason,
+} from '@tenon/domain';
+import { selectActivityView, selectBooklet, type ActivityView } from '../redux/booklets';
+import { selectSkillsById } from '../redux/lookups';
+import type { Workspace } from './workspace';
+import { batchLength } from './outbox/nextBatch';
+import {
+  attemptsBeforeAlarm,
+  editsOf,
+  isCommand,
+  photoIdsOf,
+  type PendingChange,
+  type Subject,
+} from './outbox/pendingChange';
+
+/** The rules refused a write on the phone, and nothing was queued. */
+export class RefusedWrite extends Error {
+  constructor(readonly reason: RejectionReason) {
+    super(reason);
+  }
+}
+
+/**
+ * All that a user can change in a booklet. A write shows at once, and its promise settles when it is stored:
+ * it rejects with a `RefusedWrite`, or with the storage's own error.
+ */
+export class Writes {
+  constructor(
+    private readonly workspace: Workspace,
+    private readonly onWrite: (urgency: 'now' | 'afterPause') => void,
+  ) {}
+
+  /** Called at each keystroke. Edits join the activity's unsent draft, so the queue does not grow with them. */
+  async answer(activityId: string, edits: AnswerEdits): Promise<void> {
+    const { outbox } = this.workspace;
+    const view = this.viewOf(activityId);
+    const last = outbox.changes.findLast(({ recordId }) => recordId === activityId);
+    const draft = last && this.canJoin(last, view, edits) ? last : undefined;
+    const answers = { ...(draft && editsOf(draft)), ...edits };
+    const fresh = this.activityChange(view, { action: 'save', answers }, view.activity.rev);
+    const change = draft ? { ...fresh, clientId: draft.clientId, position: draft.position } : fresh;
+
+    outbox.drafts.add(change.clientId);
+    await this.queue(change, 'afterPause');
+    if (draft) await outbox.releasePhotos(photoIdsOf(draft));
+  }
+
+  /** `seenRev` is the activity's `rev` as it was on screen when the user decided. */
+  async command(
+    activityId: string,
+    action: Exclude<ActivityAction, 'save'>,
+    seenRev: number,
+    comment?: string,
+  ): Promise<void> {
+    await this.queue(this.activityChange(this.viewOf(activityId), { action, comment }, seenRev), 'now');
+  }
+
+  async rate(rating: Omit<RatingPayload, 'ratedAt'>): Promise<void> {
+    const { store, now, newId } = this.workspace;
+    const title = selectSkillsById(store.getState()).get(rating.skillId)?.label ?? '';
+    const payload = { ...rating, ratedAt: now().toISOString() };
+    const subject = this.subject(rating.enrollmentId, title);
+    await this.queue(
+      this.pending({ entity: 'rating', recordId: newId(), baseRev: 0, payload }, subject),
+      'now',
+    );
+  }
+
+  async sendMessage(enrollmentId: string, body: string): Promise<void> {
+    const { now, newId } = this.workspace;
+    const payload = { enrollmentId, body, sentAt: now().toISOString() };
+    const subject = this.subject(enrollmentId, '');
+    await this.queue(
+      this.pending({ entity: 'message', recordId: newId(), baseRev: 0, payload }, subject),
+      'now',
+    );
+  }
+
+  /** Sends a rejected change again, with a fresh count of attempts. */
+  async retry(clientId: string): Promise<void> {
+    const { outbox } = this.workspace;
+    const change = outbox.changes.find((queued) => queued.clientId === clientId);
+    if (!change) return;
+    await outbox.put({ ...change, attempts: 0, rejection: isCommand(change) ? undefined : change.rejection });
+    this.onWrite('now');
+  }
+
+  /** Drops a rejected or damaged change for good. */
+  async discard(clientId: string): Promise<void> {
+    await this.workspace.outbox.remove([clientId]);
+    this.onWrite('now');
+  }
+
+  dismissConflict(clientId: string): Promise<void> {
+    const { notes } = this.workspace;
+    const { [clientId]: dismissed, ...conflicts } = notes.get('conflicts');
+    return notes.set('conflicts', conflicts);
+  }
+
+  private viewOf(activityId: string): ActivityView {
+    const view = selectActivityView(this.workspace.store.getState(), activityId);
+    if (!view) throw new RefusedWrite('not_found');
+    return view;
+  }
+
+  private canJoin(change: PendingChange, { activity }: ActivityView, edits: AnswerEdits): boolean {
+    return (
+      this.workspace.outbox.drafts.has(change.clientId) &&
+      // Once a pull has brought a newer revision, further edits begin from that one.
+      change.baseRev === activity.rev &&
+      JSON.stringify({ ...editsOf(change), ...edits }).length < batchLength / 3
+    );
+  }
+
+  private activityChange(
+    { activity, template }: ActivityView,
+    payload: ActivityPayload,
+    baseRev: number,
+  ): PendingChange {
+    const { author, now } = this.workspace;
+    const change = { clientId: '', baseRev, payload };
+    const outcome = applyAction({ activity, template, change, author, at: now().toISOString() });
+    if (outcome.status === 'rejected') throw new RefusedWrite(outcome.reason);
+    const questions = template.questions
+      .filter(({ id }) => payload.answers?.[id] !== undefined)
+      .map(({ id, label, type }) => [id, { label, type }]);
+    const subject = {
+      ...this.subject(activity.enrollmentId, template.title),
+      questions: Object.fromEntries(questions),
+    };
+    return this.pending({ entity: 'activity', recordId: activity.id, baseRev, payload }, subject);
+  }
+
+  private subject(enrollmentId: string, title: string): Subject {
+    const booklet = selectBooklet(this.workspace.store.getState(), enrollmentId);
+    if (!booklet) throw new RefusedWrite('not_found');
+    return { enrollmentId, apprenticeName: booklet.apprentice.displayName, title, questions: {} };
+  }
+
+  private pending(change: Omit<Change, 'clientId'>, subject: Subject): PendingChange {
+    const { outbox, now, newId } = this.workspace;
+    const { data, error } = changeSchema.safeParse({ ...change, clientId: newId() });
+    if (error) throw new RefusedWrite(error.issues[0]?.code === 'too_big' ? 'too_long' : 'invalid_change');
+    const position = (outbox.changes.at(-1)?.position ?? 0) + 1;
+    return { ...data, createdAt: now().toISOString(), attempts: 0, position, subject };
+  }
+
+  private async queue(change: PendingChange, urgency: 'now' | 'afterPause'): Promise<void> {
+    const { outbox } = this.workspace;
+    const rejected = outbox.changes.filter(
+      ({ recordId, rejection }) => recordId === change.recordId && rejection,
+    );
+    const stored = outbox.put(change);
+    this.onWrite(urgency);
+    await stored;
+    for (const earlier of rejected) {
+      if (isReplacedBy(earlier, change)) await outbox.remove([earlier.clientId]);
+      // The new change may be its remedy, and has to follow it, so it gets one more attempt.
+      else if (earlier.attempts >= attemptsBeforeAlarm)
+        await outbox.put({ ...earlier, attempts: attemptsBeforeAlarm - 1 });
+    }
+  }
+}
+
+/** A rejected command gives way to whatever the user does next, but a reopening's comment only to another command. */
+function isReplacedBy(rejected: PendingChange, fresh: PendingChange): boolean {
+  return (
+    rejected.entity === 'activity' && isCommand(rejected) && (isCommand(fresh) || !rejected.payload.comment)
+  );
+}
