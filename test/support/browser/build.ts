@@ -1,0 +1,1 @@
+export { buildWebApps as default } from '../../../dev/builds';
