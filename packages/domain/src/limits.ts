@@ -12,6 +12,8 @@ export const limits = {
   optionsPerQuestion: 100,
   skillsPerFramework: 2_000,
   supervisorsPerRole: 20,
+  highlightsPerCohort: 2_000,
+  highlightYears: 5,
   changesPerRequest: 500,
   changesRequestBytes: 2 * MB,
   importBytes: 10 * MB,

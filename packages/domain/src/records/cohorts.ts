@@ -27,6 +27,12 @@ export const highlightKinds = ['center', 'company', 'exam', 'other'] as const;
 export const highlightKindSchema = z.enum(highlightKinds);
 export type HighlightKind = z.infer<typeof highlightKindSchema>;
 
+/** Days of the week, from 1 (Monday) to 7 (Sunday), put in order. */
+export const weekdaysSchema = z
+  .array(z.int().min(1).max(7))
+  .min(1)
+  .overwrite((weekdays) => [...new Set(weekdays)].sort());
+
 export const highlightSchema = z.object({
   id: idSchema,
   cohortId: idSchema,

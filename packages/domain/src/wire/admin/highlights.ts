@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import { firstCoveredDay, type Span } from '../../calendar/spans';
+import { daysBetween } from '../../days';
+import { limits } from '../../limits';
+import { activitySchema } from '../../records/activities';
+import { highlightKindSchema, highlightSchema, weekdaysSchema } from '../../records/cohorts';
+import { daySchema, idSchema, languageSchema, nameSchema } from '../../records/fields';
+import { baseRevField, listQuerySchema, revField } from '../lists';
+
+const spanProblems = {
+  endBeforeStart: { path: ['end'], message: 'The end is before the start' },
+  tooLong: { path: ['end'], message: `A highlight may last at most ${limits.highlightYears} years` },
+  coversNoDay: { path: ['weekdays'], message: 'None of these weekdays falls between the start and the end' },
+};
+export type SpanProblem = keyof typeof spanProblems;
+
+export function spanProblemOf(span: Span): SpanProblem | undefined {
+  if (span.end < span.start) return 'endBeforeStart';
+  if (daysBetween(span.start, span.end) >= limits.highlightYears * 366) return 'tooLong';
+  return firstCoveredDay(span) ? undefined : 'coversNoDay';
+}
+
+const soundSpan = z.superRefine<Span>((span, context) => {
+  const problem = context.issues.length === 0 && spanProblemOf(span);
+  if (problem) context.addIssue({ code: 'custom', ...structuredClone(spanProblems[problem]) });
+});
+
+const contentFields = { title: nameSchema, kind: highlightKindSchema, start: daySchema, end: daySchema };
+const contentSchema = z.object({ ...contentFields, weekdays: weekdaysSchema.nullable().default(null) });
+
+export const highlightInputSchema = contentSchema.extend({ cohortId: idSchema }).check(soundSpan);
+export type HighlightInput = z.infer<typeof highlightInputSchema>;
+
+export const highlightEditSchema = z
+  .object({ ...contentFields, weekdays: weekdaysSchema.nullable(), ...baseRevField })
+  .partial();
+export type HighlightEdit = z.infer<typeof highlightEditSchema>;
+
+export const adminHighlightSchema = highlightSchema.extend(revField);
+export type AdminHighlight = z.infer<typeof adminHighlightSchema>;
+
+export const highlightListQuerySchema = listQuerySchema.extend({ cohortId: idSchema.optional() });
+export type HighlightListQuery = z.infer<typeof highlightListQuerySchema>;
+
+const plannedHighlightSchema = contentSchema
+  .extend({ id: idSchema.optional(), source: highlightSchema.shape.source.default('manual') })
+  .check(soundSpan);
+
+/** Refused whole unless each of `before` is still as given and, with `baseRev`, no other has changed either. */
+export const calendarEditSchema = z.object({
+  before: z.array(highlightSchema).max(limits.highlightsPerCohort).default([]),
+  after: z.array(plannedHighlightSchema).max(limits.highlightsPerCohort).default([]),
+  ...baseRevField,
+});
+
+const plannedDueSchema = z.object({
+  /** The distribution's. */
+  id: idSchema,
+  title: z.string(),
+  dueDate: daySchema,
+  /** Each different pair among its activities, from which the reader works out its mark for today. */
+  standings: z.array(activitySchema.pick({ state: true, dueDate: true })),
+  ...revField,
+});
+export type PlannedDue = z.infer<typeof plannedDueSchema>;
+
+export const cohortCalendarSchema = z.object({
+  highlights: z.array(highlightSchema),
+  dues: z.array(plannedDueSchema),
+  ...revField,
+});
+export type CohortCalendar = z.infer<typeof cohortCalendarSchema>;
+
+export const editedCalendarSchema = z.object({
+  calendar: cohortCalendarSchema,
+  undo: z.object({ before: z.array(highlightSchema), after: z.array(highlightSchema) }),
+});
+export type EditedCalendar = z.infer<typeof editedCalendarSchema>;
+
+export const holidayRegionsQuerySchema = z.object({ language: languageSchema.default('en') });
+export const holidayRegionSchema = z.object({ code: z.string(), name: z.string() });
+export type HolidayRegion = z.infer<typeof holidayRegionSchema>;
+export const holidayRegionsSchema = z.object({
+  regions: z.array(holidayRegionSchema),
+  /** The country of the organization's time zone. */
+  suggested: z.string().nullable(),
+});
+export type HolidayRegions = z.infer<typeof holidayRegionsSchema>;
+
+export const holidaysQuerySchema = holidayRegionsQuerySchema
+  .extend({ region: z.string().max(20).toUpperCase(), start: daySchema, end: daySchema })
+  .refine(({ start, end }) => start <= end && Number(end.slice(0, 4)) - Number(start.slice(0, 4)) <= 10, {
+    path: ['end'],
+    message: 'Expected a day in the ten years that follow the start',
+  });
+export type HolidaysQuery = z.infer<typeof holidaysQuerySchema>;
+
+export const calendarPreviewSchema = z.object({
+  rows: z.array(highlightSchema.omit({ id: true, cohortId: true })),
+  problems: z.array(z.object({ line: z.int().optional(), message: z.string() })),
+});
+export type CalendarPreview = z.infer<typeof calendarPreviewSchema>;
