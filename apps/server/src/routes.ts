@@ -6,6 +6,7 @@ import { frameworkRoutes } from './frameworks/routes';
 import type { Api } from './http/api';
 import { healthRoutes } from './http/health';
 import { liveRoutes } from './live/routes';
+import { recordRoutes } from './records/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
@@ -18,6 +19,7 @@ export function registerRoutes(api: Api, services: Services): void {
   frameworkRoutes(api, services);
   healthRoutes(api, services);
   liveRoutes(api, services);
+  recordRoutes(api, services);
   syncRoutes(api, services);
   templateRoutes(api, services);
 }

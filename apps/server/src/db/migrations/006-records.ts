@@ -5,6 +5,8 @@ create table record_exports (
   file_id uuid not null unique references files on delete cascade,
   generated_at timestamptz not null
 );
+-- A booklet keeps one record, which each download replaces.
+create unique index on files (enrollment_id) where activity_id is null;
 
 create table deletion_requests (
   id uuid primary key default gen_random_uuid(),

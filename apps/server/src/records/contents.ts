@@ -1,0 +1,106 @@
+import {
+  currentBlocks,
+  dayIn,
+  isRecordAvailable,
+  latestRatingsBySkill,
+  ratingSchema,
+  type Activity,
+  type Cohort,
+  type Day,
+  type Enrollment,
+  type LatestRatings,
+  type Organization,
+  type SkillBlock,
+  type Template,
+  type User,
+} from '@tenon/domain';
+import type { Caller } from '../auth/access';
+import { fieldsOf } from '../db/columns';
+import type { Db } from '../db/connect';
+import { readFramework } from '../frameworks/read';
+import { Refusal } from '../http/refusal';
+import { readOrganization } from '../organizations/read';
+import type { Services } from '../services';
+
+type Training = Enrollment & Omit<Cohort, 'id'>;
+export type RecordedActivity = Pick<Activity, 'state' | 'withdrawn' | 'validatedBy' | 'validatedAt'> &
+  Pick<Template, 'title' | 'place'>;
+
+/** All that an apprenticeship record says. */
+export interface RecordContents {
+  organization: Organization;
+  issuedOn: Day;
+  training: Training;
+  /** Everyone who ever belonged to the booklet, by id. */
+  people: Map<string, Pick<User, 'displayName' | 'deleted' | 'language'>>;
+  frameworkTitle: string;
+  blocks: SkillBlock[];
+  latest: Map<string, LatestRatings>;
+  activities: RecordedActivity[];
+}
+
+async function findEndedTraining(db: Db, userId: string, today: Day, id?: string): Promise<Training> {
+  const own = await db
+    .selectFrom('enrollments')
+    .innerJoin('cohorts', 'cohorts.id', 'cohortId')
+    .selectAll('enrollments')
+    .select(['name', 'startDate', 'endDate', 'closed', 'frameworkId'])
+    .where('apprenticeId', '=', userId)
+    .orderBy((row) => row.fn.coalesce('endedOn', 'endDate'), 'desc')
+    .execute();
+  const asked = id ? own.filter((training) => training.id === id) : own;
+  if (id && asked.length === 0) throw new Refusal('not_found', 'There is no such enrollment.');
+  const ended = asked.find((training) => isRecordAvailable(training, training, today));
+  if (!ended) {
+    throw new Refusal(
+      'record_not_ready',
+      'The record opens once the training has ended or its cohort is closed.',
+    );
+  }
+  return ended;
+}
+
+function readActivities(db: Db, enrollmentId: string): Promise<RecordedActivity[]> {
+  return db
+    .selectFrom('activities')
+    .innerJoin('templateVersions', (join) =>
+      join.onRef('templateVersions.id', '=', 'templateId').onRef('version', '=', 'templateVersion'),
+    )
+    .select(['title', 'place', 'state', 'withdrawn', 'validatedBy', 'validatedAt'])
+    .where('enrollmentId', '=', enrollmentId)
+    .orderBy('validatedAt')
+    .orderBy('dueDate')
+    .execute();
+}
+
+/** Refuses a training that is still running, and one that is someone else's. */
+export async function readRecordContents(
+  { db, now }: Services,
+  { userId, orgId }: Caller,
+  enrollmentId?: string,
+): Promise<RecordContents> {
+  const organization = await readOrganization({ db, orgId });
+  const issuedOn = dayIn(organization.timeZone, now());
+  const training = await findEndedTraining(db, userId, issuedOn, enrollmentId);
+  const [framework, ratings, activities, people] = await Promise.all([
+    training.frameworkId ? readFramework({ db, orgId }, training.frameworkId) : null,
+    db.selectFrom('ratings').select(fieldsOf(ratingSchema)).where('enrollmentId', '=', training.id).execute(),
+    readActivities(db, training.id),
+    db
+      .selectFrom('memberships')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['id', 'displayName', 'deleted', 'language'])
+      .where('enrollmentId', '=', training.id)
+      .execute(),
+  ]);
+  return {
+    organization,
+    issuedOn,
+    training,
+    people: new Map(people.map((person) => [person.id, person])),
+    frameworkTitle: framework?.title ?? '',
+    blocks: currentBlocks(framework).filter(({ skills }) => skills.length > 0),
+    latest: latestRatingsBySkill(ratings),
+    activities,
+  };
+}

@@ -1,0 +1,107 @@
+import { colors } from '@tenon/brand';
+import {
+  bookletRoles,
+  isAcquired,
+  skillProgressOf,
+  type LatestRatings,
+  type Rating,
+  type Skill,
+} from '@tenon/domain';
+import type { RecordContents, RecordedActivity } from '../contents';
+import { drawLevel, drawTick } from './marks';
+import { page, type Sheet, type Text } from './sheet';
+import { columns, drawTable, openingHeight, type Row, type Table } from './table';
+import type { Wording } from './wording';
+
+type Column = (typeof columns)[number];
+
+function stacked(sheet: Sheet, ...lines: Text[]): Row {
+  return {
+    height: lines.reduce((height, line) => height + sheet.heightOf(line), 0),
+    draw: (y) => lines.reduce((top, line) => sheet.write(line, top), y),
+  };
+}
+
+function sideBySide(sheet: Sheet, ticked: boolean, cells: Row[]): Row {
+  return {
+    height: Math.max(...cells.map(({ height }) => height)),
+    draw(y) {
+      if (ticked) drawTick(sheet.pdf, page.left, y);
+      cells.forEach((cell) => cell.draw(y));
+    },
+  };
+}
+
+function ratingCell(sheet: Sheet, say: Wording, column: Column, rating?: Rating): Row {
+  if (!rating) return stacked(sheet, { ...column, text: '—', style: 'body', color: colors.secondaryText });
+  const { level, raterId, raterRole, ratedAt } = rating;
+  const notes = [...(raterRole === 'apprentice' ? [] : [say.nameOf(raterId)]), say.dayOf(ratedAt)];
+  const lines = stacked(
+    sheet,
+    { ...column, text: String(level), style: 'strong' },
+    ...notes.map((text): Text => ({ ...column, text, style: 'note' })),
+  );
+  return {
+    height: lines.height,
+    draw(y) {
+      lines.draw(y);
+      drawLevel(sheet.pdf, column.x + 12, y + 4, level, isAcquired({ [raterRole]: rating }));
+    },
+  };
+}
+
+function skillRow(sheet: Sheet, say: Wording, { label }: Skill, latest?: LatestRatings): Row {
+  return sideBySide(sheet, isAcquired(latest), [
+    stacked(sheet, { ...columns[0], text: label, style: 'body' }),
+    ...bookletRoles.map((role, index) => ratingCell(sheet, say, columns[index + 1]!, latest?.[role])),
+  ]);
+}
+
+function blockBanner(sheet: Sheet, title: string, share: string): Row {
+  const heading: Text = { text: title, style: 'strong', x: columns[0].x, width: 360 };
+  const height = sheet.heightOf(heading) + 15;
+  return {
+    height: height + 7,
+    draw(y) {
+      sheet.pdf.roundedRect(page.left, y, page.inner, height, 8).fill(colors.field);
+      sheet.write(heading, y + 8);
+      sheet.write({ text: share, style: 'label', width: page.inner - 14, align: 'right' }, y + 9.5);
+    },
+  };
+}
+
+function activityRow(sheet: Sheet, say: Wording, activity: RecordedActivity): Row {
+  const { title, place, validatedBy, validatedAt } = activity;
+  const texts = [title, say.places[place], say.nameOf(validatedBy!), say.dayOf(validatedAt!)];
+  const cells = texts.map((text, index) => stacked(sheet, { ...columns[index], text, style: 'body' }));
+  return sideBySide(sheet, true, cells);
+}
+
+async function drawSection(sheet: Sheet, title: string, tables: Table[], whenEmpty: string): Promise<void> {
+  sheet.heading(title, tables[0] ? openingHeight(tables[0]) : 16);
+  if (tables.length === 0) sheet.y = sheet.write({ text: whenEmpty, style: 'lead' }, sheet.y);
+  for (const table of tables) {
+    await drawTable(sheet, table);
+    sheet.y += 6;
+  }
+}
+
+export function drawSkills(sheet: Sheet, { blocks, latest }: RecordContents, say: Wording): Promise<void> {
+  const tables = blocks.map((block) => {
+    const { done, total } = skillProgressOf([block], latest);
+    return {
+      banner: blockBanner(sheet, block.title, say.blockShare(done, total)),
+      titles: [say.skill, ...bookletRoles.map((role) => say.roles[role])],
+      rows: block.skills.map((skill) => skillRow(sheet, say, skill, latest.get(skill.id))),
+    };
+  });
+  return drawSection(sheet, say.skills, tables, say.noSkills);
+}
+
+export function drawActivities(sheet: Sheet, { activities }: RecordContents, say: Wording): Promise<void> {
+  const rows = activities
+    .filter(({ state }) => state === 'validated')
+    .map((activity) => activityRow(sheet, say, activity));
+  const tables = rows.length > 0 ? [{ titles: say.activityColumns, rows }] : [];
+  return drawSection(sheet, say.activities, tables, say.noActivities);
+}
