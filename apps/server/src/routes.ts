@@ -7,6 +7,7 @@ import type { Api } from './http/api';
 import { healthRoutes } from './http/health';
 import { liveRoutes } from './live/routes';
 import { recordRoutes } from './records/routes';
+import { monitoringRoutes } from './monitoring/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
@@ -20,6 +21,7 @@ export function registerRoutes(api: Api, services: Services): void {
   healthRoutes(api, services);
   liveRoutes(api, services);
   recordRoutes(api, services);
+  monitoringRoutes(api, services);
   syncRoutes(api, services);
   templateRoutes(api, services);
 }

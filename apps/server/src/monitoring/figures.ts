@@ -1,0 +1,62 @@
+import { sumOfTallies, type CohortFigures, type Overview, type Tally } from '@tenon/domain';
+import { sql } from 'kysely';
+import { isPresent, tallyOn } from './counting';
+import type { DayScope } from './scope';
+
+type Headcount = Pick<CohortFigures, 'apprentices' | 'tutorsToJoin'>;
+
+/** Gives the headcount of one of these cohorts or, for null, of them all: a tutor can be in several. */
+export async function countPeople(
+  { db, today }: DayScope,
+  cohortIds: string[],
+): Promise<(cohortId: string | null) => Headcount> {
+  const { rows } = await sql<Headcount & { cohortId: string | null }>`
+    select cohort_id, count(distinct apprentice_id) as apprentices, count(distinct users.id) as tutors_to_join
+    from (
+      select cohort_id, apprentice_id, unnest(tutor_ids || null::uuid) as tutor_id
+      from enrollments where cohort_id = any(${cohortIds}) and ${isPresent(today)}
+    ) as pairings
+    left join users on users.id = tutor_id and users.status = 'invited'
+    group by rollup (cohort_id)`.execute(db);
+  const byCohort = new Map(rows.map(({ cohortId, ...headcount }) => [cohortId, headcount]));
+  return (cohortId) => byCohort.get(cohortId) ?? { apprentices: 0, tutorsToJoin: 0 };
+}
+
+function lookUp(rows: { id: string | null; tally: Tally }[]): (id: string) => Tally {
+  const tallies = new Map(rows.map(({ id, tally }) => [id, tally]));
+  return (id) => tallies.get(id) ?? sumOfTallies([]);
+}
+
+/** Tallies these cohorts' activities by cohort and by month, reading them once. */
+export async function tallyCohorts(
+  { db, today }: DayScope,
+  cohortIds: string[],
+): Promise<{ tallyOfCohort: (id: string) => Tally; months: Overview['months'] }> {
+  const { rows } = await sql<{ id: string | null; month: string; tally: Tally }>`
+    select cohort_id as id, date_trunc('month', due_date::timestamp)::date as month, ${tallyOn(today)} as tally
+    from (
+      select cohort_id, due_date, state, count(*)::integer as alike
+      from activities join enrollments on enrollments.id = enrollment_id
+      where cohort_id = any(${cohortIds}) and not withdrawn and ${isPresent(today)}
+      group by cohort_id, due_date, state
+    ) as activities
+    group by grouping sets (cohort_id, month) order by month`.execute(db);
+  const months = rows.filter(({ id }) => id === null).map(({ month, tally }) => ({ month, tally }));
+  return { tallyOfCohort: lookUp(rows), months };
+}
+
+export async function tallyDistributions(
+  { db, today }: DayScope,
+  distributionIds: string[],
+): Promise<(distributionId: string) => Tally> {
+  const { rows } = await sql<{ id: string; tally: Tally }>`
+    select distribution_id as id, ${tallyOn(today)} as tally
+    from (
+      select distribution_id, due_date, state, count(*)::integer as alike
+      from activities join enrollments on enrollments.id = enrollment_id
+      where distribution_id = any(${distributionIds}) and not withdrawn and ${isPresent(today)}
+      group by distribution_id, due_date, state
+    ) as activities
+    group by distribution_id`.execute(db);
+  return lookUp(rows);
+}
