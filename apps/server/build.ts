@@ -6,7 +6,7 @@ const manifest = JSON.parse(await readFile('package.json', 'utf8')) as {
 };
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/createOrganization.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

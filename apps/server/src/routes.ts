@@ -1,3 +1,4 @@
+import { authRoutes } from './auth/routes';
 import { cohortRoutes } from './cohorts/routes';
 import { distributionRoutes } from './distributions/routes';
 import { enrollmentRoutes } from './enrollments/routes';
@@ -11,8 +12,10 @@ import { monitoringRoutes } from './monitoring/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
+import { userRoutes } from './users/routes';
 
 export function registerRoutes(api: Api, services: Services): void {
+  authRoutes(api, services);
   cohortRoutes(api, services);
   distributionRoutes(api, services);
   enrollmentRoutes(api, services);
@@ -24,4 +27,5 @@ export function registerRoutes(api: Api, services: Services): void {
   monitoringRoutes(api, services);
   syncRoutes(api, services);
   templateRoutes(api, services);
+  userRoutes(api, services);
 }

@@ -1,3 +1,5 @@
+export * from './accounts/codes';
+export * from './accounts/passwords';
 export * from './activities/answers';
 export * from './activities/applyAction';
 export * from './activities/rights';
@@ -18,6 +20,7 @@ export * from './records/skills';
 export * from './records/templates';
 export * from './text';
 export * from './training';
+export * from './wire/accounts';
 export * from './wire/admin/cohorts';
 export * from './wire/admin/deletionRequests';
 export * from './wire/admin/distributions';

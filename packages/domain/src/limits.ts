@@ -1,6 +1,9 @@
 const MB = 1024 * 1024;
 
 export const limits = {
+  shortestPassword: 10,
+  passwordLength: 256,
+  usersPerRequest: 1_000,
   nameLength: 200,
   labelLength: 1_000,
   messageLength: 2_000,

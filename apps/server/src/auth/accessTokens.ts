@@ -2,7 +2,7 @@ import { createSigner, createVerifier } from 'fast-jwt';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 
-const lifetimeMs = 15 * 60_000;
+export const accessTokenLifetimeMs = 15 * 60_000;
 
 export interface AccessClaims {
   /** The user. */
@@ -12,7 +12,9 @@ export interface AccessClaims {
 }
 
 export function signAccessToken({ settings }: Pick<Services, 'settings'>, claims: AccessClaims): string {
-  return createSigner({ key: settings.AUTH_SECRET, algorithm: 'HS256', expiresIn: lifetimeMs })(claims);
+  return createSigner({ key: settings.AUTH_SECRET, algorithm: 'HS256', expiresIn: accessTokenLifetimeMs })(
+    claims,
+  );
 }
 
 export function createAccessTokenReader({ settings }: Services): (token: string) => AccessClaims {

@@ -1,13 +1,22 @@
 import { run, type Runner, type TaskList } from 'graphile-worker';
+import { pruneSignInData } from '../auth/erase';
+import { issueNewCode } from '../auth/newCode';
+import { createMailTask } from '../mail/send';
+import { smtpDelivery } from '../mail/smtp';
 import type { Services } from '../services';
 import { pruneSyncData } from '../sync/prune';
 import { jobLogger } from './logger';
 
 export function startJobs(services: Services): Promise<Runner> {
   const taskList: TaskList = {
+    issueNewCode: (job) => issueNewCode(services, job),
+    pruneSignInData: () => pruneSignInData(services),
     pruneSyncData: () => pruneSyncData(services),
+    sendMail: createMailTask(services, smtpDelivery(services.settings)),
   };
   const crontab = `
+    * * * * * sendMail ?max=1
+    11 3 * * * pruneSignInData ?fill=1d
     17 3 * * * pruneSyncData ?fill=1d
   `;
   return run({

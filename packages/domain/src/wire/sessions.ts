@@ -6,3 +6,7 @@ export type Tokens = z.infer<typeof tokensSchema>;
 
 export const signedInSchema = tokensSchema.extend({ user: userSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+/** The console's refresh token travels in a cookie that its scripts cannot read. */
+export const consoleSessionSchema = signedInSchema.omit({ refreshToken: true });
+export type ConsoleSession = z.infer<typeof consoleSessionSchema>;
