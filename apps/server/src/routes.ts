@@ -9,6 +9,7 @@ import { healthRoutes } from './http/health';
 import { liveRoutes } from './live/routes';
 import { recordRoutes } from './records/routes';
 import { monitoringRoutes } from './monitoring/routes';
+import { organizationRoutes } from './organizations/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
@@ -25,6 +26,7 @@ export function registerRoutes(api: Api, services: Services): void {
   liveRoutes(api, services);
   recordRoutes(api, services);
   monitoringRoutes(api, services);
+  organizationRoutes(api, services);
   syncRoutes(api, services);
   templateRoutes(api, services);
   userRoutes(api, services);

@@ -28,6 +28,7 @@ export * from './wire/admin/enrollments';
 export * from './wire/admin/frameworks';
 export * from './wire/admin/highlights';
 export * from './wire/admin/monitoring';
+export * from './wire/admin/organization';
 export * from './wire/admin/templates';
 export * from './wire/admin/users';
 export * from './wire/calendarFeed';

@@ -15,6 +15,7 @@ export const limits = {
   optionsPerQuestion: 100,
   skillsPerFramework: 2_000,
   supervisorsPerRole: 20,
+  datesPerSeries: 60,
   highlightsPerCohort: 2_000,
   highlightYears: 5,
   changesPerRequest: 500,

@@ -5,7 +5,7 @@ import {
   hasLeft,
   memberIdsOf,
   type Day,
-  type Distribution,
+  type AdminDistribution,
   type DistributionInput,
   type Enrollment,
 } from '@tenon/domain';
@@ -27,7 +27,7 @@ export async function distribute(
   write: SyncedWrite,
   input: DistributionInput,
   today: Day,
-): Promise<Distribution> {
+): Promise<AdminDistribution> {
   const { db, orgId, stamp } = write;
   await findOpenCohort(write, input.cohortId);
   const { id, version, archived } = await findOwned(write, 'templates', input.templateId);
@@ -38,7 +38,7 @@ export async function distribute(
   const distribution = await db
     .insertInto('distributions')
     .values({ ...input, orgId, templateVersion: version, frameworkIds, stamp })
-    .returning(fieldsOf(distributionSchema))
+    .returning([...fieldsOf(distributionSchema), 'stamp as rev'])
     .executeTakeFirstOrThrow();
 
   const enrollments = await db

@@ -1,4 +1,9 @@
-import { distributionSchema, type Activity, type AssignmentEdit, type Distribution } from '@tenon/domain';
+import {
+  distributionSchema,
+  type Activity,
+  type AssignmentEdit,
+  type AdminDistribution,
+} from '@tenon/domain';
 import { anyOf, fieldsOf } from '../db/columns';
 import { findOwned } from '../db/owned';
 import { Refusal } from '../http/refusal';
@@ -9,14 +14,14 @@ export async function editDistribution(
   write: SyncedWrite,
   id: string,
   { baseRev, ...edit }: AssignmentEdit,
-): Promise<Distribution> {
+): Promise<AdminDistribution> {
   await findOwned(write, 'distributions', id, baseRev);
   await editActivities(write, 'distributionId', id, edit);
   return write.db
     .updateTable('distributions')
     .set({ ...edit, stamp: write.stamp })
     .where('id', '=', id)
-    .returning(fieldsOf(distributionSchema))
+    .returning([...fieldsOf(distributionSchema), 'stamp as rev'])
     .executeTakeFirstOrThrow();
 }
 

@@ -1,9 +1,15 @@
 import {
   activitySchema,
+  adminDistributionSchema,
   assignmentEditSchema,
+  assignmentListQuerySchema,
+  assignmentRowSchema,
   distributionInputSchema,
-  distributionSchema,
+  distributionListQuerySchema,
+  distributionRowSchema,
+  distributionSeriesSchema,
   idParamsSchema,
+  pageSchema,
 } from '@tenon/domain';
 import { admins } from '../auth/access';
 import type { Api } from '../http/api';
@@ -11,10 +17,27 @@ import { todayFor } from '../organizations/read';
 import type { Services } from '../services';
 import { distribute } from './assign';
 import { editAssignment, editDistribution } from './edit';
+import { listAssignments, listDistributions } from './list';
 
-export function distributionRoutes(api: Api, { writeSynced, now }: Services): void {
-  const response = { 200: distributionSchema };
+export function distributionRoutes(api: Api, { db, writeSynced, now }: Services): void {
+  const response = { 200: adminDistributionSchema };
   const editing = { params: idParamsSchema, body: assignmentEditSchema };
+
+  api.get(
+    '/admin/distributions',
+    {
+      config: admins,
+      schema: {
+        summary: 'List distributions, with where their activities stand',
+        querystring: distributionListQuerySchema,
+        response: { 200: pageSchema(distributionRowSchema) },
+      },
+    },
+    async ({ caller, query }) => {
+      const scope = { db, orgId: caller.orgId };
+      return listDistributions(scope, query, await todayFor(scope, now()));
+    },
+  );
 
   api.post(
     '/admin/distributions',
@@ -26,6 +49,25 @@ export function distributionRoutes(api: Api, { writeSynced, now }: Services): vo
       writeSynced(caller.orgId, async (write) => distribute(write, body, await todayFor(write, now()))),
   );
 
+  api.post(
+    '/admin/distributions/series',
+    {
+      config: admins,
+      schema: {
+        summary: 'Distribute a template to a cohort on several dates',
+        body: distributionSeriesSchema,
+        response: { 200: pageSchema(adminDistributionSchema) },
+      },
+    },
+    ({ caller, body: { dueDates, ...target } }) =>
+      writeSynced(caller.orgId, async (write) => {
+        const today = await todayFor(write, now());
+        const items = [];
+        for (const dueDate of dueDates) items.push(await distribute(write, { ...target, dueDate }, today));
+        return { items, total: items.length };
+      }),
+  );
+
   api.patch(
     '/admin/distributions/:id',
     {
@@ -34,6 +76,19 @@ export function distributionRoutes(api: Api, { writeSynced, now }: Services): vo
     },
     ({ caller, params, body }) =>
       writeSynced(caller.orgId, (write) => editDistribution(write, params.id, body)),
+  );
+
+  api.get(
+    '/admin/activities',
+    {
+      config: admins,
+      schema: {
+        summary: 'List what one apprentice was given',
+        querystring: assignmentListQuerySchema,
+        response: { 200: pageSchema(assignmentRowSchema) },
+      },
+    },
+    ({ caller, query }) => listAssignments({ db, orgId: caller.orgId }, query),
   );
 
   api.patch(

@@ -1,6 +1,9 @@
 import { z } from 'zod';
+import { activitySchema } from '../../records/activities';
 import { daySchema, idSchema } from '../../records/fields';
-import { baseRevField } from '../lists';
+import { templateSchema } from '../../records/templates';
+import { baseRevField, listQuerySchema, revField } from '../lists';
+import { limits } from '../../limits';
 
 export const distributionInputSchema = z.object({
   cohortId: idSchema,
@@ -9,12 +12,56 @@ export const distributionInputSchema = z.object({
 });
 export type DistributionInput = z.infer<typeof distributionInputSchema>;
 
+/** One template on several dates, all or none. */
+export const distributionSeriesSchema = distributionInputSchema.omit({ dueDate: true }).extend({
+  dueDates: z
+    .array(daySchema)
+    .min(1)
+    .max(limits.datesPerSeries)
+    .refine((days) => new Set(days).size === days.length, 'A date is given twice'),
+});
+export type DistributionSeries = z.infer<typeof distributionSeriesSchema>;
+
 export const distributionSchema = distributionInputSchema.extend({
   id: idSchema,
   templateVersion: z.int(),
   withdrawn: z.boolean(),
 });
 export type Distribution = z.infer<typeof distributionSchema>;
+
+export const adminDistributionSchema = distributionSchema.extend(revField);
+export type AdminDistribution = z.infer<typeof adminDistributionSchema>;
+
+export const distributionListQuerySchema = listQuerySchema.extend({
+  sort: z.enum(['dueDate', 'title']).default('dueDate'),
+  cohortId: idSchema.optional(),
+  withdrawn: z.stringbool().optional(),
+});
+export type DistributionListQuery = z.infer<typeof distributionListQuerySchema>;
+
+const templateHeading = templateSchema.pick({ title: true, kind: true, place: true }).shape;
+
+export const distributionRowSchema = adminDistributionSchema.extend({
+  ...templateHeading,
+  /** Its activities by group, without those withdrawn or whose apprentice has left. Late ones are also in their group. */
+  counts: z.object({
+    todo: z.int(),
+    inProgress: z.int(),
+    submitted: z.int(),
+    validated: z.int(),
+    late: z.int(),
+  }),
+});
+export type DistributionRow = z.infer<typeof distributionRowSchema>;
+
+export const assignmentListQuerySchema = listQuerySchema.extend({ enrollmentId: idSchema });
+export type AssignmentListQuery = z.infer<typeof assignmentListQuerySchema>;
+
+/** What one apprentice was given, without their answers. */
+export const assignmentRowSchema = activitySchema
+  .pick({ id: true, dueDate: true, state: true, withdrawn: true, rev: true })
+  .extend(templateHeading);
+export type AssignmentRow = z.infer<typeof assignmentRowSchema>;
 
 /** Moves a due date or withdraws, for a whole distribution or for one apprentice's activity. */
 export const assignmentEditSchema = z.object({

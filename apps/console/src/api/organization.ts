@@ -1,0 +1,23 @@
+import { dayIn, type AdminOrganization, type Day, type OrganizationEdit } from '@tenon/domain';
+import { createContext, use } from 'react';
+import { api } from './api';
+
+export const { useOrganizationQuery, useEditOrganizationMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    organization: build.query<AdminOrganization, void>({ query: () => '/admin/organization' }),
+    editOrganization: build.mutation<AdminOrganization, OrganizationEdit>({
+      query: (data) => ({ method: 'PATCH', url: '/admin/organization', data }),
+    }),
+  }),
+});
+
+export const OrganizationContext = createContext<AdminOrganization | null>(null);
+
+/** The admin's organization, which is loaded before any signed-in page shows. */
+export function useOrganization(): AdminOrganization {
+  return use(OrganizationContext)!;
+}
+
+export function useToday(): Day {
+  return dayIn(useOrganization().timeZone, new Date());
+}

@@ -1,0 +1,77 @@
+import {
+  MultiSelect,
+  Select,
+  type ComboboxItem,
+  type MultiSelectProps,
+  type SelectProps,
+} from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
+import type { Page, Role, User } from '@tenon/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../api/api';
+import { describeFailure } from '../../api/failures';
+import { Person } from '../Person';
+
+const { usePeopleMatchingQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    peopleMatching: build.query<Page<User>, { role: Role; search: string }>({
+      query: (params) => ({ url: '/admin/users', params: { ...params, pageSize: 20 } }),
+    }),
+  }),
+});
+
+interface PeopleProps {
+  role: Role;
+  /** The people already chosen, whom the search may not bring. */
+  known?: Pick<User, 'id' | 'displayName'>[];
+}
+
+function usePeopleSearch({ role, known = [] }: PeopleProps, chosenIds: string[]) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [picked, setPicked] = useState<User[]>([]);
+  const chosen = [...known, ...picked].filter(({ id }) => chosenIds.includes(id));
+  // A single select shows the chosen name where one types, and that is not a search.
+  const [search] = useDebouncedValue(
+    chosen.some(({ displayName }) => displayName === typed) ? '' : typed,
+    200,
+  );
+  const { data, error, isFetching } = usePeopleMatchingQuery({ role, search });
+  const found = new Map(
+    data?.items.filter(({ status }) => status !== 'disabled').map((user) => [user.id, user]),
+  );
+  const names = new Map([...chosen, ...found.values()].map(({ id, displayName }) => [id, displayName]));
+
+  return {
+    searchable: true,
+    placeholder: t('common.people.search'),
+    nothingFoundMessage: error
+      ? describeFailure(error)
+      : t(isFetching ? 'common.loading' : 'common.people.none'),
+    data: [...names].map(([value, name]) => ({ value, label: name || t('terms.deletedUser') })),
+    filter: ({ options }: { options: unknown[] }) =>
+      (options as ComboboxItem[]).filter(({ value }) => found.has(value)),
+    renderOption: ({ option }: { option: ComboboxItem }) => (
+      <Person name={option.label} detail={found.get(option.value)?.email} />
+    ),
+    onSearchChange: setTyped,
+    onOptionSubmit: (id: string) => setPicked([...picked, found.get(id)!]),
+  };
+}
+
+/** Chooses one person of a role, searched on the server. Its value is their id. */
+export function PersonSelect({ role, known, ...props }: PeopleProps & Omit<SelectProps, 'role'>): ReactNode {
+  return <Select {...usePeopleSearch({ role, known }, props.value ? [props.value] : [])} {...props} />;
+}
+
+/** The same for several people. */
+export function PeopleSelect({
+  role,
+  known,
+  ...props
+}: PeopleProps & Omit<MultiSelectProps, 'role'>): ReactNode {
+  return (
+    <MultiSelect hidePickedOptions {...usePeopleSearch({ role, known }, props.value ?? [])} {...props} />
+  );
+}

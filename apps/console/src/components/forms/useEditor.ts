@@ -1,0 +1,92 @@
+import { useForm, type UseFormReturnType } from '@mantine/form';
+import { useEffect, useEffectEvent, useState, type FormEvent } from 'react';
+import { flushSync } from 'react-dom';
+import type { z } from 'zod';
+import { codeOf, describeFailure, type FailureWords } from '../../api/failures';
+import { askWhoseVersion } from '../confirm';
+import { zodErrors, type RuleWords } from './zodErrors';
+
+interface EditorOptions<Values, Input, Saved> {
+  schema: z.ZodType<Input>;
+  /** The record's latest values, or those of a blank form. */
+  values: Values;
+  /** The record's latest `rev`. A new record has none. */
+  rev?: number;
+  save(input: Input, baseRev: number | undefined): Promise<Saved>;
+  onSaved?(saved: Saved): void;
+  rules?: RuleWords;
+  failures?: FailureWords;
+}
+
+export interface EditorStatus {
+  dirty: boolean;
+  saving: boolean;
+  /** Why the last save failed, in words. */
+  failure: string | null;
+  submit(event?: FormEvent): void;
+}
+
+export interface Editor<Values> extends EditorStatus {
+  form: UseFormReturnType<Values>;
+}
+
+/**
+ * A form that creates or edits a record. It follows the record until it is edited, and from then on keeps what
+ * was typed. If someone else saved in the meantime, saving asks whose version to keep.
+ */
+export function useEditor<Values extends object, Input, Saved>(
+  options: EditorOptions<Values, Input, Saved>,
+): Editor<Values> {
+  const { schema, values, rev } = options;
+  const form = useForm<Values>({ initialValues: values, validate: zodErrors(schema, options.rules) });
+  const [baseRev, setBaseRev] = useState(rev);
+  const [saving, setSaving] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+  const dirty = JSON.stringify(form.values) !== JSON.stringify(form.getInitialValues());
+
+  const followRecord = useEffectEvent(() => {
+    // Just after a save, the record on screen is older than the form.
+    if (rev === undefined || rev < (baseRev ?? 0)) return;
+    form.setInitialValues(values);
+    form.setValues(values);
+    setBaseRev(rev);
+  });
+  useEffect(() => {
+    if (!dirty) followRecord();
+  }, [rev, dirty]);
+
+  async function saveOver(expectedRev: number | undefined): Promise<void> {
+    const sent = form.getValues();
+    try {
+      const saved = await options.save(schema.parse(sent), expectedRev);
+      // The guard must be gone before `onSaved` navigates.
+      flushSync(() => {
+        form.setInitialValues(sent);
+        setBaseRev((saved as { rev?: number } | undefined)?.rev);
+        setSaving(false);
+      });
+      options.onSaved?.(saved);
+    } catch (error) {
+      if (codeOf(error) !== 'edit_conflict') return setFailure(describeFailure(error, options.failures));
+      const kept = await askWhoseVersion();
+      if (kept === 'mine') await saveOver(undefined);
+      if (kept === 'theirs') form.reset();
+    }
+  }
+
+  function submit(event?: FormEvent): void {
+    event?.preventDefault();
+    // React would pass the event on to a form whose dialog opened this one.
+    event?.stopPropagation();
+    if (saving) return;
+    setFailure(null);
+    if (flushSync(form.validate).hasErrors) {
+      event?.currentTarget.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
+      return;
+    }
+    setSaving(true);
+    void saveOver(baseRev).finally(() => setSaving(false));
+  }
+
+  return { form, dirty, saving, failure, submit };
+}

@@ -1,0 +1,38 @@
+import { Group, Pagination, Text } from '@mantine/core';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ListState } from './useListState';
+
+export function Pager({ list, total }: { list: ListState; total: number }): ReactNode {
+  const { t } = useTranslation();
+  const { page, pageSize } = list.params;
+  const lastPage = Math.ceil(total / pageSize);
+
+  // Removing rows can leave the address on a page that no longer exists.
+  useEffect(() => {
+    if (page > lastPage) list.update({});
+  }, [list, page, lastPage]);
+
+  if (lastPage <= 1) return null;
+  return (
+    <Group justify="space-between" pl="xs">
+      <Text size="xs" c="dimmed">
+        {t('common.table.range', {
+          from: (page - 1) * pageSize + 1,
+          to: Math.min(page * pageSize, total),
+          total,
+        })}
+      </Text>
+      <Pagination
+        total={lastPage}
+        value={page}
+        onChange={(chosen) => list.update({ page: chosen })}
+        styles={{ control: { border: 0 } }}
+        getItemProps={(item) => ({ 'aria-label': t('common.table.page', { page: item }) })}
+        getControlProps={(control) => ({
+          'aria-label': t(control === 'next' ? 'common.table.next' : 'common.table.previous'),
+        })}
+      />
+    </Group>
+  );
+}

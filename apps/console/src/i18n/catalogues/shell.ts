@@ -1,0 +1,60 @@
+import { defineCatalogue } from '../defineCatalogue';
+
+export const shell = defineCatalogue({
+  en: {
+    sections: 'Sections',
+    skip: 'Skip to the page',
+    nav: {
+      monitoring: 'Monitoring',
+      cohorts: 'Cohorts',
+      templates: 'Templates',
+      frameworks: 'Frameworks',
+      users: 'Users',
+      deletionRequests: 'Deletion requests',
+      settings: 'Settings',
+    },
+    language: 'Language',
+    signOut: 'Sign out',
+    offline: 'You are offline. What you see may be out of date, and saving needs a connection.',
+    noConnection: 'No connection',
+    loadFailed: 'This could not be loaded',
+    notFound: {
+      title: 'Page not found',
+      hint: 'The address may be mistyped, or what it showed has been removed.',
+      home: 'Go to Monitoring',
+    },
+    crash: {
+      title: 'This page could not be shown',
+      hint: 'Check your connection, then reload. What you saved is safe.',
+      reload: 'Reload',
+    },
+  },
+  fr: {
+    sections: 'Rubriques',
+    skip: 'Aller au contenu',
+    nav: {
+      monitoring: 'Suivi',
+      cohorts: 'Promotions',
+      templates: 'Modèles',
+      frameworks: 'Référentiels',
+      users: 'Utilisateurs',
+      deletionRequests: 'Demandes de suppression',
+      settings: 'Paramètres',
+    },
+    language: 'Langue',
+    signOut: 'Se déconnecter',
+    offline: 'Vous êtes hors ligne. L’affichage peut dater, et il faut une connexion pour enregistrer.',
+    noConnection: 'Pas de connexion',
+    loadFailed: 'Le chargement a échoué',
+    notFound: {
+      title: 'Page introuvable',
+      hint: 'L’adresse est peut-être incorrecte, ou son contenu a été supprimé.',
+      home: 'Aller au suivi',
+    },
+    crash: {
+      title: 'Cette page n’a pas pu s’afficher',
+      hint: 'Vérifiez votre connexion, puis rechargez. Ce que vous avez enregistré est conservé.',
+      reload: 'Recharger',
+    },
+  },
+});

@@ -1,0 +1,49 @@
+import { defineCatalogue } from '../defineCatalogue';
+
+/** The booklet's vocabulary, keyed by the values that records hold. */
+export const terms = defineCatalogue({
+  en: {
+    deletedUser: 'Deleted user',
+    late: 'Late',
+    withdrawn: 'Withdrawn',
+    language: { en: 'English', fr: 'Français' },
+    role: { apprentice: 'Apprentice', tutor: 'Tutor', referent: 'Referent', admin: 'Administrator' },
+    place: { company: 'Company', center: 'Center' },
+    kind: {
+      integration: 'Integration assessment',
+      followUp: 'Follow-up point',
+      satisfaction: 'Satisfaction questionnaire',
+      assessment: 'Assessment',
+      other: 'Other',
+    },
+    state: {
+      todo: 'To do',
+      inProgress: 'In progress',
+      submitted: 'Submitted',
+      validated: 'Validated',
+      reopened: 'Reopened',
+    },
+  },
+  fr: {
+    deletedUser: 'Utilisateur supprimé',
+    late: 'En retard',
+    withdrawn: 'Retirée',
+    language: { en: 'English', fr: 'Français' },
+    role: { apprentice: 'Apprenti', tutor: 'Tuteur', referent: 'Référent', admin: 'Administrateur' },
+    place: { company: 'Entreprise', center: 'Centre' },
+    kind: {
+      integration: 'Bilan d’intégration',
+      followUp: 'Point de suivi',
+      satisfaction: 'Questionnaire de satisfaction',
+      assessment: 'Évaluation',
+      other: 'Autre',
+    },
+    state: {
+      todo: 'À faire',
+      inProgress: 'En cours',
+      submitted: 'Envoyée',
+      validated: 'Validée',
+      reopened: 'Rouverte',
+    },
+  },
+});

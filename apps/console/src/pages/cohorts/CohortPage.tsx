@@ -1,0 +1,47 @@
+import { Group } from '@mantine/core';
+import { Lock1 } from 'iconsax-reactjs';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Outlet, useParams } from 'react-router';
+import { useCohortQuery } from '../../api/cohorts';
+import { Notice } from '../../components/Notice';
+import { PageHeader } from '../../components/PageHeader';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { Loaded } from '../../components/states';
+import { useFormat } from '../../i18n/useFormat';
+import type { CohortTabContext } from './cohortTab';
+
+const tabs = ['calendar', 'activities', 'apprentices', 'settings'] as const;
+
+export default function CohortPage(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = useCohortQuery(useParams().cohortId!);
+  const [actionsSlot, setActionsSlot] = useState<HTMLElement | null>(null);
+
+  return (
+    <Loaded query={query}>
+      {(cohort) => (
+        <>
+          <PageHeader
+            title={cohort.name}
+            parents={[{ label: t('shell.nav.cohorts'), to: '/cohorts' }]}
+            subtitle={format.dayRange(cohort.startDate, cohort.endDate)}
+          >
+            <Group ref={setActionsSlot} gap="sm" />
+          </PageHeader>
+          <SegmentedTabs
+            label={cohort.name}
+            tabs={tabs.map((to) => ({ to, label: t(`cohorts.tabs.${to}`) }))}
+          />
+          {cohort.closed && (
+            <Notice tone="other" icon={Lock1}>
+              {t('cohorts.closedNotice')}
+            </Notice>
+          )}
+          <Outlet key={cohort.id} context={{ cohort, actionsSlot } satisfies CohortTabContext} />
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PageHeader } from '../../components/PageHeader';
+
+export default function UsersPage(): ReactNode {
+  return <PageHeader title={useTranslation().t('shell.nav.users')} />;
+}

@@ -1,0 +1,58 @@
+import { Box, Menu, Text, UnstyledButton } from '@mantine/core';
+import { languages, type User } from '@tenon/domain';
+import { LogoutCurve, TickCircle } from 'iconsax-reactjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { notifyFailure } from '../components/notify';
+import { PersonAvatar } from '../components/Person';
+import { chooseLanguage } from '../i18n/setup';
+import { signOut } from '../redux/signIn';
+import classes from './Shell.module.css';
+
+export function AccountMenu({
+  user,
+  organizationName,
+}: {
+  user: User;
+  organizationName?: string;
+}): ReactNode {
+  const { t, i18n } = useTranslation();
+  return (
+    <Menu position="top-start" width="target">
+      <Menu.Target>
+        <UnstyledButton className={classes.item} p={8}>
+          <PersonAvatar name={user.displayName} />
+          <Box miw={0}>
+            <Text inherit truncate c="white">
+              {user.displayName}
+            </Text>
+            <Text fz={12} truncate>
+              {organizationName}
+            </Text>
+          </Box>
+        </UnstyledButton>
+      </Menu.Target>
+      <Menu.Dropdown>
+        <Menu.Label>{t('shell.language')}</Menu.Label>
+        {languages.map((language) => (
+          <Menu.Item
+            key={language}
+            lang={language}
+            aria-current={language === i18n.language}
+            rightSection={language === i18n.language && <TickCircle size={16} aria-hidden />}
+            onClick={() => chooseLanguage(language)}
+          >
+            {t(`terms.language.${language}`)}
+          </Menu.Item>
+        ))}
+        <Menu.Divider />
+        <Menu.Item
+          leftSection={<LogoutCurve size={18} aria-hidden />}
+          onClick={() => signOut().catch(notifyFailure)}
+        >
+          {t('shell.signOut')}
+        </Menu.Item>
+      </Menu.Dropdown>
+    </Menu>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Navigate, Outlet, useLocation, type To } from 'react-router';
+import { ErrorState } from '../components/states';
+import { useSession } from '../redux/session';
+import { resumeSession } from '../redux/signIn';
+import { Shell } from './Shell';
+
+/** Sends a visitor to sign in, remembering the address that they asked for. */
+export function SignedInGate(): ReactNode {
+  const session = useSession();
+  const { pathname, search } = useLocation();
+  switch (session.status) {
+    case 'resuming':
+      return null;
+    case 'unreachable':
+      return <ErrorState error={session} onRetry={resumeSession} />;
+    case 'signedOut':
+      return <Navigate to="/sign-in" state={{ from: { pathname, search } }} replace />;
+    case 'signedIn':
+      return <Shell user={session.user} />;
+  }
+}
+
+export function SignedOutGate(): ReactNode {
+  const { status } = useSession();
+  const state = useLocation().state as { from?: To } | null;
+  if (status === 'resuming') return null;
+  return status === 'signedIn' ? <Navigate to={state?.from ?? '/'} replace /> : <Outlet />;
+}

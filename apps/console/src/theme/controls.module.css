@@ -1,0 +1,82 @@
+.button[data-variant='default'],
+.iconButton[data-variant='default'] {
+  border-color: transparent;
+}
+
+/* White on the canvas, and tinted on a card. */
+:global(.mantine-Paper-root) :is(.button, .iconButton)[data-variant='default'] {
+  background: var(--tenon-field);
+
+  &:hover {
+    background: var(--tenon-other-ground);
+  }
+}
+
+.inputWrapper[data-variant='default'] {
+  --input-bg: var(--tenon-field);
+  --input-bd: transparent;
+  --input-bd-focus: var(--tenon-accent-bright);
+
+  &[data-error] {
+    --input-bd: var(--tenon-late-ink);
+  }
+}
+
+.inputWrapper:not([data-size='xs']) {
+  --input-height-sm: 2.625rem;
+  --input-padding-y-sm: 0.55rem;
+}
+
+.input:focus-within {
+  box-shadow: 0 0 0 1px var(--input-bd);
+}
+
+.label {
+  margin-bottom: 0.375rem;
+  color: var(--tenon-secondary-text);
+  font-size: 0.75rem;
+  font-weight: 600;
+  letter-spacing: 0.02em;
+  text-transform: uppercase;
+}
+
+.note {
+  font-size: var(--mantine-font-size-xs);
+  line-height: 1.35;
+}
+
+.th {
+  color: var(--tenon-secondary-text);
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+
+.dialogTitle {
+  font-size: var(--mantine-h2-font-size);
+  font-weight: 700;
+  line-height: 1.3;
+  overflow-wrap: anywhere;
+}
+
+.title {
+  letter-spacing: -0.02em;
+  overflow-wrap: anywhere;
+}
+
+.segments {
+  background: var(--tenon-other-ground);
+}
+
+.segment {
+  font-weight: 600;
+
+  &:not([data-active]) {
+    color: var(--tenon-other-ink);
+  }
+}
+
+.day {
+  &[data-weekend]:not([data-selected], [data-disabled]) {
+    color: var(--tenon-secondary-text);
+  }
+}
