@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { layout } from '../theme/layout';
+
+export interface OverlayProps {
+  title: string;
+  /** Open, unless told otherwise. */
+  visible?: boolean;
+  onDismiss(): void;
+  children?: ReactNode;
+}
+
+/** Covers the app, holds the focus, keeps clear of the keyboard and closes on Android's back button. */
+export function Overlay({ title, visible = true, onDismiss, children }: OverlayProps): ReactNode {
+  const reducedMotion = useReducedMotion();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={reducedMotion ? 'none' : 'fade'}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,100 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { colors, sizes } from '@tenon/brand';
+import { use, useState, type ReactNode, type Ref } from 'react';
+import { RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEngine } from '../hooks/useServices';
+import { layout } from '../theme/layout';
+
+interface Props {
+  /** Stays at the top. */
+  header?: ReactNode;
+  /** Stays at the bottom: a `Footer`. */
+  footer?: ReactNode;
+  /** False for a screen that brings its own list, which then takes `useScrollProps`. */
+  scroll?: boolean;
+  /** Pulling down syncs. */
+  refreshable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  children?: ReactNode;
+}
+
+/** The frame of every screen. It keeps the content clear of notches, the keyboard and the tab pill. */
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  refreshable = false,
+  scrollRef,
+  children,
+}: Props): ReactNode {
+  const { top, left, right } = useSafeAreaInsets();
+  const scrollProps = useScrollProps({ refreshable });
+  return (
+    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      {header}
+      {scroll ? (
+        <KeyboardAwareScrollView {...scrollProps} ref={scrollRef} bottomOffset={48} style={layout.fill}>
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={layout.fill}>{children}</View>
+      )}
+      {footer}
+    </View>
+  );
+}
+
+/** The white bar that holds a screen's main buttons. */
+export function Footer({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <View style={[styles.footer, { paddingBottom: Math.max(bottom, 12) }]}>{children}</View>;
+}
+
+type ScrollProps = Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl' | 'tabIndex'
+>;
+
+/** Gutters, room for the tab pill, and pull-to-refresh, for a scroll view or a list. */
+export function useScrollProps({ refreshable = true } = {}): ScrollProps {
+  const engine = useEngine();
+  const { bottom } = useSafeAreaInsets();
+  const underTabs = use(BottomTabBarHeightContext) !== undefined;
+  const [refreshing, setRefreshing] = useState(false);
+  const paddingBottom = Math.max(bottom, sizes.tabInset) + (underTabs ? sizes.tabPill + sizes.tabInset : 8);
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    await engine.account?.sync.now();
+    setRefreshing(false);
+  }
+
+  return {
+    contentContainerStyle: [styles.content, { paddingBottom }],
+    keyboardShouldPersistTaps: 'handled',
+    tabIndex: 0,
+    refreshControl: refreshable ? (
+      <RefreshControl
+        refreshing={refreshing}
+        onRefresh={refresh}
+        colors={[colors.accent]}
+        tintColor={colors.accent}
+      />
+    ) : undefined,
+  };
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: sizes.gutter, paddingTop: 4 },
+  footer: {
+    gap: 10,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,40 @@
+import { colors, tones, typeScale, type Tone } from '@tenon/brand';
+import type { ReactNode } from 'react';
+import type { TextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+import { fontOf, type FontWeight, type TextVariant } from '../theme/fonts';
+
+interface Props extends TextProps {
+  children: ReactNode;
+  variant?: TextVariant;
+  weight?: FontWeight;
+  size?: number;
+  /** Captions are muted unless told otherwise. */
+  muted?: boolean;
+  tone?: Tone;
+  color?: string;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  size = typeScale[variant].size,
+  muted = variant === 'caption',
+  tone,
+  color = tone && tones[tone].ink,
+  centered,
+  style,
+  ...props
+}: Props): ReactNode {
+  const look = {
+    color: color ?? (muted ? colors.secondaryText : colors.text),
+    lineHeight: Math.round(size * (size > 18 ? 1.22 : 1.38)),
+  };
+  return (
+    <PaperText
+      {...props}
+      style={[fontOf(variant, weight, size), look, centered && { textAlign: 'center' }, style]}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export { activities } from './activities';
+export { auth } from './auth';
+export { common } from './common';
+export { shell } from './shell';

@@ -1,0 +1,10 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+
+export function ActivityScreen(_: StaticScreenProps<{ activityId: string }>): ReactNode {
+  const { t } = useTranslation();
+  return <Screen header={<BackHeader title={t('shell.tabs.Activities')} />} />;
+}

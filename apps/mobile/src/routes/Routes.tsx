@@ -1,0 +1,59 @@
+import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../hooks/useAppSelector';
+import { ActivityScreen } from '../pages/activity/ActivityScreen';
+import { ApprenticesScreen } from '../pages/apprentices/ApprenticesScreen';
+import { SignInScreen } from '../pages/auth/SignInScreen';
+import { MessagesScreen } from '../pages/messages/MessagesScreen';
+import { ProfileScreen } from '../pages/profile/ProfileScreen';
+import { SyncScreen } from '../pages/sync/SyncScreen';
+import { selectMe } from '../redux/lookups';
+import { navigationTheme } from '../theme/themes';
+import { homeTabs } from './homeTabs';
+import { withBooklet } from './withBooklet';
+
+const useIsSignedIn = (): boolean => useAppSelector(({ session }) => session.status === 'signedIn');
+const useIsSignedOut = (): boolean => !useIsSignedIn();
+const useFollowsApprentices = (): boolean =>
+  useAppSelector((state) => selectMe(state)?.role !== 'apprentice');
+
+// The app opens on the first screen whose conditions hold.
+const rootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  groups: {
+    signedOut: {
+      if: useIsSignedOut,
+      screens: {
+        SignIn: SignInScreen,
+      },
+    },
+    signedIn: {
+      if: useIsSignedIn,
+      screens: {
+        Apprentices: { if: useFollowsApprentices, screen: ApprenticesScreen },
+        Home: homeTabs,
+        Activity: ActivityScreen,
+        Messages: withBooklet(MessagesScreen),
+        OwnProfile: ProfileScreen,
+        Sync: SyncScreen,
+      },
+    },
+  },
+});
+
+type Screens = StaticParamList<typeof rootStack>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- This is how React Navigation learns the routes. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Screens {}
+  }
+}
+/* eslint-enable */
+
+const Navigation = createStaticNavigation(rootStack);
+
+export function Routes(): ReactNode {
+  return <Navigation theme={navigationTheme} documentTitle={{ enabled: false }} />;
+}

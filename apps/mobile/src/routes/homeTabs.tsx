@@ -1,0 +1,18 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ActivitiesScreen } from '../pages/activities/ActivitiesScreen';
+import { CalendarScreen } from '../pages/calendar/CalendarScreen';
+import { ProfileScreen } from '../pages/profile/ProfileScreen';
+import { SkillsScreen } from '../pages/skills/SkillsScreen';
+import { TabBar } from './TabBar';
+import { withBooklet } from './withBooklet';
+
+export const homeTabs = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: {
+    Activities: ActivitiesScreen,
+    Skills: withBooklet(SkillsScreen),
+    Calendar: withBooklet(CalendarScreen),
+    Profile: ProfileScreen,
+  },
+});

@@ -1,0 +1,24 @@
+import Book1 from 'iconsax-react-nativejs/dist/esm/Book1';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../components/EmptyState';
+import { AfterFirstSync } from '../components/FirstSync';
+import { Screen } from '../components/Screen';
+import { useBooklet } from '../hooks/useBooklet';
+import type { Booklet } from '../redux/booklets';
+
+/** Hands a screen the chosen booklet, and starts it afresh when another is chosen. */
+export function withBooklet(BookletScreen: ComponentType<{ booklet: Booklet }>): () => ReactNode {
+  return function WithBooklet() {
+    const { t } = useTranslation();
+    const booklet = useBooklet();
+    if (booklet) return <BookletScreen key={booklet.enrollment.id} booklet={booklet} />;
+    return (
+      <Screen refreshable>
+        <AfterFirstSync>
+          <EmptyState icon={Book1} title={t('shell.noBooklet.title')} hint={t('shell.noBooklet.hint')} />
+        </AfterFirstSync>
+      </Screen>
+    );
+  };
+}

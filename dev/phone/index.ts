@@ -1,0 +1,7 @@
+import '@expo/metro-runtime';
+import { createApp } from '@tenon/mobile';
+import { registerRootComponent } from 'expo';
+import { browserDevice } from './browserDevice';
+import './phoneFrame.css';
+
+registerRootComponent(createApp(browserDevice));
