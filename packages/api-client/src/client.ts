@@ -32,11 +32,15 @@ export interface ApiClient {
   callAnonymously: Call;
   /** For what cannot go through `call`: pictures and the live socket. */
   accessToken(): Promise<string>;
+  /** For when the user changes: no call made so far will use the next one's tokens, replace them or sign them out. */
+  abandonCalls(): void;
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const http = axios.create({ baseURL: options.baseUrl, timeout: timeoutMs });
-  let renewal: Promise<string> | undefined;
+  let session: { abandoning: AbortController; renewal?: Promise<string> } = {
+    abandoning: new AbortController(),
+  };
 
   const callAnonymously: Call = async (request, schema) => {
     const { data } = await http.request(request).catch((error: unknown) => Promise.reject(toApiError(error)));
@@ -49,37 +53,44 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     return (await options.readTokens())?.accessToken ?? '';
   }
 
-  async function renew(refusedToken: string): Promise<string> {
+  async function renew(refusedToken: string, signal: AbortSignal): Promise<string> {
     const held = await options.readTokens();
     if (held && held.accessToken !== refusedToken) return held.accessToken;
     const url = options.refreshPath ?? '/auth/refresh';
     const data = { refreshToken: held?.refreshToken ?? '' };
-    const renewed = await callAnonymously({ method: 'POST', url, data }, heldTokensSchema);
-    await options.writeTokens(renewed);
+    const renewed = await callAnonymously({ method: 'POST', url, data, signal }, heldTokensSchema);
+    if (!signal.aborted) await options.writeTokens(renewed);
     return renewed.accessToken;
   }
 
   const call: Call = async (request, schema) => {
-    const callWith = (token: string) =>
-      callAnonymously(
-        { ...request, headers: { ...request.headers, Authorization: `Bearer ${token}` } },
-        schema,
-      );
+    const own = session;
+    const { signal } = own.abandoning;
+    function callWith(token: string) {
+      if (signal.aborted) throw new ApiError('unauthorized', 'This sign-in has ended.');
+      const headers = { ...request.headers, Authorization: `Bearer ${token}` };
+      return callAnonymously({ ...request, headers }, schema);
+    }
     try {
       const token = await accessToken();
       return await callWith(token).catch(async (error: unknown) => {
         if (!(error instanceof ApiError) || error.status !== 401 || error.code === 'invalid_credentials')
           throw error;
-        renewal ??= renew(token).finally(() => (renewal = undefined));
-        return callWith(await renewal);
+        own.renewal ??= renew(token, signal).finally(() => (own.renewal = undefined));
+        return callWith(await own.renewal);
       });
     } catch (error) {
       const code = failureCodeOf(error);
-      if (code === 'unauthorized' || code === 'user_disabled' || code === 'user_deleted')
-        options.onSessionEnd(code);
+      const ended = code === 'unauthorized' || code === 'user_disabled' || code === 'user_deleted';
+      if (ended && !signal.aborted) options.onSessionEnd(code);
       throw error;
     }
   };
 
-  return { http, call, callAnonymously, accessToken };
+  function abandonCalls(): void {
+    session.abandoning.abort();
+    session = { abandoning: new AbortController() };
+  }
+
+  return { http, call, callAnonymously, accessToken, abandonCalls };
 }

@@ -1,4 +1,4 @@
-import { errorBodySchema, type ErrorCode } from '@tenon/domain';
+import { errorBodySchema, errorStatuses, type ErrorCode } from '@tenon/domain';
 import { isAxiosError } from 'axios';
 
 /** The API's own codes, and two for when it did not answer: nothing came, or something else did. */
@@ -20,6 +20,11 @@ export function failureCodeOf(error: unknown): FailureCode {
   return error instanceof ApiError ? error.code : 'internal_error';
 }
 
+/** The request itself is at fault, so sending it again as it is would not help. */
+export function isUnacceptable(error: unknown): boolean {
+  return ['too_large', 'invalid_request', 'unsupported_media_type'].includes(failureCodeOf(error));
+}
+
 export function toApiError(error: unknown): unknown {
   if (!isAxiosError(error)) return error;
   if (!error.response) return new ApiError('no_network', error.message);
@@ -27,8 +32,9 @@ export function toApiError(error: unknown): unknown {
   const retryAfter = Number(headers['retry-after']) || undefined;
   const body = errorBodySchema.safeParse(data).data;
   // A Wi-Fi login page can answer 401 or 403 too, so only our own error body is believed.
+  // A size limit, though, is as real when a proxy sets it.
   return new ApiError(
-    (body?.error as ErrorCode) ?? 'bad_reply',
+    (body?.error as ErrorCode) ?? (status === errorStatuses.too_large ? 'too_large' : 'bad_reply'),
     body?.message ?? error.message,
     status,
     retryAfter,

@@ -1,4 +1,4 @@
-import { liveHeartbeatMs, type LiveSignal } from '@tenon/domain';
+import { liveHeartbeatMs, liveRefusalCode, type LiveSignal } from '@tenon/domain';
 import type { ApiClient } from './client';
 import { retryDelayMs } from './retry';
 
@@ -40,7 +40,11 @@ export function watchLive(api: ApiClient, onChanged: () => void): () => void {
       if (data === 'changed') onChanged();
     };
     opened.onerror = () => opened.close();
-    opened.onclose = reconnectLater;
+    opened.onclose = ({ code }: { code?: number }) => {
+      reconnectLater();
+      // The token was refused. Fetching renews it in time for the next attempt, or ends the session.
+      if (code === liveRefusalCode) onChanged();
+    };
     expectHeartbeat();
   }
 

@@ -30,8 +30,8 @@ export function selectMe(state: AppState): User | null {
   return session.status === 'signedIn' ? (selectUsersById(state).get(session.user.id) ?? session.user) : null;
 }
 
-export const selectAuthor = createSelector([(state: AppState) => state.session], (session): Author | null =>
-  session.status === 'signedIn'
-    ? { userId: session.user.id, role: session.user.role as BookletRole, deviceId: session.deviceId }
-    : null,
+export const selectAuthor = createSelector(
+  [(state: AppState) => state.session, (state: AppState) => selectMe(state)?.role as BookletRole],
+  (session, role): Author | null =>
+    session.status === 'signedIn' ? { userId: session.user.id, role, deviceId: session.deviceId } : null,
 );

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PendingChange } from '../sync/outbox/pendingChange';
+import type { Amendment, PendingChange } from '../sync/outbox/pendingChange';
 import { accountOpened } from './session';
 
 interface OutboxState {
@@ -19,6 +19,9 @@ export const { reducer: outboxReducer, actions: outboxActions } = createSlice({
     put({ changes }, { payload: change }: PayloadAction<PendingChange>) {
       const index = changes.findLastIndex(({ clientId }) => clientId === change.clientId);
       changes[index === -1 ? changes.length : index] = change;
+    },
+    amended({ changes }, { payload: amendments }: PayloadAction<Record<string, Amendment>>) {
+      for (const change of changes) Object.assign(change, amendments[change.clientId]);
     },
     removed(state, { payload: clientIds }: PayloadAction<string[]>) {
       state.changes = state.changes.filter(({ clientId }) => !clientIds.includes(clientId));

@@ -1,12 +1,14 @@
 import type { ApiClient } from '@tenon/api-client';
-import type { BookletRole, User } from '@tenon/domain';
+import type { User } from '@tenon/domain';
 import type { DeviceStorage, KeyValueStore } from '../infrastructure/storage';
 import { accountOpened } from '../redux/session';
 import type { AppStore } from '../redux/store';
 import { CacheStore } from './cache/cacheStore';
 import { emptyFolder, folder } from './folder';
 import { NoteStore } from './notes';
+import { KeptPhotos } from './outbox/keptPhotos';
 import { Outbox } from './outbox/outbox';
+import { photoIdsOf } from './outbox/pendingChange';
 import { SyncLoop } from './syncLoop';
 import { Writes } from './writes';
 
@@ -40,18 +42,26 @@ function withPriorityOver(cacheStore: CacheStore, storage: KeyValueStore): KeyVa
   };
 }
 
+export async function wipeAccount(userId: string, { storage, photoFiles }: DeviceStorage): Promise<void> {
+  const home = folder(storage, userId);
+  await new KeptPhotos(folder(home, 'photos'), photoFiles).removeAllBut([]);
+  await emptyFolder(home);
+}
+
 /** Reads an account from storage. `show` puts it on screen. */
 export async function loadAccount(user: User, options: AccountOptions): Promise<Account & { show(): void }> {
   const { store, photoFiles, deviceId } = options;
   const home = folder(options.storage, user.id);
   const cacheStore = new CacheStore(folder(home, 'cache'), options.newId);
   const ownWork = withPriorityOver(cacheStore, home);
-  const outbox = new Outbox(store, folder(ownWork, 'queue'), photoFiles);
+  const keptPhotos = new KeptPhotos(folder(ownWork, 'photos'), photoFiles);
+  const outbox = new Outbox(store, folder(ownWork, 'queue'), keptPhotos);
   const notes = new NoteStore(store, folder(ownWork, 'notes'));
-  const author = { userId: user.id, role: user.role as BookletRole, deviceId };
-  const workspace = { ...options, author, outbox, cacheStore, notes };
+  const workspace = { ...options, userId: user.id, outbox, keptPhotos, cacheStore, notes };
   const sync = new SyncLoop(workspace);
   const [queue, storedNotes, cache] = await Promise.all([outbox.read(), notes.read(), cacheStore.load()]);
+  // Tidying can wait for the next start if it fails.
+  await keptPhotos.removeAllBut(queue.changes.flatMap(photoIdsOf)).catch(() => undefined);
 
   return {
     writes: new Writes(workspace, (urgency) => sync.afterWrite(urgency)),
@@ -64,10 +74,11 @@ export async function loadAccount(user: User, options: AccountOptions): Promise<
     },
     async close(unsentWork) {
       await sync.stop();
+      await notes.close();
       await cacheStore.evict();
       if (unsentWork === 'keep') return outbox.flush();
       await outbox.remove(outbox.changes.map(({ clientId }) => clientId));
-      await emptyFolder(home);
+      await wipeAccount(user.id, options);
     },
   };
 }

@@ -1,18 +1,16 @@
-import type { Answer, AnswerConflict } from '@tenon/domain';
 import { Mutex } from 'async-mutex';
 import type { KeyValueStore } from '../infrastructure/storage';
 import { notesChanged } from '../redux/notes';
 import type { AppStore } from '../redux/store';
 import { parseStored, readFolder } from './folder';
-import type { Subject } from './outbox/pendingChange';
 
-/** A change of ours that met another device's answers. It stays until the user has looked at it. */
-export interface ConflictNotice {
-  clientId: string;
+/**
+ * A change of ours that met another device's answers. It stays until the user has looked at it.
+ * Those answers are read from the activity's timeline, so that they leave the phone with their booklet.
+ */
+interface ConflictNotice {
   activityId: string;
-  subject: Subject;
   editedAt: string;
-  answers: (AnswerConflict & { ownAnswer: Answer | null })[];
 }
 
 /** What an account keeps on this phone alone. */
@@ -35,6 +33,7 @@ export interface Notes {
 
 export class NoteStore {
   private readonly turn = new Mutex();
+  private closed = false;
 
   constructor(
     private readonly store: AppStore,
@@ -51,8 +50,15 @@ export class NoteStore {
   }
 
   /** It shows at once, and the promise settles when it is stored. */
-  set<Name extends keyof Notes>(name: Name, value: Notes[Name]): Promise<void> {
+  async set<Name extends keyof Notes>(name: Name, value: Notes[Name]): Promise<void> {
+    if (this.closed) return;
     this.store.dispatch(notesChanged({ [name]: value }));
-    return this.turn.runExclusive(() => this.storage.setItem(name, JSON.stringify(value)));
+    await this.turn.runExclusive(() => this.storage.setItem(name, JSON.stringify(value)));
+  }
+
+  /** Screens that save as they close must not write into an account that has been wiped. */
+  close(): Promise<void> {
+    this.closed = true;
+    return this.turn.waitForUnlock();
   }
 }

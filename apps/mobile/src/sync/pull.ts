@@ -2,6 +2,7 @@ import { syncResponseSchema, type SyncResponse } from '@tenon/domain';
 import { cacheReplaced } from '../redux/cache';
 import { syncStatusChanged } from '../redux/syncStatus';
 import { absorbPage } from './cache/absorb';
+import type { Cache } from './cache/cache';
 import type { Workspace } from './workspace';
 
 // This much tells our reply from a Wi-Fi login page. Checking each record too would slow a first sync.
@@ -9,7 +10,7 @@ const pageSchema = syncResponseSchema.pick({ cursor: true, more: true, reset: tr
 
 /** Fetches pages until there are no more. Each is stored with its cursor, so a cut pull resumes. */
 export async function pull(
-  { api, store, cacheStore, notes, author }: Workspace,
+  { api, store, cacheStore, notes, outbox, userId }: Workspace,
   signal: AbortSignal,
 ): Promise<void> {
   for (let more = true; more;) {
@@ -20,10 +21,24 @@ export async function pull(
     );
     more = page.more;
     if (page.cursor === cache.cursor && !more) return;
-    if (page.reset) await notes.set('serverRestored', true);
-    const absorbed = absorbPage(cache, page, author.userId);
+    if (page.reset) {
+      await notes.set('serverRestored', true);
+      // The revisions that the queue began from may be among those lost, and their numbers given out again.
+      await outbox.amend(() => ({ baseRev: 0 }));
+    }
+    const erased = erasedBooklets(cache, page);
+    await outbox.amend(
+      ({ subject }) => erased.has(subject.enrollmentId) && { subject: { ...subject, apprenticeName: '' } },
+    );
+    const absorbed = absorbPage(cache, page, userId);
     await cacheStore.save(absorbed);
     store.dispatch(cacheReplaced(absorbed));
     store.dispatch(syncStatusChanged({ pullProgress: page.progress ?? null }));
   }
+}
+
+/** The booklets whose apprentice this page says was deleted, and whose name the queue may no longer hold. */
+function erasedBooklets({ enrollments }: Cache, { users = [] }: SyncResponse): Set<string> {
+  const deleted = new Set(users.filter((user) => user.deleted).map(({ id }) => id));
+  return new Set(enrollments.filter(({ apprenticeId }) => deleted.has(apprenticeId)).map(({ id }) => id));
 }

@@ -1,18 +1,20 @@
 import { failureCodeOf, retryDelayMs } from '@tenon/api-client';
 import { syncStatusChanged } from '../redux/syncStatus';
-import { photoIdsOf, type PendingChange } from './outbox/pendingChange';
+import { attemptsBeforeAlarm, type Amendment, type PendingChange } from './outbox/pendingChange';
+import { PhotoUploads } from './photoUploads';
 import { pull } from './pull';
-import { Pusher } from './push';
+import { Push } from './push';
 import type { Workspace } from './workspace';
 
 const typingPauseMs = 2_000;
-const pollMs = 30_000;
+/** With the time that a sync takes, a change shows within 30 s where WebSockets are blocked. */
+const pollMs = 28_000;
 
 type Timer = ReturnType<typeof setTimeout>;
 
 /** Runs one sync at a time. Once started, it also runs after each write, on a timer, and again after a failure. */
 export class SyncLoop {
-  private readonly pusher: Pusher;
+  private readonly uploads: PhotoUploads;
   private readonly stopping = new AbortController();
   private running: Promise<boolean> = Promise.resolve(true);
   private upcoming: Promise<boolean> | undefined;
@@ -21,7 +23,7 @@ export class SyncLoop {
   private typing: Timer | undefined;
 
   constructor(private readonly workspace: Workspace) {
-    this.pusher = new Pusher(workspace);
+    this.uploads = new PhotoUploads(workspace);
   }
 
   start(): void {
@@ -56,35 +58,52 @@ export class SyncLoop {
   }
 
   private async run(): Promise<boolean> {
-    const { store } = this.workspace;
+    const { store, outbox } = this.workspace;
     if (this.stopping.signal.aborted) return false;
     clearTimeout(this.nextRun);
     store.dispatch(syncStatusChanged({ syncing: true }));
     const lastFailure = await this.exchange().then(() => null, failureCodeOf);
+    if (this.stopping.signal.aborted) return false;
 
     const status = store.getState().syncStatus;
     // The system's "offline" can stick, so a sync that works overrules it.
     const offline = status.offline && lastFailure === 'no_network';
-    const failures = lastFailure ? status.failures + Number(!offline) : 0;
+    const failed = lastFailure !== null && !offline;
+    const failures = lastFailure ? status.failures + Number(failed) : 0;
     store.dispatch(syncStatusChanged({ syncing: false, offline, failures, lastFailure, photoUpload: null }));
-    if (this.started) {
-      this.nextRun = setTimeout(() => this.now(), lastFailure && !offline ? retryDelayMs(failures) : pollMs);
-    }
+    if (this.started) this.nextRun = setTimeout(() => this.now(), failed ? retryDelayMs(failures) : pollMs);
+    if (failed) await outbox.amend(countFailure).catch(() => undefined);
     return !lastFailure;
   }
 
   private async exchange(): Promise<void> {
-    const { outbox, notes, now } = this.workspace;
+    const { store, outbox, notes, now } = this.workspace;
     const { signal } = this.stopping;
-    const beingTyped = ({ clientId }: PendingChange): boolean =>
-      this.typing !== undefined && outbox.drafts.has(clientId);
-    // Photos go last, so that on a signal too weak for them, words still travel both ways.
-    await this.pusher.push((change) => beingTyped(change) || photoIdsOf(change).length > 0, signal);
+    const push = new Push(this.workspace, this.uploads, signal);
+    const { offline, lastFailure } = store.getState().syncStatus;
+    const beingTyped = (change: PendingChange): boolean =>
+      this.typing !== undefined && outbox.isDraft(change);
+    // A draft that may have been sent takes no more edits, so in a cellar each pause would lengthen the queue.
+    const inDoubt = (change: PendingChange): boolean =>
+      (offline || lastFailure !== null) && outbox.isDraft(change);
+
+    await push
+      .words((change) => beingTyped(change) || inDoubt(change))
+      .catch(async (error: unknown) => {
+        // A server that cannot take our changes may still have other people's.
+        if (failureCodeOf(error) === 'internal_error') await pull(this.workspace, signal);
+        throw error;
+      });
     await pull(this.workspace, signal);
-    const recordsWithPhotos = new Set(
-      outbox.changes.filter((change) => photoIdsOf(change).length > 0).map(({ recordId }) => recordId),
-    );
-    await this.pusher.push((change) => beingTyped(change) || !recordsWithPhotos.has(change.recordId), signal);
-    await notes.set('lastSyncAt', now().toISOString());
+    await push.words(beingTyped);
+    // Photos go last, so that on a signal too weak for them, words still travel both ways.
+    await push.photos(beingTyped);
+    // On a full disk, the sync has worked all the same.
+    await notes.set('lastSyncAt', now().toISOString()).catch(() => undefined);
   }
+}
+
+/** Kept with each change, so that the banner outlasts a restart. Past the alarm, more would only wear the disk. */
+function countFailure({ rejection, attempts }: PendingChange): Amendment | false {
+  return !rejection && attempts < attemptsBeforeAlarm && { attempts: attempts + 1 };
 }

@@ -9,7 +9,7 @@ import {
   type RejectionReason,
 } from '@tenon/domain';
 import { selectActivityView, selectBooklet, type ActivityView } from '../redux/booklets';
-import { selectSkillsById } from '../redux/lookups';
+import { selectAuthor, selectSkillsById } from '../redux/lookups';
 import type { Workspace } from './workspace';
 import { batchLength } from './outbox/nextBatch';
 import {
@@ -42,15 +42,25 @@ export class Writes {
   async answer(activityId: string, edits: AnswerEdits): Promise<void> {
     const { outbox } = this.workspace;
     const view = this.viewOf(activityId);
-    const last = outbox.changes.findLast(({ recordId }) => recordId === activityId);
-    const draft = last && this.canJoin(last, view, edits) ? last : undefined;
+    const baseRev = revisionSeen(view, edits);
+    const last = view.pending.at(-1);
+    const draft = last?.baseRev === baseRev && this.canJoin(last, edits) ? last : undefined;
     const answers = { ...(draft && editsOf(draft)), ...edits };
-    const fresh = this.activityChange(view, { action: 'save', answers }, view.activity.rev);
-    const change = draft ? { ...fresh, clientId: draft.clientId, position: draft.position } : fresh;
+    const fresh = this.activityChange(view, { action: 'save', answers }, baseRev);
+    const change = draft
+      ? { ...fresh, clientId: draft.clientId, position: draft.position, attempts: draft.attempts }
+      : fresh;
 
-    outbox.drafts.add(change.clientId);
+    outbox.drafts.set(activityId, change.clientId);
     await this.queue(change, 'afterPause');
-    if (draft) await outbox.releasePhotos(photoIdsOf(draft));
+    if (draft) await outbox.releasePhotos(photoIdsOf(draft).filter((id) => !photoIdsOf(change).includes(id)));
+  }
+
+  /** Answers a photo question with a JPEG that is still at a temporary address. */
+  async attachPhoto(activityId: string, questionId: string, temporaryUri: string): Promise<void> {
+    const fileId = this.workspace.newId();
+    await this.workspace.keptPhotos.keep(fileId, temporaryUri);
+    await this.answer(activityId, { [questionId]: fileId });
   }
 
   /** `seenRev` is the activity's `rev` as it was on screen when the user decided. */
@@ -60,7 +70,9 @@ export class Writes {
     seenRev: number,
     comment?: string,
   ): Promise<void> {
-    await this.queue(this.activityChange(this.viewOf(activityId), { action, comment }, seenRev), 'now');
+    const change = this.activityChange(this.viewOf(activityId), { action, comment }, seenRev);
+    this.workspace.outbox.drafts.delete(activityId);
+    await this.queue(change, 'now');
   }
 
   async rate(rating: Omit<RatingPayload, 'ratedAt'>): Promise<void> {
@@ -86,23 +98,28 @@ export class Writes {
 
   /** Sends a rejected change again, with a fresh count of attempts. */
   async retry(clientId: string): Promise<void> {
-    const { outbox } = this.workspace;
-    const change = outbox.changes.find((queued) => queued.clientId === clientId);
-    if (!change) return;
-    await outbox.put({ ...change, attempts: 0, rejection: isCommand(change) ? undefined : change.rejection });
+    await this.workspace.outbox.amend(
+      (change) =>
+        change.clientId === clientId && {
+          attempts: 0,
+          rejection: isCommand(change) ? undefined : change.rejection,
+        },
+    );
     this.onWrite('now');
   }
 
-  /** Drops a rejected or damaged change for good. */
-  async discard(clientId: string): Promise<void> {
-    await this.workspace.outbox.remove([clientId]);
+  /** Drops rejected or damaged changes for good. */
+  async discard(...clientIds: string[]): Promise<void> {
+    await this.workspace.outbox.remove(clientIds);
     this.onWrite('now');
   }
 
-  dismissConflict(clientId: string): Promise<void> {
+  dismissConflicts(activityId: string): Promise<void> {
     const { notes } = this.workspace;
-    const { [clientId]: dismissed, ...conflicts } = notes.get('conflicts');
-    return notes.set('conflicts', conflicts);
+    const others = Object.entries(notes.get('conflicts')).filter(
+      ([, notice]) => notice.activityId !== activityId,
+    );
+    return notes.set('conflicts', Object.fromEntries(others));
   }
 
   private viewOf(activityId: string): ActivityView {
@@ -111,12 +128,10 @@ export class Writes {
     return view;
   }
 
-  private canJoin(change: PendingChange, { activity }: ActivityView, edits: AnswerEdits): boolean {
+  private canJoin(change: PendingChange, edits: AnswerEdits): boolean {
     return (
-      this.workspace.outbox.drafts.has(change.clientId) &&
-      // Once a pull has brought a newer revision, further edits begin from that one.
-      change.baseRev === activity.rev &&
-      JSON.stringify({ ...editsOf(change), ...edits }).length < batchLength / 3
+      this.workspace.outbox.isDraft(change) &&
+      JSON.stringify({ ...editsOf(change), ...edits }).length < batchLength / 2
     );
   }
 
@@ -125,7 +140,8 @@ export class Writes {
     payload: ActivityPayload,
     baseRev: number,
   ): PendingChange {
-    const { author, now } = this.workspace;
+    const { store, now } = this.workspace;
+    const author = selectAuthor(store.getState())!;
     const change = { clientId: '', baseRev, payload };
     const outcome = applyAction({ activity, template, change, author, at: now().toISOString() });
     if (outcome.status === 'rejected') throw new RefusedWrite(outcome.reason);
@@ -161,13 +177,22 @@ export class Writes {
     const stored = outbox.put(change);
     this.onWrite(urgency);
     await stored;
-    for (const earlier of rejected) {
-      if (isReplacedBy(earlier, change)) await outbox.remove([earlier.clientId]);
-      // The new change may be its remedy, and has to follow it, so it gets one more attempt.
-      else if (earlier.attempts >= attemptsBeforeAlarm)
-        await outbox.put({ ...earlier, attempts: attemptsBeforeAlarm - 1 });
-    }
+    if (rejected.length === 0) return;
+    await outbox.remove(rejected.filter((old) => isReplacedBy(old, change)).map(({ clientId }) => clientId));
+    // The new change may be a rejected save's remedy, and has to follow it, so that gets one more attempt.
+    await outbox.amend(
+      ({ recordId, rejection, attempts }) =>
+        recordId === change.recordId &&
+        rejection !== undefined && { attempts: Math.min(attempts, attemptsBeforeAlarm - 1) },
+    );
+    this.onWrite(urgency);
   }
+}
+
+/** A queued edit hides what a pull has since brought for its question, so the next edit begins where it did. */
+function revisionSeen({ activity, pending }: ActivityView, edits: AnswerEdits): number {
+  const hiding = pending.filter((change) => Object.keys(edits).some((id) => id in editsOf(change)));
+  return Math.min(activity.rev, ...hiding.map(({ baseRev }) => baseRev));
 }
 
 /** A rejected command gives way to whatever the user does next, but a reopening's comment only to another command. */

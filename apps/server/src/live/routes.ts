@@ -1,11 +1,9 @@
-import { liveHeartbeatMs, type LiveSignal } from '@tenon/domain';
+import { liveHeartbeatMs, liveRefusalCode, type LiveSignal } from '@tenon/domain';
 import { anyone } from '../auth/access';
 import { createIdentifier } from '../auth/callers';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { adminsOf, everyone } from './nudges';
-
-const policyViolation = 1008;
 
 /** A WebSocket whose first message is an access token, since a browser cannot give it a header. */
 export function liveRoutes(api: Api, services: Services): void {
@@ -13,7 +11,7 @@ export function liveRoutes(api: Api, services: Services): void {
 
   api.get('/live', { websocket: true, config: anyone, schema: { hide: true } }, (socket) => {
     const signal = (word: LiveSignal): void => socket.send(word);
-    const refuse = (): void => socket.close(policyViolation);
+    const refuse = (): void => socket.close(liveRefusalCode);
     let accessToken = '';
 
     // Checking the token at each beat ends the sockets of those who have signed out or been disabled.

@@ -12,7 +12,7 @@ const lastSyncPrecisionMs = 10 * 60_000;
 export async function pull(services: Services, caller: Caller, since: string): Promise<SyncResponse> {
   await noteSync(services, caller);
   const cursor = decodeCursor(since);
-  if (cursor && !cursor.paging && cursor.upTo.tag === caller.latestTag) {
+  if (cursor && !cursor.paging && !cursor.wrote && cursor.upTo.tag === caller.latestTag) {
     return { cursor: since, more: false, reset: false };
   }
   return pullFrom(services, caller, cursor, since !== '' && !cursor);
@@ -33,8 +33,9 @@ async function pullFrom(
 
   const upTo = cursor?.paging ? cursor.upTo : latest;
   const since = cursor?.paging?.since ?? cursor?.upTo.value ?? 0;
+  const wrote = cursor?.paging && cursor.wrote;
   return {
-    cursor: encodeCursor({ upTo, paging: stop ? { since, after: stop.position } : undefined }),
+    cursor: encodeCursor({ upTo, paging: stop ? { since, after: stop.position } : undefined, wrote }),
     // What changed between the pages is still to come.
     more: stop !== null || upTo.value < latest.value,
     reset,

@@ -16,7 +16,7 @@ import { selectList } from '../db/columns';
 import type { Db } from '../db/connect';
 import { prepared } from '../db/prepared';
 import { frameworkSelectList } from '../frameworks/read';
-import type { Cursor, Mark, Position } from './cursor';
+import { lastSeen, type Cursor, type Mark, type Position } from './cursor';
 
 const rowsPerPage = 4_000;
 const lowestId = '00000000-0000-0000-0000-000000000000';
@@ -151,6 +151,7 @@ export async function readPage(db: Db, caller: Caller, cursor: Cursor | undefine
   const [since, ceiling] = paging ? [paging.since, upTo.value] : [upTo.value, Number.MAX_SAFE_INTEGER];
   const after = paging?.after ?? { enrollmentId: lowestId, stamp: 0, id: lowestId };
   const position = [after.enrollmentId, after.stamp, after.id];
+  const seen = cursor ? lastSeen(cursor) : upTo;
   const rows = await pullPage(
     db,
     caller.userId,
@@ -159,8 +160,8 @@ export async function readPage(db: Db, caller: Caller, cursor: Cursor | undefine
     ceiling,
     !paging,
     ...position,
-    upTo.value,
-    upTo.tag,
+    seen.value,
+    seen.tag,
   );
   return rows[0]!;
 }

@@ -1,22 +1,32 @@
-import { settleChanges, type ChangeResult } from '@tenon/domain';
+import { settleChanges, type ChangesResponse } from '@tenon/domain';
 import type { Services } from '../services';
+import { encodeCursor } from './cursor';
 import { changesPerCommit, readLedger, type Delivery } from './readLedger';
 import { storeChanges } from './storeChanges';
 
 interface Waiting extends Delivery {
-  resolve(results: ChangeResult[]): void;
+  resolve(reply: ChangesResponse): void;
   reject(error: unknown): void;
 }
 
 /** Takes the lock, reads all, runs the rules in memory and writes all. */
-function commit(services: Services, orgId: string, deliveries: Delivery[]): Promise<ChangeResult[][]> {
+function commit(services: Services, orgId: string, deliveries: Delivery[]): Promise<ChangesResponse[]> {
   return services.writeSynced(orgId, async (write) => {
     const ledger = await readLedger(write, deliveries, services.now().toISOString());
-    const settled = deliveries.map(({ author, changes }) => settleChanges(ledger, author, changes));
+    const settled = deliveries.map(({ author, changes, cursor }) => {
+      // Revisions that a restored backup lacks say nothing of what their author has seen of this one.
+      const restored = cursor && !ledger.knows(cursor);
+      const based = restored ? changes.map((change) => ({ ...change, baseRev: 0 })) : changes;
+      return { ...settleChanges(ledger, author, based), cursor: restored ? undefined : cursor };
+    });
     const applied = settled.flatMap((delivery) => delivery.applied);
     await storeChanges(write, applied);
     write.concerns(applied.flatMap(({ record }) => ledger.membersOf(record.enrollmentId)));
-    return settled.map(({ results }) => results);
+    const wrote = { value: write.stamp, tag: write.tag };
+    return settled.map(({ results, cursor }) => ({
+      results,
+      cursor: cursor && encodeCursor({ ...cursor, wrote }),
+    }));
   });
 }
 
@@ -29,7 +39,7 @@ function takeOneCommit(line: Waiting[]): Waiting[] {
 /** Requests that arrive while their organization is committing share its next transaction. */
 export function createPusher(
   services: Services,
-): (orgId: string, delivery: Delivery) => Promise<ChangeResult[]> {
+): (orgId: string, delivery: Delivery) => Promise<ChangesResponse> {
   const lines = new Map<string, Waiting[]>();
 
   async function serve(orgId: string, line: Waiting[]): Promise<void> {
@@ -37,7 +47,7 @@ export function createPusher(
     while (line.length > 0) {
       const served = takeOneCommit(line);
       await commit(services, orgId, served).then(
-        (results) => served.forEach(({ resolve }, index) => resolve(results[index]!)),
+        (replies) => served.forEach(({ resolve }, index) => resolve(replies[index]!)),
         (error) => served.forEach(({ reject }) => reject(error)),
       );
     }

@@ -14,6 +14,7 @@ import { selectList } from '../db/columns';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { loadTemplates } from '../templates/versions';
+import { lastSeen, type Cursor } from './cursor';
 import type { SyncedWrite } from './writeSynced';
 
 /** The most changes that one transaction settles, which leaves each stamp its own range of sequence numbers. */
@@ -23,6 +24,7 @@ export const changesPerCommit = 2_000;
 export interface Delivery {
   author: Author;
   changes: CheckedChange[];
+  cursor?: Cursor;
 }
 
 interface LedgerRows {
@@ -33,6 +35,7 @@ interface LedgerRows {
   members: { enrollmentId: string; userIds: string[] }[];
   skills: { id: string }[];
   photos: { id: string; activityId: string }[];
+  marks: { tag: string }[];
 }
 
 const queries: Record<keyof LedgerRows, string> = {
@@ -48,6 +51,7 @@ const queries: Record<keyof LedgerRows, string> = {
     group by enrollment_id`,
   skills: `select id from skills where id = any($7) and org_id = $1`,
   photos: `select id, activity_id as "activityId" from files where activity_id = any($2)`,
+  marks: `select tag from sync_tags where org_id = $1 and value = any($8)`,
 };
 
 const readRows = prepared<LedgerRows>(
@@ -88,8 +92,9 @@ export async function readLedger(
   { db, orgId, stamp }: SyncedWrite,
   deliveries: Delivery[],
   at: string,
-): Promise<Ledger & { membersOf(enrollmentId: string): string[] }> {
-  const rows = (await readRows(db, orgId, ...idsNamedBy(deliveries)))[0]!;
+): Promise<Ledger & { membersOf(enrollmentId: string): string[]; knows(cursor: Cursor): boolean }> {
+  const seen = deliveries.flatMap(({ cursor }) => (cursor ? lastSeen(cursor).value : []));
+  const rows = (await readRows(db, orgId, ...idsNamedBy(deliveries), seen))[0]!;
   const members = new Map(rows.members.map(({ enrollmentId, userIds }) => [enrollmentId, userIds]));
   const membersOf = (enrollmentId: string): string[] => members.get(enrollmentId) ?? [];
   const skillIds = new Set(rows.skills.map(({ id }) => id));
@@ -103,6 +108,7 @@ export async function readLedger(
     ),
     templateOf: await loadTemplates(db, rows.activities),
     membersOf,
+    knows: (cursor) => rows.marks.some(({ tag }) => tag === lastSeen(cursor).tag),
     isMember: (userId, enrollmentId) => membersOf(enrollmentId).includes(userId),
     hasSkill: (skillId) => skillIds.has(skillId),
     hasPhoto: (activityId, fileId) => photos.get(fileId) === activityId,

@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { bookletMembers } from '../auth/access';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
+import { decodeCursor } from './cursor';
 import { pull } from './pull';
 import { createPusher } from './push';
 
@@ -43,10 +44,11 @@ export function syncRoutes(api: Api, services: Services): void {
         response: { 200: changesResponseSchema },
       },
     },
-    async ({ caller, body }) => {
+    ({ caller, body }) => {
       const { userId, role, sessionId, orgId } = caller;
       const author = { userId, role: role as BookletRole, deviceId: body.deviceId ?? sessionId };
-      return { results: await push(orgId, { author, changes: checkChanges(body) }) };
+      const cursor = body.cursor ? decodeCursor(body.cursor) : undefined;
+      return push(orgId, { author, changes: checkChanges(body), cursor });
     },
   );
 }

@@ -4,6 +4,7 @@ import type { OrgScope } from '../db/owned';
 import { prepared } from '../db/prepared';
 import { Refusal } from '../http/refusal';
 import { adminsOf, type Nudges } from '../live/nudges';
+import type { Mark } from './cursor';
 
 const longestWaitMs = 10_000;
 
@@ -11,6 +12,8 @@ const longestWaitMs = 10_000;
 export interface SyncedWrite extends OrgScope {
   /** Goes on every row that this write changes. */
   stamp: number;
+  /** Tells this write from one that gets the same stamp after a backup is restored. */
+  tag: string;
   /** Wakes only these users' phones, and the admins. A write that names nobody wakes the whole organization. */
   concerns(userIds: Iterable<string>): void;
 }
@@ -21,12 +24,12 @@ export type WriteSynced = <Result>(
 ) => Promise<Result>;
 
 // The row stays locked until commit, so stamps become visible in order and a pull can skip none.
-const raiseCounter = prepared<{ value: number }>(
+const raiseCounter = prepared<Mark>(
   'raiseCounter',
   `with raised as (
      update sync_counters set value = value + 1, tag = gen_random_uuid() where org_id = $1 returning *
    )
-   insert into sync_tags (org_id, value, tag) select org_id, value, tag from raised returning value`,
+   insert into sync_tags (org_id, value, tag) select org_id, value, tag from raised returning value, tag`,
 );
 
 /** Makes the one function through which all data that phones sync is written. */
@@ -48,7 +51,7 @@ export function createSyncedWriter(db: Db, nudges: Nudges): WriteSynced {
       db.transaction().execute(async (trx) => {
         const [counter] = await raiseCounter(trx, orgId);
         if (!counter) throw new Refusal('not_found', 'There is no such organization.');
-        return work({ db: trx, orgId, stamp: counter.value, concerns });
+        return work({ db: trx, orgId, stamp: counter.value, tag: counter.tag, concerns });
       }),
     );
     nudges.send([adminsOf(orgId), ...(concerned ?? [orgId])]);

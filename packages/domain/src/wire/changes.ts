@@ -46,6 +46,8 @@ export const changesRequestSchema = z.object({
     .array(z.object({ ...changeFields, entity: z.string(), payload: z.unknown() }))
     .max(limits.changesPerRequest),
   deviceId: tokenSchema.optional(),
+  /** The cursor of the copy that these changes were made on. */
+  cursor: z.string().optional(),
 });
 export type ChangesRequest = z.infer<typeof changesRequestSchema>;
 
@@ -77,7 +79,11 @@ export const changeResultSchema = z.object({
 });
 export type ChangeResult = z.infer<typeof changeResultSchema>;
 
-export const changesResponseSchema = z.object({ results: z.array(changeResultSchema) });
+export const changesResponseSchema = z.object({
+  results: z.array(changeResultSchema),
+  /** Replaces the cursor that was sent, so that the next pull notices if a restored backup lacks these changes. */
+  cursor: z.string().optional(),
+});
 export type ChangesResponse = z.infer<typeof changesResponseSchema>;
 
 export const uploadedFileSchema = z.object({ fileId: idSchema });

@@ -39,3 +39,5 @@ export type SyncResponse = z.infer<typeof syncResponseSchema>;
 /** All that the server says on the live socket. */
 export type LiveSignal = 'changed' | 'alive';
 export const liveHeartbeatMs = 25_000;
+/** The socket closes with this code, "policy violation", when its token is not accepted. */
+export const liveRefusalCode = 1008;

@@ -1,16 +1,19 @@
-import { changeSchema, type AnswerEdits, type Change, type QuestionType } from '@tenon/domain';
+import { changeSchema, instantSchema, questionSchema, type AnswerEdits, type Change } from '@tenon/domain';
+import { z } from 'zod';
 
 /** What a change was about, in words, so that it can still be read once its booklet is gone. */
-export interface Subject {
-  enrollmentId: string;
-  apprenticeName: string;
+const subjectSchema = z.object({
+  enrollmentId: z.string(),
+  apprenticeName: z.string(),
   /** The activity's title or the skill's label. Empty for a message. */
-  title: string;
-  questions: Record<string, { label: string; type: QuestionType }>;
-}
+  title: z.string(),
+  questions: z.record(z.string(), questionSchema.pick({ label: true, type: true })),
+});
+export type Subject = z.infer<typeof subjectSchema>;
 
 export type PendingChange = Change & {
   createdAt: string;
+  /** The syncs that failed to deliver it or, once the server has refused it, the refusals. */
   attempts: number;
   /** Its place in the queue, which a clock could not be trusted with. */
   position: number;
@@ -19,11 +22,21 @@ export type PendingChange = Change & {
   rejection?: string;
 };
 
+/** All that may change once a change could have been sent. */
+export type Amendment = Partial<Pick<PendingChange, 'attempts' | 'rejection' | 'baseRev' | 'subject'>>;
+
 /** After this many failed attempts the banner shows, and a rejected change waits for the user. */
 export const attemptsBeforeAlarm = 5;
 
+const queueFieldsSchema = z.object({
+  createdAt: instantSchema,
+  attempts: z.int(),
+  position: z.int(),
+  subject: subjectSchema,
+});
+
 export function isPendingChange(value: unknown): value is PendingChange {
-  return changeSchema.safeParse(value).success && 'position' in Object(value) && 'subject' in Object(value);
+  return changeSchema.safeParse(value).success && queueFieldsSchema.safeParse(value).success;
 }
 
 export function editsOf(change: Change): AnswerEdits {
@@ -39,4 +52,13 @@ export function photoIdsOf(change: PendingChange): string[] {
   return Object.entries(editsOf(change)).flatMap(([questionId, answer]) =>
     change.subject.questions[questionId]?.type === 'photo' && answer ? [String(answer)] : [],
   );
+}
+
+/** It was rejected, and will not go again unless the user asks. */
+export function awaitsUser(change: PendingChange): boolean {
+  if (!change.rejection) return false;
+  if (change.attempts >= attemptsBeforeAlarm) return true;
+  if (change.entity !== 'activity' || change.payload.action === 'save') return false;
+  // A review is a judgment of what was on screen, and a form being mended must not submit itself half-way.
+  return change.payload.action !== 'submit' || change.rejection === 'required_missing';
 }
