@@ -1,4 +1,5 @@
 import { authRoutes } from './auth/routes';
+import { calendarRoutes } from './calendar/routes';
 import { cohortRoutes } from './cohorts/routes';
 import { distributionRoutes } from './distributions/routes';
 import { enrollmentRoutes } from './enrollments/routes';
@@ -17,6 +18,7 @@ import { userRoutes } from './users/routes';
 
 export function registerRoutes(api: Api, services: Services): void {
   authRoutes(api, services);
+  calendarRoutes(api, services);
   cohortRoutes(api, services);
   distributionRoutes(api, services);
   enrollmentRoutes(api, services);

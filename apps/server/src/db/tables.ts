@@ -77,6 +77,7 @@ export interface Tables extends SignInTables {
   files: FileRow;
 
   highlights: Defaults<Owned<Highlight> & { removed: boolean }, 'id' | 'source' | 'removed'>;
+  calendarFeeds: { userId: string; tokenHash: Buffer; createdAt: string };
 
   recordExports: { id: Generated<string>; enrollmentId: string; fileId: string; generatedAt: string };
   deletionRequests: Defaults<Owned<DeletionRequest>, 'id' | 'state'>;

@@ -1,5 +1,5 @@
 import { addDays, dayMoment, daysBetween, type Day } from '../days';
-import type { Highlight } from '../records/cohorts';
+import type { Cohort, Highlight } from '../records/cohorts';
 
 /** Both days are included. */
 export interface DayRange {
@@ -21,6 +21,10 @@ export function weekdayOf(day: Day): number {
 export function weekAround(day: Day, firstWeekday: number): DayRange {
   const start = addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
   return { start, end: addDays(start, 6) };
+}
+
+export function trainingOf({ startDate, endDate }: Pick<Cohort, 'startDate' | 'endDate'>): DayRange {
+  return { start: startDate, end: endDate };
 }
 
 export function rangeBetween(one: Day, other: Day): DayRange {

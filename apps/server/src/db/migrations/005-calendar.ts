@@ -14,4 +14,12 @@ create table highlights (
   stamp bigint not null
 );
 create index on highlights (cohort_id, stamp);
+create index on highlights (org_id, start) where not removed;
+
+-- Only the hash of a link's secret is kept, so a copy of the database opens nobody's calendar.
+create table calendar_feeds (
+  user_id uuid primary key references users on delete cascade,
+  token_hash bytea not null unique,
+  created_at timestamptz not null
+);
 `;

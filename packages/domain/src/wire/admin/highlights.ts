@@ -7,10 +7,10 @@ import { highlightKindSchema, highlightSchema, weekdaysSchema } from '../../reco
 import { daySchema, idSchema, languageSchema, nameSchema } from '../../records/fields';
 import { baseRevField, listQuerySchema, revField } from '../lists';
 
-const spanProblems = {
-  endBeforeStart: { path: ['end'], message: 'The end is before the start' },
-  tooLong: { path: ['end'], message: `A highlight may last at most ${limits.highlightYears} years` },
-  coversNoDay: { path: ['weekdays'], message: 'None of these weekdays falls between the start and the end' },
+export const spanProblems = {
+  endBeforeStart: { field: 'end', message: 'The end is before the start' },
+  tooLong: { field: 'end', message: `A highlight may last at most ${limits.highlightYears} years` },
+  coversNoDay: { field: 'weekdays', message: 'None of these weekdays falls between the start and the end' },
 };
 export type SpanProblem = keyof typeof spanProblems;
 
@@ -22,7 +22,9 @@ export function spanProblemOf(span: Span): SpanProblem | undefined {
 
 const soundSpan = z.superRefine<Span>((span, context) => {
   const problem = context.issues.length === 0 && spanProblemOf(span);
-  if (problem) context.addIssue({ code: 'custom', ...structuredClone(spanProblems[problem]) });
+  if (!problem) return;
+  const { field, message } = spanProblems[problem];
+  context.addIssue({ code: 'custom', path: [field], message });
 });
 
 const contentFields = { title: nameSchema, kind: highlightKindSchema, start: daySchema, end: daySchema };

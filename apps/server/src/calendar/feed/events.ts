@@ -1,0 +1,96 @@
+import {
+  coveredDays,
+  foldDays,
+  highlightSchema,
+  highlightsUntil,
+  highlightTitle,
+  openStates,
+  type DayRange,
+  type Language,
+} from '@tenon/domain';
+import { sql } from 'kysely';
+import { anyOf, fieldsOf } from '../../db/columns';
+import type { Db } from '../../db/connect';
+import type { Subscriber } from './links';
+
+export interface FeedEvent extends DayRange {
+  /** Stays the same when the event is moved or renamed, so that calendars update it in place. */
+  id: string;
+  title: string;
+}
+
+const en = {
+  due: (title: string) => `Due: ${title}`,
+  done: (title: string) => `Done: ${title}`,
+  apprentices: (count: number) => `${count} apprentices`,
+};
+const words: Record<Language, typeof en> = {
+  en,
+  fr: {
+    due: (title) => `À rendre : ${title}`,
+    done: (title) => `Rendu : ${title}`,
+    apprentices: (count) => `${count} apprentis`,
+  },
+};
+
+function bookletsOf(db: Db, { id }: Subscriber) {
+  return db
+    .selectFrom('memberships')
+    .innerJoin('enrollments', 'enrollments.id', 'memberships.enrollmentId')
+    .where('memberships.userId', '=', id)
+    .where('active', '=', true);
+}
+
+export async function readHighlightEvents(db: Db, subscriber: Subscriber): Promise<FeedEvent[]> {
+  const lastEarlyEnd = sql<string | null>`case when every(ended_on is not null) then max(ended_on) end`;
+  const cohorts = await bookletsOf(db, subscriber)
+    .innerJoin('cohorts', 'cohorts.id', 'cohortId')
+    .select(['cohorts.id', 'name', lastEarlyEnd.as('endedOn')])
+    .groupBy('cohorts.id')
+    .execute();
+  const highlights = await db
+    .selectFrom('highlights')
+    .select(fieldsOf(highlightSchema))
+    .where('cohortId', '=', anyOf(cohorts.map(({ id }) => id)))
+    .where('removed', '=', false)
+    .execute();
+
+  return cohorts.flatMap(({ id, name, endedOn }) => {
+    const own = highlights.filter(({ cohortId }) => cohortId === id);
+    return highlightsUntil(own, endedOn).flatMap((highlight) => {
+      const title = highlightTitle(highlight, subscriber.language) + (cohorts.length > 1 ? ` (${name})` : '');
+      // An event has no days off, so a fortnight without its weekend is two events.
+      const runs = foldDays(coveredDays(highlight), null);
+      return runs.map(({ start, end }, index) => ({ id: `${highlight.id}-${index}`, title, start, end }));
+    });
+  });
+}
+
+/** For someone who follows several apprentices, what they all owe on one day is one event. */
+export async function readDueEvents(db: Db, subscriber: Subscriber): Promise<FeedEvent[]> {
+  const dues = await bookletsOf(db, subscriber)
+    .innerJoin('users', 'users.id', 'apprenticeId')
+    .innerJoin('activities', 'activities.enrollmentId', 'enrollments.id')
+    .innerJoin('templateVersions', (join) =>
+      join.onRef('templateVersions.id', '=', 'templateId').onRef('version', '=', 'templateVersion'),
+    )
+    .select([
+      'title',
+      'dueDate',
+      sql<string>`min(activities.id::text)`.as('id'),
+      sql<string>`min(display_name)`.as('apprentice'),
+      sql<number>`count(*)`.as('count'),
+      sql<boolean>`bool_or(state = ${anyOf(openStates)})`.as('open'),
+    ])
+    .where('withdrawn', '=', false)
+    .where(sql<boolean>`(ended_on is null or due_date <= ended_on)`)
+    .groupBy(['distributionId', 'title', 'dueDate'])
+    .execute();
+
+  const say = words[subscriber.language];
+  return dues.map(({ id, title, dueDate, apprentice, count, open }) => {
+    const whose =
+      subscriber.role === 'apprentice' ? '' : ` (${count > 1 ? say.apprentices(count) : apprentice})`;
+    return { id, title: (open ? say.due : say.done)(title) + whose, start: dueDate, end: dueDate };
+  });
+}
