@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { httpClient } from './http';
 
 export const newPassword = 'flour on the workbench';
 
@@ -14,3 +15,20 @@ export async function invite(server, admin, fields = {}) {
   const mail = await server.inbox.waitFor(user.email);
   return { ...user, mail, code: codeIn(mail) };
 }
+
+let networks = 0;
+
+/**
+ * Someone who is not signed in, on a network of their own if the server trusts loopback as its proxy.
+ * Each call gives the reply's body, whose `error` says how it was refused.
+ */
+export function visitor(server, ip = `2001:db8:${++networks}::1`) {
+  return async (route, payload) => {
+    const { body } = await httpClient(server.url).send('POST', `/auth/${route}`, payload, {
+      'x-forwarded-for': ip,
+    });
+    return body;
+  };
+}
+
+export const behindProxy = { TRUST_PROXY: '127.0.0.1' };

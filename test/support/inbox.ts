@@ -3,13 +3,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback that keeps what it is sent. */
+/** A real SMTP server on loopback that keeps what it is sent. It refuses addresses that end in `.invalid`. */
 export async function startInbox(port = 0) {
   const mails = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 50,
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.endsWith('.invalid') ? new Error(`No mailbox for ${address}`) : null),
     onData(stream, session, done) {
       simpleParser(stream).then((mail) => {
         mails.push({ ...mail, recipient: session.envelope.rcptTo[0].address });

@@ -12,6 +12,9 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   /** The addresses or ranges of the proxies whose X-Forwarded-For is believed, separated by commas. */
   TRUST_PROXY: z.string().optional(),
+  /** Where to get the app. The page that an invitation's link opens offers these. */
+  IOS_APP_URL: z.httpUrl('must be an https:// address').optional(),
+  ANDROID_APP_URL: z.httpUrl('must be an https:// address').optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -17,8 +17,9 @@ const styles: Markup = {
     :focus-visible { outline: 2px solid ${colors.accentBright}; outline-offset: 2px }
     summary { padding: 10px 0; font-weight: 600; cursor: pointer }
     .card { margin: 16px 0; padding: ${sizes.gutter}px; border-radius: ${radii.summary}px; background: ${colors.card} }
-    .button { display: block; margin: 12px 0 0; padding: 16px; border-radius: ${radii.card}px; text-align: center;
+    .button { display: block; margin: 12px 0; padding: 16px; border-radius: ${radii.card}px; text-align: center;
       text-decoration: none; color: ${colors.card}; background: ${colors.timber} }
+    .card :last-child { margin-bottom: 0 }
     .button.quiet { color: ${colors.text}; background: ${colors.field} }
     .code { padding: 12px; border-radius: ${radii.card}px; text-align: center; font-size: 26px; font-weight: 700;
       letter-spacing: 3px; user-select: all; color: ${colors.text}; background: ${colors.field} }

@@ -15,9 +15,9 @@ export function normalizeCode(typed: string): string {
     .replace(/[^A-Z0-9]/g, '');
 }
 
-/** A code, or the start of one, as `ABCD-EFGH`. It is picked out of a sentence that was pasted with it. */
+/** A code, or the start of one, as `ABCD-EFGH`. A pasted one wins over the text around it, an older code included. */
 export function formatCode(typed: string): string {
-  const [code = typed] = /\b[A-Z0-9]{4}-[A-Z0-9]{4}\b/.exec(typed) ?? [];
+  const code = typed.match(/[A-Z0-9]{4}-[A-Z0-9]{4}/g)?.pop() ?? typed;
   return normalizeCode(code)
     .slice(0, codeLength)
     .replace(/^(.{4})(?=.)/, '$1-');

@@ -1,5 +1,6 @@
 import type { Api } from '../../http/api';
 import type { Services } from '../../services';
+import { linkPageRoutes } from '../linkPage/routes';
 import { createThrottle } from '../throttle';
 import { accountRoutes } from './account';
 import { appSessionRoutes } from './appSessions';
@@ -12,4 +13,5 @@ export function authRoutes(api: Api, services: Services): void {
   appSessionRoutes(api, entrance);
   codeRoutes(api, entrance);
   consoleSessionRoutes(api, { ...entrance, client: 'console' });
+  linkPageRoutes(api, services);
 }
