@@ -4,8 +4,10 @@ import {
   type AssignmentEdit,
   type AdminDistribution,
 } from '@tenon/domain';
+import { sql } from 'kysely';
 import { anyOf, fieldsOf } from '../db/columns';
 import { findOwned } from '../db/owned';
+import { notErased } from '../deletion/notErased';
 import { Refusal } from '../http/refusal';
 import type { SyncedWrite } from '../sync/writeSynced';
 
@@ -52,6 +54,7 @@ async function editActivities(
     .set((row) => ({ ...edit, stamp, rev: row('rev', '+', 1) }))
     .where(column, '=', id)
     .where('state', '<>', 'validated')
+    .where(sql.raw<boolean>(notErased))
     .returning('enrollmentId')
     .execute();
   const members = await db

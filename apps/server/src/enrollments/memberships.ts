@@ -21,6 +21,7 @@ export async function checkRoles({ db, orgId }: OrgScope, enrollments: People[])
     .selectFrom('users')
     .select(['id', 'role'])
     .where('orgId', '=', orgId)
+    .where('deleted', '=', false)
     .where('id', '=', anyOf(seats.map(({ id }) => id)))
     .execute();
   const roles = new Map(users.map(({ id, role }) => [id, role]));

@@ -1,7 +1,9 @@
 import { canReadAnswers, type Template } from '@tenon/domain';
+import { sql } from 'kysely';
 import type { Caller } from '../auth/access';
 import type { Db } from '../db/connect';
 import { findOwned } from '../db/owned';
+import { notErased } from '../deletion/notErased';
 import { Refusal } from '../http/refusal';
 import { loadTemplates } from '../templates/versions';
 
@@ -18,6 +20,7 @@ export async function findReadableActivity(
     .selectFrom('memberships')
     .select('active')
     .where((row) => row.and({ userId, enrollmentId }))
+    .where(sql.raw<boolean>(notErased))
     .executeTakeFirst();
   if (!(role === 'admin' || membership?.active) || !canReadAnswers(role, template)) {
     throw new Refusal('not_found', 'There is no such activity.');

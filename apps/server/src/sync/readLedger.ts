@@ -13,6 +13,7 @@ import {
 import { selectList } from '../db/columns';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
+import { notErased } from '../deletion/notErased';
 import { loadTemplates } from '../templates/versions';
 import { lastSeen, type Cursor } from './cursor';
 import type { SyncedWrite } from './writeSynced';
@@ -47,7 +48,7 @@ const queries: Record<keyof LedgerRows, string> = {
     from unnest($4::uuid[], $5::text[]) as sent (user_id, client_id) join receipts using (user_id, client_id)`,
   members: `
     select enrollment_id as "enrollmentId", array_agg(user_id) as "userIds" from memberships
-    where active and enrollment_id = any($6::uuid[] || array(select enrollment_id from named))
+    where active and enrollment_id = any($6::uuid[] || array(select enrollment_id from named)) and ${notErased}
     group by enrollment_id`,
   skills: `select id from skills where id = any($7) and org_id = $1`,
   photos: `select id, activity_id as "activityId" from files where activity_id = any($2)`,

@@ -4,8 +4,8 @@ const en = {
   locale: 'en-GB',
   firstOfMonth: '1',
   title: 'Apprenticeship record',
-  issuedOn: (day: string) => `Issued on ${day}`,
-  statement: (cohort: string, start: string, end: string) =>
+  issuedOn: (day: string): string => `Issued on ${day}`,
+  statement: (cohort: string, start: string, end: string): string =>
     `Enrolled as an apprentice in “${cohort}” from ${start} to ${end}. ` +
     'This record gives the skills assessed and the activities validated during that training.',
   facts: { cohort: 'Training', framework: 'Skills framework', company: 'Company', dates: 'Training dates' },
@@ -13,21 +13,21 @@ const en = {
   roles: { apprentice: 'Self-assessed', tutor: 'Company tutor', referent: 'Training referent' },
   skillsAcquired: 'Skills acquired',
   activitiesValidated: 'Activities validated',
-  share: (done: number, total: number) => `${done} of ${total}`,
+  share: (done: number, total: number): string => `${done} of ${total}`,
   scale: 'The scale',
   levels: ['Not started', 'Discovering', 'With help', 'On their own', 'Can show others'],
-  rule: (level: number) =>
+  rule: (level: number): string =>
     `Acquired: the latest level from the tutor, or from the referent, is ${level} or more.`,
   skills: 'Skills',
   skill: 'Skill',
-  blockShare: (done: number, total: number) => `${done} of ${total} acquired`,
+  blockShare: (done: number, total: number): string => `${done} of ${total} acquired`,
   noSkills: 'This training has no skills framework.',
   activities: 'Validated activities',
   activityColumns: ['Activity', 'Place', 'Validated by', 'Date'],
   places: { company: 'Company', center: 'Center' },
   noActivities: 'No activity was validated.',
   deletedUser: 'Deleted user',
-  page: (page: number, count: number) => `Page ${page} of ${count}`,
+  page: (page: number, count: number): string => `Page ${page} of ${count}`,
 };
 
 export type RecordWords = typeof en;
@@ -52,7 +52,7 @@ const fr: RecordWords = {
   activitiesValidated: 'Activités validées',
   share: (done, total) => `${done} sur ${total}`,
   scale: 'L’échelle',
-  levels: ['Non abordé', 'En découverte', 'Avec de l’aide', 'En autonomie', 'Sait transmettre'],
+  levels: ['Pas commencé', 'Découvre', 'Avec de l’aide', 'En autonomie', 'Peut transmettre'],
   rule: (level) =>
     `Acquise\u00a0: le dernier niveau donné par le tuteur, ou par le référent, est de ${level} ou plus.`,
   skills: 'Compétences',
