@@ -7,14 +7,14 @@ import { createWorld, signInOn } from './world';
 const stepsPerRun = 50;
 
 const actions = [
-  [22, user.type],
+  [18, user.type],
   [2, user.clear],
   [3, user.takePhoto],
-  [8, user.submit],
-  [12, user.review],
+  [12, user.submit],
+  [25, user.review],
   [3, user.rate],
   [3, user.sendMessage],
-  [6, user.settleRejection],
+  [10, user.settleRejection],
   [30, events.sync],
   [3, events.restart],
   [1, events.damageKey],

@@ -7,6 +7,7 @@ import { writingMishap } from './mishaps';
 // An action returns what it did in words, or nothing when the phone's state leaves it nothing to do.
 
 const photo = await photoUri();
+const isText = (question) => question.type === 'text';
 
 function pick({ random }, choices) {
   return choices.length > 0 ? random.helpers.arrayElement(choices) : undefined;
@@ -29,13 +30,14 @@ async function write({ random, journal }, entry, what, work) {
 function pickForm(world, phone) {
   const open = ({ id, template }) =>
     sideOf(phone.person.role, template) && phone.shown({ id }) && phone.shown({ id }).state !== 'validated';
-  return pick(world, world.activities.filter(open));
+  const forms = world.activities.filter(open);
+  // People crowd on the first form, so that their edits meet.
+  return world.random.datatype.boolean() ? forms[0] : pick(world, forms);
 }
 
-function beginEdit(world, phone, type) {
-  const activity = pickForm(world, phone);
+function beginEdit(world, phone, wanted, activity = pickForm(world, phone)) {
   const own = (question) =>
-    question.type === type && question.respondent === sideOf(phone.person.role, activity.template);
+    wanted(question) && question.respondent === sideOf(phone.person.role, activity.template);
   const questionId = activity && pick(world, activity.template.questions.filter(own))?.id;
   if (!questionId) return undefined;
   const queued = phone.queue.filter(({ recordId }) => recordId === activity.id);
@@ -48,8 +50,7 @@ function beginEdit(world, phone, type) {
   });
 }
 
-export function type(world, phone) {
-  const entry = beginEdit(world, phone, 'text');
+export function type(world, phone, entry = beginEdit(world, phone, isText)) {
   if (!entry) return undefined;
   const { activity, questionId, mark } = entry;
   return write(world, entry, `answers ${questionId} of ${activity.name}`, () =>
@@ -58,7 +59,7 @@ export function type(world, phone) {
 }
 
 export function clear(world, phone) {
-  const entry = beginEdit(world, phone, 'text');
+  const entry = beginEdit(world, phone, isText);
   if (!entry) return undefined;
   const { activity, questionId } = entry;
   world.journal.release([entry]);
@@ -68,7 +69,7 @@ export function clear(world, phone) {
 }
 
 export async function takePhoto(world, phone) {
-  const entry = beginEdit(world, phone, 'photo');
+  const entry = beginEdit(world, phone, (question) => question.type === 'photo');
   if (!entry) return undefined;
   const { activity, questionId } = entry;
   const before = new Set(phone.device.photos.keys());
@@ -87,7 +88,13 @@ function command(world, phone, activity, action) {
   );
 }
 
-export const submit = (world, phone) => command(world, phone, pickForm(world, phone), 'submit');
+export function submit(world, phone) {
+  const activity = pickForm(world, phone);
+  const gap =
+    activity &&
+    beginEdit(world, phone, ({ id, required }) => required && !phone.shown(activity).answers[id], activity);
+  return gap ? type(world, phone, gap) : command(world, phone, activity, 'submit');
+}
 
 export function review(world, phone) {
   const due = (activity) =>

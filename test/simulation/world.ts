@@ -1,5 +1,6 @@
 import { SimpleFaker } from '@faker-js/faker';
 import { createCenter, signIn, simpleTemplate } from '../support/center';
+import { activityChange } from '../support/changes';
 import { VirtualPhone } from '../support/virtualPhone/phone';
 import { Journal } from './journal';
 
@@ -43,6 +44,11 @@ export async function createWorld(server, seed) {
   };
 
   for (const form of forms) await world.distribute(form);
+  // Some runs begin with a form handed in, or few would get as far as its review.
+  if (world.random.datatype.boolean()) {
+    const first = { id: world.activities[0].id, rev: 1 };
+    await apprentice.push(activityChange(first, 'submit', { answers: { hardest: 'The oven' } }));
+  }
   const owners = [apprentice, await signIn(server, apprentice.user), tutor, referent];
   for (const [index, owner] of owners.entries()) {
     const phone = await VirtualPhone.signedIn(server.url, owner);

@@ -59,7 +59,7 @@ export class CacheStore {
     private readonly newId: () => string,
   ) {}
 
-  /** Reads what it can. If anything is missing the cursor goes too, so that the next pull fetches it all. */
+  /** All or nothing: a copy with a hole would show forms that take no answers. The next pull fetches it afresh. */
   async load(): Promise<Cache> {
     const index = indexSchema.safeParse(await this.read([indexKey])).data;
     if (!index) return emptyCache;
@@ -70,8 +70,8 @@ export class CacheStore {
         if (typeof content === 'object') this.stored.set(name, { content, pieceKeys });
       }),
     );
-    const whole = this.stored.size === listed.length;
-    return { ...cacheOf(this.stored), ...(whole && { cursor: index.cursor, complete: index.complete }) };
+    if (this.stored.size < listed.length) return emptyCache;
+    return { ...cacheOf(this.stored), cursor: index.cursor, complete: index.complete };
   }
 
   /** Writes the shelves that changed. On a full disk it evicts the cache, so that no stale copy outlives it. */
