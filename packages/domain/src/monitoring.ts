@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { supervisorRole } from './activities/rights';
 import { groupOf, isLate, openStates } from './activities/status';
 import type { Day } from './days';
 import { progressOf, type Progress } from './progress';
 import type { Activity } from './records/activities';
-import type { Question } from './records/templates';
+import type { BookletRole } from './records/people';
+import { scaleSteps, type Question, type Respondent, type Template } from './records/templates';
 
 /** Where an activity stands in monitoring. Each has exactly one standing, so that their counts add up. */
 export const standings = ['validated', 'submitted', 'late', 'inProgress', 'todo'] as const;
@@ -50,4 +52,13 @@ export function isAnswerFinal(
 /** Choices and scales are counted. Texts, dates and photos are listed. */
 export function isCountable({ type }: Pick<Question, 'type'>): boolean {
   return type === 'single' || type === 'multi' || type === 'scale';
+}
+
+export function choicesOf(question: Pick<Question, 'type' | 'options'>): string[] {
+  if (!isCountable(question)) return [];
+  return question.type === 'scale' ? scaleSteps.map(String) : question.options;
+}
+
+export function respondentRole(respondent: Respondent, template: Pick<Template, 'place'>): BookletRole {
+  return respondent === 'apprentice' ? respondent : supervisorRole(template);
 }

@@ -1,4 +1,5 @@
 import {
+  choicesOf,
   isCountable,
   scaleSteps,
   type AnswersQuery,
@@ -63,12 +64,11 @@ function summarize(question: Question, rows: Count[]): QuestionSummary {
   const own = rows.filter(({ questionId }) => questionId === question.id);
   const countOf = (choice: string | null): number => own.find((row) => row.choice === choice)?.count ?? 0;
   const answered = countOf(null);
-  const choices = question.type === 'scale' ? scaleSteps.map(String) : question.options;
   const points = scaleSteps.reduce((sum, step) => sum + step * countOf(String(step)), 0);
   return {
     question,
     answered,
-    counts: isCountable(question) ? choices.map((choice) => ({ choice, count: countOf(choice) })) : [],
+    counts: choicesOf(question).map((choice) => ({ choice, count: countOf(choice) })),
     average: question.type === 'scale' && answered > 0 ? points / answered : null,
   };
 }

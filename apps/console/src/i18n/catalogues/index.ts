@@ -1,3 +1,4 @@
+export { answers } from './answers';
 export { cohorts } from './cohorts';
 export { common } from './common';
 export { errors } from './errors';

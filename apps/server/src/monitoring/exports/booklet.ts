@@ -2,8 +2,8 @@ import {
   compareRatings,
   isAcquired,
   latestRatingsBySkill,
+  respondentRole,
   standingOf,
-  supervisorRole,
   type BookletReport,
 } from '@tenon/domain';
 import type { CsvCell } from '../../http/csv';
@@ -47,7 +47,7 @@ async function answerLines({ db, today, words }: ExportScope, enrollmentId: stri
       ...heading,
       questionOrSkill: question.label,
       answer: answerCell(question, activity.answers[question.id], words),
-      by: words.roles[question.respondent === 'apprentice' ? 'apprentice' : supervisorRole(template)],
+      by: words.roles[respondentRole(question.respondent, template)],
     }));
   });
 }
