@@ -12,6 +12,7 @@ import { liveRoutes } from './live/routes';
 import { monitoringRoutes } from './monitoring/routes';
 import { organizationRoutes } from './organizations/routes';
 import { recordRoutes } from './records/routes';
+import { reminderRoutes } from './reminders/routes';
 import type { Services } from './services';
 import { supportRoutes } from './support/routes';
 import { syncRoutes } from './sync/routes';
@@ -33,6 +34,7 @@ export function registerRoutes(api: Api, services: Services): void {
   organizationRoutes(api, services);
   recordRoutes(api, services);
   supportRoutes(api, services);
+  reminderRoutes(api, services);
   syncRoutes(api, services);
   templateRoutes(api, services);
   userRoutes(api, services);

@@ -8,6 +8,7 @@ import content from './migrations/003-content';
 import booklets from './migrations/004-booklets';
 import calendar from './migrations/005-calendar';
 import records from './migrations/006-records';
+import reminders from './migrations/007-reminders';
 
 const scripts: Record<string, string> = {
   '001-people': people,
@@ -16,6 +17,7 @@ const scripts: Record<string, string> = {
   '004-booklets': booklets,
   '005-calendar': calendar,
   '006-records': records,
+  '007-reminders': reminders,
 };
 
 const migrationLock = 0x7e404;

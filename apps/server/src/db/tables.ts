@@ -18,6 +18,7 @@ import type {
 } from '@tenon/domain';
 import type { Generated } from 'kysely';
 import type { SignInTables } from '../auth/tables';
+import type { ReminderTables } from '../reminders/tables';
 
 /** A row whose named columns have defaults, and so may be left out of an insert. */
 type Defaults<Row, Column extends keyof Row> = Omit<Row, Column> & { [Name in Column]: Generated<Row[Name]> };
@@ -50,7 +51,7 @@ interface FileRow {
   createdAt: Generated<string>;
 }
 
-export interface Tables extends SignInTables {
+export interface Tables extends SignInTables, ReminderTables {
   organizations: Defaults<
     Stamped<Organization>,
     'id' | 'supportUrl' | 'contactEmail' | 'contactPhone' | 'stamp'

@@ -3,6 +3,7 @@ import { pruneSignInData } from '../auth/erase';
 import { issueNewCode } from '../auth/newCode';
 import { createMailTask } from '../mail/send';
 import { smtpDelivery } from '../mail/smtp';
+import { queueDigests } from '../reminders/digests';
 import type { Services } from '../services';
 import { pruneSyncData } from '../sync/prune';
 import { jobLogger } from './logger';
@@ -12,10 +13,12 @@ export function startJobs(services: Services): Promise<Runner> {
     issueNewCode: (job) => issueNewCode(services, job),
     pruneSignInData: () => pruneSignInData(services),
     pruneSyncData: () => pruneSyncData(services),
+    queueDigests: () => queueDigests(services),
     sendMail: createMailTask(services, smtpDelivery(services.settings)),
   };
   const crontab = `
     * * * * * sendMail ?max=1
+    2 * * * * queueDigests ?fill=1h&max=1
     11 3 * * * pruneSignInData ?fill=1d
     17 3 * * * pruneSyncData ?fill=1d
   `;

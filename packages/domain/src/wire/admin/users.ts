@@ -23,7 +23,7 @@ export type UserEdit = z.infer<typeof userEditSchema>;
 export const invitationStates = ['queued', 'sent', 'failed', 'expired', 'revoked', 'accepted'] as const;
 export type InvitationState = (typeof invitationStates)[number];
 
-const mailFailureSchema = z.enum(['addressRefused', 'messageRefused', 'signInRefused', 'unreachable']);
+export const mailFailureSchema = z.enum(['addressRefused', 'messageRefused', 'signInRefused', 'unreachable']);
 export type MailFailure = z.infer<typeof mailFailureSchema>;
 
 export const adminUserSchema = userSchema.extend({

@@ -1,0 +1,73 @@
+import {
+  addDays,
+  bookletRoles,
+  dueSoonDays,
+  noticesFor,
+  type Enrollment,
+  type RemindedActivity,
+  type ReminderNotice,
+  type RemindRequest,
+  type Template,
+} from '@tenon/domain';
+import { sql } from 'kysely';
+import { anyOf } from '../db/columns';
+import { isPresent } from '../monitoring/counting';
+import type { DayScope } from '../monitoring/scope';
+import { loadTemplates } from '../templates/versions';
+
+export type WaitingActivity = RemindedActivity &
+  Pick<Enrollment, 'apprenticeId' | 'tutorIds' | 'referentIds'> & {
+    id: string;
+    apprenticeName: string;
+    template: Template;
+  };
+
+export interface AddressedNotice extends ReminderNotice {
+  userId: string;
+  activityId: string;
+}
+
+/** The activities that may be worth a reminder, by due date. None is in a closed cohort or an ended booklet. */
+export async function findWaiting(
+  { db, orgId, today }: DayScope,
+  { activityIds, ...within }: Omit<RemindRequest, 'about'> & { activityIds?: string[] } = {},
+): Promise<WaitingActivity[]> {
+  const activities = await db
+    .selectFrom('activities')
+    .innerJoin('enrollments', 'enrollments.id', 'enrollmentId')
+    .innerJoin('cohorts', 'cohorts.id', 'cohortId')
+    .innerJoin('users', 'users.id', 'apprenticeId')
+    .select(['activities.id', 'templateId', 'templateVersion', 'state', 'dueDate', 'handedIn'])
+    .select(['apprenticeId', 'tutorIds', 'referentIds', 'displayName as apprenticeName'])
+    .select(
+      sql<number>`jsonb_array_length(jsonb_path_query_array(timeline, '$[*].action ? (@ == "reopen")'))`.as(
+        'timesReopened',
+      ),
+    )
+    .where((row) => row.and({ ...within, 'cohorts.orgId': orgId, closed: false, withdrawn: false }))
+    .$if(activityIds !== undefined, (query) => query.where('activities.id', '=', anyOf(activityIds!)))
+    .where(isPresent(today))
+    .where('state', '<>', 'validated')
+    .where((row) => row('state', '<>', 'todo').or('dueDate', '<=', addDays(today, dueSoonDays)))
+    .orderBy('dueDate')
+    .execute();
+  const templateOf = await loadTemplates(db, activities);
+  return activities.map((activity) => ({ ...activity, template: templateOf(activity) }));
+}
+
+export function noticesAbout({ today }: DayScope, activity: WaitingActivity): AddressedNotice[] {
+  const people = {
+    apprentice: [activity.apprenticeId],
+    tutor: activity.tutorIds,
+    referent: activity.referentIds,
+  };
+  return bookletRoles.flatMap((role) =>
+    noticesFor(role, activity, activity.template, today).flatMap((notice) =>
+      people[role].map((userId) => ({ ...notice, userId, activityId: activity.id })),
+    ),
+  );
+}
+
+export function keyOf({ userId, activityId, reason, occasion }: AddressedNotice): string {
+  return `${userId} ${activityId} ${reason} ${occasion}`;
+}
