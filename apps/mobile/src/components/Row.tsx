@@ -31,7 +31,7 @@ export function Row({ title, caption, leading, chips, trailing, children, onPres
           {!!caption && <Text variant="caption">{caption}</Text>}
           {children}
         </View>
-        {chips}
+        {!!chips && <View style={[layout.chips, styles.chips]}>{chips}</View>}
       </View>
       {trailing ?? (onPress && <ArrowRight2 size={16} color={colors.secondaryText} />)}
     </Card>
@@ -40,4 +40,5 @@ export function Row({ title, caption, leading, chips, trailing, children, onPres
 
 const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  chips: { flexShrink: 1 },
 });

@@ -24,6 +24,8 @@ export interface TextFieldProps extends TextInputProps {
   trailing?: ReactNode;
   hint?: string;
   error?: string;
+  /** For an error that is shown elsewhere. */
+  invalid?: boolean;
   /** White, for a field that is not inside a card. */
   onCanvas?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
@@ -37,6 +39,7 @@ export function TextField({
   trailing,
   hint,
   error,
+  invalid = !!error,
   onCanvas,
   containerStyle,
   style,
@@ -47,12 +50,12 @@ export function TextField({
     <View style={[styles.container, containerStyle]}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
       <View
-        style={[field.box, onCanvas && field.onCanvas, focused && field.focused, !!error && field.invalid]}
+        style={[field.box, onCanvas && field.onCanvas, focused && field.focused, invalid && field.invalid]}
       >
         {Glyph && <Glyph size={20} color={colors.secondaryText} />}
         <TextInput
           aria-label={label}
-          aria-invalid={!!error}
+          aria-invalid={invalid}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
           {...props}

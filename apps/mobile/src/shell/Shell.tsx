@@ -8,6 +8,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '../components/toast';
 import { useAppSelector } from '../hooks/useAppSelector';
+import { PhotoRecovery } from '../pages/activity/photos/PhotoRecovery';
 import { Routes } from '../routes/Routes';
 import { fontFiles } from '../theme/fonts';
 import { paperTheme } from '../theme/themes';
@@ -34,6 +35,7 @@ export function Shell(): ReactNode {
           <PaperProvider theme={paperTheme}>
             <StatusBar style="dark" />
             {status === 'signedIn' && <AutoSync />}
+            {status === 'signedIn' && <PhotoRecovery />}
             {status === 'unreadable' ? <UnreadableScreen /> : <Routes />}
             <ToastHost />
           </PaperProvider>

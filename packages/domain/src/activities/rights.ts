@@ -14,6 +14,11 @@ export function sideOf(role: Role, template: Pick<Template, 'place'>): Responden
   return role === supervisorRole(template) ? 'supervisor' : null;
 }
 
+/** The role that answers one side's questions. */
+export function roleOf(side: Respondent, template: Pick<Template, 'place'>): BookletRole {
+  return side === 'apprentice' ? side : supervisorRole(template);
+}
+
 export function canValidate(role: Role, template: Pick<Template, 'place'>): boolean {
   return role === 'referent' || role === supervisorRole(template);
 }

@@ -1,0 +1,38 @@
+import { catalogue } from '../catalogue';
+
+export const apprentices = catalogue({
+  en: {
+    title: 'Your apprentices',
+    waiting_one: '{{count}} activity waits for you',
+    waiting_other: '{{count}} activities wait for you',
+    waiting_zero: 'No activity waits for you',
+    search: 'Search by name',
+    groups: { needYou: 'Need you', upToDate: 'Up to date', finished: 'Training finished' },
+    toValidate: '{{count}} to validate',
+    toAnswer: '{{count}} to answer',
+    late: '{{count}} late',
+    unread_one: '{{count}} new message',
+    unread_other: '{{count}} new messages',
+    none: 'No apprentices yet',
+    noneHint: 'They appear here as soon as your training center pairs them with you.',
+    noMatch: 'Nobody matches',
+    noMatchHint: 'Try part of a name, a company or a cohort.',
+  },
+  fr: {
+    title: 'Vos apprentis',
+    waiting_one: '{{count}} activité vous attend',
+    waiting_other: '{{count}} activités vous attendent',
+    waiting_zero: 'Aucune activité ne vous attend',
+    search: 'Rechercher un nom',
+    groups: { needYou: 'Ont besoin de vous', upToDate: 'À jour', finished: 'Formation terminée' },
+    toValidate: '{{count}} à valider',
+    toAnswer: '{{count}} à remplir',
+    late: '{{count}} en retard',
+    unread_one: '{{count}} nouveau message',
+    unread_other: '{{count}} nouveaux messages',
+    none: 'Aucun apprenti pour le moment',
+    noneHint: 'Ils apparaîtront ici dès que votre centre de formation vous les aura confiés.',
+    noMatch: 'Aucun résultat',
+    noMatchHint: 'Essayez une partie d’un nom, d’une entreprise ou d’une promotion.',
+  },
+});

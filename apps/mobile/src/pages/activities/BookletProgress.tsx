@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { tones } from '@tenon/brand';
+import { currentBlocks, latestRatingsBySkill, skillProgressOf, type Progress } from '@tenon/domain';
+import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { ProgressRing } from '../../components/Progress';
+import { Text } from '../../components/Text';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { isReadOnly } from '../../hooks/useBooklet';
+import { selectRatings, type Booklet } from '../../redux/booklets';
+import { layout } from '../../theme/layout';
+
+export function BookletProgress({
+  booklet,
+  completion,
+}: {
+  booklet: Booklet;
+  completion: Progress;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const ratings = useAppSelector((state) => selectRatings(state, booklet.enrollment.id));
+  const skills = useMemo(
+    () => skillProgressOf(currentBlocks(booklet.framework), latestRatingsBySkill(ratings)),
+    [booklet.framework, ratings],
+  );
+  return (
+    <View style={styles.block}>
+      {isReadOnly(booklet) && <Notice tone="other" icon={Lock} message={t('activities.closed')} />}
+      <View style={[styles.block, styles.tiles]}>
+        <Tile
+          title={t('activities.booklet')}
+          caption={t('activities.bookletDone', { ...completion })}
+          percent={completion.percent}
+        />
+        <Tile
+          title={t('activities.skills')}
+          caption={t('activities.skillsDone', { ...skills })}
+          percent={skills.percent}
+          color={tones.done.ink}
+          onPress={() => navigation.navigate('Home', { screen: 'Skills' })}
+        />
+      </View>
+    </View>
+  );
+}
+
+interface TileProps {
+  title: string;
+  caption: string;
+  percent: number | null;
+  color?: string;
+  onPress?(): void;
+}
+
+function Tile({ title, caption, onPress, ...ring }: TileProps): ReactNode {
+  // With large text the tiles go one under the other.
+  const flexBasis = 130 * useWindowDimensions().fontScale;
+  return (
+    <Card summary onPress={onPress} style={[layout.row, styles.tile, { flexBasis }]}>
+      <ProgressRing {...ring} size={50} />
+      <View style={layout.fill}>
+        <Text variant="row" size={14}>
+          {title}
+        </Text>
+        <Text variant="caption" size={12}>
+          {caption}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: 10 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
+  tile: { flexGrow: 1, gap: 10, paddingRight: 6 },
+});

@@ -1,0 +1,54 @@
+import { canReadAnswers, respondents } from '@tenon/domain';
+import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useAccount } from '../../hooks/useServices';
+import { FormFooter } from './FormFooter';
+import { FormHeader } from './FormHeader';
+import { FormPart } from './FormPart';
+import { Readers } from './Readers';
+import { SkillRatings } from './SkillRatings';
+import { StatusNotices } from './StatusNotices';
+import { Timeline } from './Timeline';
+import { useForm, useReadActivity } from './useActivity';
+import { useSubmit } from './useSubmit';
+
+export function ActivityForm(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { role, side, template } = useForm();
+  const readActivity = useReadActivity();
+  const { submit, blocked, scrollRef, contentRef, cards } = useSubmit();
+  // Supervisors read what was handed in before they answer. The order is then kept, so nothing moves as they type.
+  const [sides] = useState(() =>
+    side === 'supervisor' && !readActivity()?.handedIn.includes('apprentice')
+      ? [...respondents].reverse()
+      : respondents,
+  );
+
+  // Leaving sends the draft at once. A failure to store it has been shown already.
+  useEffect(() => () => void account.saveDrafts().catch(() => undefined), [account]);
+
+  return (
+    <Screen header={<FormHeader />} footer={<FormFooter onSubmit={submit} />} scrollRef={scrollRef}>
+      {canReadAnswers(role, template) ? (
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <StatusNotices />
+          <Readers />
+          {sides.map((part) => (
+            <FormPart key={part} side={part} blocked={blocked} cards={cards} />
+          ))}
+          <SkillRatings />
+          <Timeline />
+        </View>
+      ) : (
+        <EmptyState icon={Lock} tone="center" title={t('form.private')} hint={t('form.privateHint')} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 10 } });

@@ -1,0 +1,37 @@
+import { openStates, turnOf } from '@tenon/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useServices';
+import { ActionPair } from './ActionPair';
+import { ReviewActions } from './ReviewActions';
+import { useActivity, useForm, useReadActivity } from './useActivity';
+import { useWrite } from './useWrite';
+
+export function FormFooter({ onSubmit }: { onSubmit(): void }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { activityId, role, side, readOnly } = useForm();
+  const readActivity = useReadActivity();
+  const write = useWrite();
+  const task = useActivity(({ activity, template }) => {
+    const hasOptionalPart =
+      openStates.includes(activity.state) &&
+      template.questions.some(({ respondent }) => respondent === side && !activity.handedIn.includes(side));
+    return turnOf(role, activity, template) ?? (hasOptionalPart ? 'answer' : null);
+  });
+
+  // Answers are saved as they are given. This also starts an activity that has none yet, and sends at once.
+  async function saveDraft(): Promise<void> {
+    if (readActivity()?.state !== 'inProgress') await account.writes.answer(activityId, {});
+    await account.saveDrafts();
+  }
+
+  if (readOnly || !task) return null;
+  if (task === 'validate') return <ReviewActions />;
+  return (
+    <ActionPair
+      secondary={{ label: t('form.saveDraft'), onPress: () => void write(saveDraft(), t('form.draftSaved')) }}
+      primary={{ label: t('form.submit'), onPress: onSubmit }}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { ImageSource } from 'expo-image';
+import { useEffect, useState } from 'react';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useDevice, useEngine } from '../../../hooks/useServices';
+import { photoIdsOf } from '../../../sync/outbox/pendingChange';
+
+interface PhotoSource {
+  source: ImageSource | null;
+  status: 'local' | 'attached' | 'unavailable';
+  onError(): void;
+}
+
+/** The phone's own file until it is sent. After that the server's, which the image cache keeps for use offline. */
+export function usePhotoSource(fileId: string): PhotoSource {
+  const { apiUrl, photoFiles } = useDevice();
+  const { api, store } = useEngine();
+  const [source, setSource] = useState<ImageSource | null>(null);
+  const [failure, setFailure] = useState<{ lastSyncAt: string | null }>();
+  const queued = useAppSelector(
+    ({ outbox }) => !outbox.storageFailing && outbox.changes.flatMap(photoIdsOf).includes(fileId),
+  );
+  // The next sync that works proves the connection and renews the token, so that is when to try again.
+  const failed = useAppSelector(({ notes }) => failure?.lastSyncAt === notes.lastSyncAt);
+
+  useEffect(() => {
+    async function locate(): Promise<ImageSource> {
+      const uri = await photoFiles.uriOf(fileId);
+      if (uri) return { uri };
+      const headers = { Authorization: `Bearer ${await api.accessToken()}` };
+      return { uri: `${apiUrl}/files/${fileId}`, headers, cacheKey: fileId };
+    }
+    if (failed) setSource(null);
+    else locate().then(setSource, () => setSource(null));
+  }, [api, apiUrl, photoFiles, fileId, queued, failed]);
+
+  return {
+    source,
+    status: failed ? 'unavailable' : queued ? 'local' : 'attached',
+    onError: () => setFailure({ lastSyncAt: store.getState().notes.lastSyncAt }),
+  };
+}

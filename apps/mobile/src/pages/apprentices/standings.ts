@@ -1,0 +1,76 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  addDays,
+  completionOf,
+  foldText,
+  hasLeft,
+  isLate,
+  turnOf,
+  type BookletRole,
+  type Day,
+} from '@tenon/domain';
+import { isReadOnly } from '../../hooks/useBooklet';
+import { selectActivityViews, selectBooklets, type ActivityView, type Booklet } from '../../redux/booklets';
+import type { AppState } from '../../redux/store';
+import { selectUnreadCount } from '../../redux/unread';
+
+/** Where one apprentice stands, for the tutor or referent who follows them. */
+export interface Standing {
+  id: string;
+  booklet: Booklet;
+  percent: number | null;
+  toValidate: number;
+  toAnswer: number;
+  late: number;
+  unread: number;
+  finished: boolean;
+}
+
+export const standingGroups = ['needYou', 'upToDate', 'finished'] as const;
+
+const daysOfNotice = 7;
+
+const workIn = weakMapMemoize((views: ActivityView[], booklet: Booklet, role: BookletRole, today: Day) => {
+  const finished = isReadOnly(booklet) || hasLeft(booklet.enrollment, today);
+  const activities = views.map(({ activity }) => activity);
+  const awaiting = (turn: 'answer' | 'validate') =>
+    views.filter(({ activity, template }) => turnOf(role, activity, template) === turn);
+  // The whole year is distributed at once, and a form that is months away is not waiting for anyone yet.
+  const soon = addDays(today, daysOfNotice);
+  const isPressing = ({ activity }: ActivityView): boolean =>
+    activity.dueDate <= soon || activity.handedIn.length > 0 || activity.state === 'reopened';
+  return {
+    finished,
+    percent: completionOf(activities).percent,
+    toValidate: isReadOnly(booklet) ? 0 : awaiting('validate').length,
+    toAnswer: finished ? 0 : awaiting('answer').filter(isPressing).length,
+    late: finished ? 0 : activities.filter((activity) => isLate(activity, today)).length,
+  };
+});
+
+const byName = weakMapMemoize((booklets: Booklet[]) =>
+  booklets
+    .map((booklet) => ({ booklet, name: foldText(booklet.apprentice.displayName) }))
+    .sort((one, other) => (one.name < other.name ? -1 : 1))
+    .map(({ booklet }) => booklet),
+);
+
+export function waitingIn({ toValidate, toAnswer }: Standing): number {
+  return toValidate + toAnswer;
+}
+
+export function standingGroupOf(standing: Standing): (typeof standingGroups)[number] {
+  if (waitingIn(standing) + standing.late + standing.unread > 0) return 'needYou';
+  return standing.finished ? 'finished' : 'upToDate';
+}
+
+/** Those with the most waiting come first, and the rest by name. */
+export function selectStandings(state: AppState, role: BookletRole, today: Day): Standing[] {
+  return byName(selectBooklets(state))
+    .map((booklet) => {
+      const { id } = booklet.enrollment;
+      const work = workIn(selectActivityViews(state, id), booklet, role, today);
+      return { id, booklet, unread: selectUnreadCount(state, id), ...work };
+    })
+    .sort((one, other) => waitingIn(other) - waitingIn(one) || other.late - one.late);
+}
