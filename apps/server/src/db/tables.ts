@@ -64,7 +64,7 @@ export interface Tables extends SignInTables, ReminderTables {
   skillBlocks: Omit<SkillBlock, 'skills'> & { frameworkId: string };
   skills: Skill & { orgId: string; frameworkId: string };
   templates: Owned<{ id: Generated<string>; version: number; archived: Generated<boolean> }>;
-  templateVersions: Template;
+  templateVersions: Template & { savedAt: Generated<string> };
 
   cohorts: Defaults<Stamped<Cohort>, 'id' | 'closed'>;
   enrollments: Defaults<Owned<Enrollment>, 'id'>;

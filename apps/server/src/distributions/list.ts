@@ -10,6 +10,7 @@ import {
 import { sql } from 'kysely';
 import { folded, matching, pageOf } from '../db/lists';
 import type { OrgScope } from '../db/owned';
+import { isPresent } from '../monitoring/counting';
 
 export function listDistributions(
   { db, orgId }: OrgScope,
@@ -25,7 +26,7 @@ export function listDistributions(
       'late', count(*) filter (where state = any(${openStates}) and activities.due_date < ${today}))
     from activities join enrollments on enrollments.id = enrollment_id
     where distribution_id = distributions.id and enrollments.cohort_id = distributions.cohort_id
-      and not activities.withdrawn and (ended_on is null or ended_on >= ${today}))`;
+      and not activities.withdrawn and ${isPresent(today)})`;
   const distributions = db
     .selectFrom('distributions')
     .innerJoin('templateVersions', (join) =>

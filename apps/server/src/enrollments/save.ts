@@ -1,7 +1,7 @@
 import {
   enrollmentSchema,
   type Day,
-  type Enrollment,
+  type AdminEnrollment,
   type EnrollmentEdit,
   type EnrollmentInput,
 } from '@tenon/domain';
@@ -13,12 +13,14 @@ import { Refusal } from '../http/refusal';
 import type { SyncedWrite } from '../sync/writeSynced';
 import { alignMemberships, checkRoles } from './memberships';
 
+const enrollmentFields = [...fieldsOf(enrollmentSchema), 'stamp as rev'] as const;
+
 /** Enrolls apprentices, and gives them what their cohorts were given before they joined. */
 export async function createEnrollments(
   write: SyncedWrite,
   inputs: EnrollmentInput[],
   today: Day,
-): Promise<Enrollment[]> {
+): Promise<AdminEnrollment[]> {
   if (inputs.length === 0) return [];
   for (const cohortId of new Set(inputs.map((input) => input.cohortId)))
     await findOpenCohort(write, cohortId);
@@ -27,7 +29,7 @@ export async function createEnrollments(
     .insertInto('enrollments')
     .values(inputs.map((input) => ({ ...input, orgId: write.orgId, stamp: write.stamp })))
     .onConflict((conflict) => conflict.doNothing())
-    .returning(fieldsOf(enrollmentSchema))
+    .returning(enrollmentFields)
     .execute();
   if (enrollments.length < inputs.length)
     throw new Refusal('already_exists', 'This apprentice is already in this cohort.');
@@ -44,7 +46,7 @@ export async function editEnrollment(
   id: string,
   { baseRev, ...edit }: EnrollmentEdit,
   today: Day,
-): Promise<Enrollment> {
+): Promise<AdminEnrollment> {
   const current = await findOwned(write, 'enrollments', id, baseRev);
   const { startDate, endDate } = await findOwned(write, 'cohorts', current.cohortId);
   if (edit.endedOn && (edit.endedOn < startDate || edit.endedOn > endDate)) {
@@ -58,7 +60,7 @@ export async function editEnrollment(
     .updateTable('enrollments')
     .set({ ...edit, stamp: write.stamp })
     .where('id', '=', id)
-    .returning(fieldsOf(enrollmentSchema))
+    .returning(enrollmentFields)
     .executeTakeFirstOrThrow();
   await alignMemberships(write, [id]);
   await catchUp(write, [enrollment], today);

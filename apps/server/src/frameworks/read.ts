@@ -1,4 +1,4 @@
-import { frameworkSchema, skillBlockSchema, skillSchema, type Framework } from '@tenon/domain';
+import { frameworkSchema, skillBlockSchema, skillSchema, type AdminFramework } from '@tenon/domain';
 import { sql } from 'kysely';
 import { selectList } from '../db/columns';
 import type { OrgScope } from '../db/owned';
@@ -16,11 +16,8 @@ const blocks = `
 /** Selects a row of `frameworks` whole, with its blocks and their skills. */
 export const frameworkSelectList: string = `${selectList('frameworks', frameworkSchema.omit({ blocks: true }))}, ${inOrder(blocks)} as blocks`;
 
-export async function readFramework(
-  { db, orgId }: OrgScope,
-  id: string,
-): Promise<Framework & { rev: number }> {
-  const { rows } = await sql<Framework & { rev: number }>`
+export async function readFramework({ db, orgId }: OrgScope, id: string): Promise<AdminFramework> {
+  const { rows } = await sql<AdminFramework>`
     select ${sql.raw(frameworkSelectList)}, stamp as rev from frameworks where id = ${id} and org_id = ${orgId}
   `.execute(db);
   if (!rows[0]) throw new Refusal('not_found', 'There is no such framework.');

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Framework, FrameworkInput } from '@tenon/domain';
+import type { AdminFramework, Framework, FrameworkEdit, FrameworkInput } from '@tenon/domain';
+import { findOwned } from '../db/owned';
 import type { SyncedWrite } from '../sync/writeSynced';
+import { identify } from './identify';
 import { readFramework } from './read';
 
-export async function createFramework(
-  write: SyncedWrite,
-  input: FrameworkInput,
-): Promise<Framework & { rev: number }> {
+export async function createFramework(write: SyncedWrite, input: FrameworkInput): Promise<AdminFramework> {
   const { db, orgId, stamp } = write;
   const framework = { id: randomUUID(), orgId, title: input.title };
   await db
@@ -18,27 +17,41 @@ export async function createFramework(
   return readFramework(write, framework.id);
 }
 
+export async function editFramework(
+  write: SyncedWrite,
+  id: string,
+  { baseRev, title, blocks }: FrameworkEdit,
+): Promise<AdminFramework> {
+  await findOwned(write, 'frameworks', id, baseRev);
+  await write.db.updateTable('frameworks').set({ title, stamp: write.stamp }).where('id', '=', id).execute();
+  if (blocks) await saveBlocks(write, await readFramework(write, id), blocks);
+  return readFramework(write, id);
+}
+
 /** Makes these the framework's blocks and skills. Those left out are archived, as a phone may have rated them. */
 async function saveBlocks(
   { db, orgId }: SyncedWrite,
   framework: Framework,
   inputs: FrameworkInput['blocks'],
 ): Promise<void> {
-  const unclaimed = new Set(
-    framework.blocks.flatMap((block) => [block, ...block.skills]).map(({ id }) => id),
-  );
-  // An id from anywhere else, or one given twice, makes a new row and never takes over an existing one.
-  const claim = (id = ''): string => (unclaimed.delete(id) ? id : randomUUID());
   const shared = { orgId, frameworkId: framework.id, archived: false };
-  const blocks = inputs.map(({ id, title }, order) => ({ ...shared, id: claim(id), title, order }));
-  const skills = inputs.flatMap((block, index) =>
-    block.skills.map(({ id, label }, order) => ({
-      ...shared,
-      id: claim(id),
-      blockId: blocks[index]!.id,
-      label,
-      order,
-    })),
+  const blocks = identify(
+    inputs.map(({ id, title }, order) => ({ ...shared, id, title, order })),
+    framework.blocks,
+    ({ title }) => title,
+  );
+  const skills = identify(
+    inputs.flatMap((block, index) =>
+      block.skills.map(({ id, label }, order) => ({
+        ...shared,
+        id,
+        blockId: blocks[index]!.id,
+        label,
+        order,
+      })),
+    ),
+    framework.blocks.flatMap((block) => block.skills),
+    ({ blockId, label }) => blockId + label,
   );
 
   for (const table of ['skillBlocks', 'skills'] as const) {

@@ -47,6 +47,7 @@ create table template_versions (
   place text not null check (place in ('company', 'center')),
   questions jsonb not null,
   skill_ids uuid[] not null,
+  saved_at timestamptz not null default now(),
   primary key (id, version)
 );
 `;

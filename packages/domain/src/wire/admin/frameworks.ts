@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { limits } from '../../limits';
 import { idSchema, labelSchema, nameSchema } from '../../records/fields';
+import { frameworkSchema } from '../../records/skills';
+import { baseRevField, listQuerySchema, revField } from '../lists';
 
 const skillInputSchema = z.object({ id: idSchema.optional(), label: labelSchema });
 const blockInputSchema = z.object({
@@ -9,7 +11,7 @@ const blockInputSchema = z.object({
   skills: z.array(skillInputSchema).default([]),
 });
 
-/** Blocks and skills come in their order. One with an id is kept, one without is new, and the rest are archived. */
+/** Blocks and skills come in their order. Each is known by its id, or else by its text. Those left out are archived. */
 export const frameworkInputSchema = z.object({
   title: nameSchema,
   blocks: z
@@ -21,3 +23,19 @@ export const frameworkInputSchema = z.object({
     ),
 });
 export type FrameworkInput = z.infer<typeof frameworkInputSchema>;
+
+export const frameworkEditSchema = frameworkInputSchema.partial().extend(baseRevField);
+export type FrameworkEdit = z.infer<typeof frameworkEditSchema>;
+
+export const adminFrameworkSchema = frameworkSchema.extend(revField);
+export type AdminFramework = z.infer<typeof adminFrameworkSchema>;
+
+export const frameworkListQuerySchema = listQuerySchema.extend({
+  sort: z.enum(['title', 'skillCount', 'cohortCount']).default('title'),
+});
+export type FrameworkListQuery = z.infer<typeof frameworkListQuerySchema>;
+
+export const frameworkSummarySchema = adminFrameworkSchema
+  .omit({ blocks: true })
+  .extend({ blockCount: z.int(), skillCount: z.int(), cohortCount: z.int() });
+export type FrameworkSummary = z.infer<typeof frameworkSummarySchema>;
