@@ -49,7 +49,9 @@ export async function createHttpApp(services: Services): Promise<Api> {
   await api.register(cookie);
   await api.register(multipart);
   await api.register(websocket, { options: { maxPayload: 4_096 } });
-  api.addHook('onRequest', (_request, reply, done) => {
+  api.addHook('onRequest', ({ headers }, reply, done) => {
+    // Many clients name a content type on every POST, and Fastify would refuse the empty body.
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
     reply.header('cache-control', 'no-store');
     done();
   });
