@@ -1,0 +1,49 @@
+import { addDays } from '@tenon/domain';
+import { expect, test } from '../../support/browser/fixtures';
+import { button, row, shown } from './forms';
+
+test('a tutor searches, switches apprentice from a tab, and loses a booklet when unpaired', async ({
+  center,
+  openPhone,
+}) => {
+  const enrollment = await center.enroll(await center.addPerson('apprentice', 'Inès Kaci'));
+  const tutor = await openPhone(center.tutor);
+
+  await tutor.getByRole('searchbox').fill('LEA');
+  await expect(row(tutor, 'Inès Kaci')).toBeHidden();
+  await row(tutor, 'Léa Martin').click();
+  await tutor.getByRole('tab', { name: 'Skills' }).click();
+  await row(tutor, 'Switch apprentice').click();
+  await button(tutor, 'Clear the search').click();
+  await row(tutor, 'Inès Kaci').click();
+  await expect(tutor.getByRole('tab', { selected: true })).toHaveText('Skills');
+  await expect(row(tutor, 'Switch apprentice')).toContainText('Inès Kaci');
+
+  await center.admin.patch(`/admin/enrollments/${enrollment.id}`, { tutorIds: [] });
+  await expect(shown(tutor, 'Your apprentices')).toBeVisible();
+  await expect(row(tutor, 'Inès Kaci')).toBeHidden();
+});
+
+test('an apprentice opens on their current training, and can read a closed one', async ({
+  center,
+  openPhone,
+}) => {
+  const { admin, today } = center;
+  await center.distribute();
+  await admin.patch(`/admin/cohorts/${center.cohort.id}`, { closed: true });
+  const next = await admin.post('/admin/cohorts', {
+    name: 'Pastry',
+    startDate: today,
+    endDate: addDays(today, 300),
+  });
+  await center.enroll(center.apprentice, { cohortId: next.id });
+  const phone = await openPhone(center.apprentice);
+
+  await row(phone, 'Pastry. Switch training').click();
+  await phone.getByRole('radio', { name: center.cohort.name }).click();
+  await row(phone, 'Follow-up point').click();
+  await expect(shown(phone, 'What was hardest this month?')).toBeVisible();
+  await expect(shown(phone, /This training is closed/)).toBeVisible();
+  await expect(phone.getByRole('textbox')).toHaveCount(0);
+  await expect(button(phone, 'Submit')).toBeHidden();
+});
