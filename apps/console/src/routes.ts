@@ -22,6 +22,15 @@ const signedOutPages = [
 
 const signedInPages = [
   page('', () => import('./pages/monitoring/MonitoringPage')),
+  page('monitoring/cohorts/:cohortId', () => import('./pages/monitoring/cohort/CohortReportPage')),
+  page('monitoring/booklets/:enrollmentId', () => import('./pages/monitoring/booklet/BookletPage'), [
+    page('', () => import('./pages/monitoring/booklet/ActivitiesTab')),
+    page('skills', () => import('./pages/monitoring/booklet/SkillsTab')),
+    page('history', () => import('./pages/monitoring/booklet/HistoryTab')),
+  ]),
+  page('monitoring/distributions/:id', () => import('./pages/monitoring/distribution/DistributionPage')),
+  page('monitoring/distributions/:id/answers', () => import('./pages/monitoring/distribution/AnswersPage')),
+  page('monitoring/reminders', () => import('./pages/monitoring/reminders/ReminderLogPage')),
 
   page('cohorts/:cohortId', () => import('./pages/cohorts/CohortPage'), [
     page('calendar', () => import('./pages/calendar/CalendarTab')),

@@ -104,7 +104,7 @@ export async function listAnswers(
   const answers = scope.db
     .selectFrom(given.as('given'))
     .innerJoin('users', 'users.id', 'apprenticeId')
-    .select(['activityId', 'enrollmentId', 'answer', personIn('users').as('apprentice')])
+    .select(['activityId as id', 'enrollmentId', 'answer', personIn('users').as('apprentice')])
     .where('answer', 'is not', null)
     .where(matching(query.search, 'displayName', 'answer'))
     .orderBy(folded('displayName'), query.order)

@@ -1,7 +1,10 @@
 export { answers } from './answers';
+export { booklet } from './booklet';
 export { cohorts } from './cohorts';
 export { common } from './common';
 export { errors } from './errors';
+export { monitoring } from './monitoring';
+export { reminders } from './reminders';
 export { shell } from './shell';
 export { terms } from './terms';
 export { validation } from './validation';

@@ -23,6 +23,12 @@ export const terms = defineCatalogue({
       validated: 'Validated',
       reopened: 'Reopened',
     },
+    mailFailure: {
+      addressRefused: 'The mail server refused this address.',
+      messageRefused: 'The mail server refused the message.',
+      signInRefused: 'The mail server refused Tenon’s credentials.',
+      unreachable: 'The mail server cannot be reached.',
+    },
   },
   fr: {
     deletedUser: 'Utilisateur supprimé',
@@ -44,6 +50,12 @@ export const terms = defineCatalogue({
       submitted: 'Envoyée',
       validated: 'Validée',
       reopened: 'Rouverte',
+    },
+    mailFailure: {
+      addressRefused: 'Le serveur de messagerie a refusé cette adresse.',
+      messageRefused: 'Le serveur de messagerie a refusé le message.',
+      signInRefused: 'Le serveur de messagerie a refusé les identifiants de Tenon.',
+      unreachable: 'Le serveur de messagerie est injoignable.',
     },
   },
 });

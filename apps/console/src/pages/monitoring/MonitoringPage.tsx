@@ -1,7 +1,61 @@
+import { Button, Flex } from '@mantine/core';
+import { Sms } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { useOverviewQuery } from '../../api/monitoring';
 import { PageHeader } from '../../components/PageHeader';
+import { useListState } from '../../components/table/useListState';
+import { CohortsTable } from './overview/CohortsTable';
+import { MonthsCard } from './overview/MonthsCard';
+import { MostLate } from './overview/MostLate';
+import { ExportButton } from './parts/ExportButton';
+import { Figures, TutorsFigure } from './parts/Figures';
+import { monitoringPaths } from './paths';
+import { RemindButton } from './reminders/RemindButton';
 
 export default function MonitoringPage(): ReactNode {
-  return <PageHeader title={useTranslation().t('shell.nav.monitoring')} />;
+  const { t } = useTranslation();
+  const list = useListState({ sort: 'name', filters: ['filter'] });
+  const query = useOverviewQuery(list.params);
+  const overview = query.data?.overall.cohorts ? query.data : undefined;
+  const title = t('shell.nav.monitoring');
+  const facts = overview && [
+    t('monitoring.cohorts', { count: overview.overall.cohorts }),
+    t('monitoring.apprentices', { count: overview.overall.apprentices }),
+    t('monitoring.live'),
+  ];
+
+  return (
+    <>
+      <PageHeader title={title} subtitle={facts?.join(' · ')}>
+        {overview && (
+          <>
+            <Button
+              component={Link}
+              to={monitoringPaths.reminders}
+              variant="default"
+              leftSection={<Sms size={18} aria-hidden />}
+            >
+              {t('reminders.log.title')}
+            </Button>
+            <ExportButton sheets={[{ view: ['cohorts'], params: list.params, name: title }]} />
+            {list.params.filter !== 'closed' && <RemindButton late={overview.overall.tally.late} />}
+          </>
+        )}
+      </PageHeader>
+      {overview && (
+        <Figures tally={overview.overall.tally}>
+          <TutorsFigure count={overview.overall.tutorsToJoin} />
+        </Figures>
+      )}
+      {overview && overview.months.length > 0 && (
+        <Flex gap="sm" wrap="wrap">
+          <MonthsCard months={overview.months} />
+          <MostLate cohorts={overview.mostLate} />
+        </Flex>
+      )}
+      <CohortsTable list={list} query={query} />
+    </>
+  );
 }

@@ -139,7 +139,8 @@ export const answersQuerySchema = listQuerySchema.extend({ questionId: textSchem
 export type AnswersQuery = z.infer<typeof answersQuerySchema>;
 
 export const listedAnswerSchema = z.object({
-  activityId: idSchema,
+  /** The activity's. */
+  id: idSchema,
   enrollmentId: idSchema,
   apprentice: monitoredPersonSchema,
   answer: answerSchema,

@@ -1,0 +1,107 @@
+import { Table, Text } from '@mantine/core';
+import {
+  acquiredLevel,
+  bookletRoles,
+  compareRatings,
+  isAcquired,
+  latestRatingsBySkill,
+  type Rating,
+  type Skill,
+} from '@tenon/domain';
+import { TickCircle } from 'iconsax-reactjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ToneChip } from '../../../components/ToneChip';
+import { useFormat } from '../../../i18n/useFormat';
+import { Disclosure } from '../parts/Disclosure';
+import classes from '../parts/monitoring.module.css';
+import { useBooklet } from './useBooklet';
+
+function Level({ rating }: { rating: Rating | undefined }): ReactNode {
+  const { t } = useTranslation(undefined, { keyPrefix: 'booklet.skills' });
+  if (!rating) {
+    return (
+      <Text size="xs" c="dimmed">
+        {t('unrated')}
+      </Text>
+    );
+  }
+  return (
+    <Text size="xs" fw={600} c={rating.level >= acquiredLevel ? 'done' : undefined}>
+      {rating.level} · {t(`levels.level${rating.level}`)}
+    </Text>
+  );
+}
+
+function AllRatings({ ratings }: { ratings: Rating[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { people } = useBooklet();
+  if (ratings.length === 0) return null;
+  return (
+    <Disclosure label={t('booklet.skills.ratings', { count: ratings.length })}>
+      {ratings
+        .toSorted((one, other) => compareRatings(other, one))
+        .map((rating) => (
+          <div key={rating.id}>
+            <Level rating={rating} />
+            <Text size="sm" className={classes.typed}>
+              {rating.comment}
+            </Text>
+            <Text size="xs" c="dimmed">
+              {people[rating.raterId]?.displayName || t('terms.deletedUser')} ·{' '}
+              {format.instant(rating.ratedAt)}
+            </Text>
+          </div>
+        ))}
+    </Disclosure>
+  );
+}
+
+/** Each skill with the latest of these ratings from each role, and on request all of them. */
+export function SkillTable({
+  skills,
+  ratings,
+}: {
+  skills: Pick<Skill, 'id' | 'label'>[];
+  ratings: Rating[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const latest = latestRatingsBySkill(ratings);
+  return (
+    <Table>
+      <Table.Thead>
+        <Table.Tr>
+          <Table.Th>{t('booklet.skills.skill')}</Table.Th>
+          {bookletRoles.map((role) => (
+            <Table.Th key={role} w="19%">
+              {t(`terms.role.${role}`)}
+            </Table.Th>
+          ))}
+        </Table.Tr>
+      </Table.Thead>
+      <Table.Tbody>
+        {skills.map(({ id, label }) => (
+          <Table.Tr key={id} style={{ verticalAlign: 'baseline' }}>
+            <Table.Td>
+              <Text size="sm" fw={500} className={classes.typed}>
+                {label}{' '}
+                {isAcquired(latest.get(id)) && (
+                  <ToneChip tone="done" icon={TickCircle}>
+                    {t('booklet.skills.acquired')}
+                  </ToneChip>
+                )}
+              </Text>
+              <AllRatings ratings={ratings.filter(({ skillId }) => skillId === id)} />
+            </Table.Td>
+            {bookletRoles.map((role) => (
+              <Table.Td key={role}>
+                <Level rating={latest.get(id)?.[role]} />
+              </Table.Td>
+            ))}
+          </Table.Tr>
+        ))}
+      </Table.Tbody>
+    </Table>
+  );
+}

@@ -1,0 +1,89 @@
+import { Text, VisuallyHidden } from '@mantine/core';
+import {
+  completionIn,
+  hasLeft,
+  type CohortReport,
+  type DistributionFigures,
+  type GridRow,
+} from '@tenon/domain';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { Person } from '../../../components/Person';
+import type { Column } from '../../../components/table/DataTable';
+import { useFormat } from '../../../i18n/useFormat';
+import { PercentBar } from '../parts/PercentBar';
+import { StandingChip, StandingCount } from '../parts/StandingChip';
+import { monitoringPaths } from '../paths';
+import classes from './Grid.module.css';
+
+export function useGridColumns({ distributions, today }: CohortReport): Column<GridRow>[] {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  function detailOf(row: GridRow): string {
+    return hasLeft(row, today) ? t('monitoring.cohort.leftOn', { day: format.day(row.endedOn!) }) : '';
+  }
+
+  function lastSyncOf({ lastSyncAt, apprentice }: GridRow): string {
+    if (lastSyncAt) return format.daysAgo(lastSyncAt);
+    return t(apprentice.status === 'invited' ? 'monitoring.cohort.notJoined' : 'monitoring.cohort.never');
+  }
+
+  function columnOf({ id, title, dueDate }: DistributionFigures): Column<GridRow> {
+    return {
+      header: (
+        <div className={classes.title} title={title}>
+          <Text inherit lineClamp={2}>
+            {title}
+          </Text>
+          <Text inherit fw={400}>
+            {format.shortDay(dueDate)}
+          </Text>
+        </div>
+      ),
+      cell({ id: enrollmentId, cells: { [id]: activity } }) {
+        if (!activity) return <VisuallyHidden>{t('monitoring.cohort.notAssigned')}</VisuallyHidden>;
+        return (
+          <Link to={monitoringPaths.activity(enrollmentId, activity.id)} tabIndex={-1}>
+            <StandingChip standing={activity.standing} />
+          </Link>
+        );
+      },
+    };
+  }
+
+  return [
+    {
+      header: t('terms.role.apprentice'),
+      sort: 'name',
+      // The row's only stop for the keyboard: the booklet leads on to each activity.
+      cell: (row) => (
+        <Link to={monitoringPaths.booklet(row.id)}>
+          <Person name={row.apprentice.displayName} detail={detailOf(row)} />
+        </Link>
+      ),
+    },
+    {
+      header: t('monitoring.completion'),
+      sort: 'completion',
+      width: '10rem',
+      cell: ({ tally }) => <PercentBar percent={completionIn(tally).percent} />,
+    },
+    {
+      header: t('terms.late'),
+      sort: 'late',
+      cell: ({ tally }) => <StandingCount standing="late" count={tally.late} />,
+    },
+    ...distributions.map(columnOf),
+    { header: t('monitoring.cohort.skills'), cell: ({ skills }) => format.percent(skills.percent) },
+    {
+      header: t('monitoring.cohort.lastSync'),
+      sort: 'lastSync',
+      cell: (row) => (
+        <Text size="xs" c="dimmed" w="max-content">
+          {lastSyncOf(row)}
+        </Text>
+      ),
+    },
+  ];
+}

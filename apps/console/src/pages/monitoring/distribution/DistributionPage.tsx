@@ -1,0 +1,61 @@
+import { SimpleGrid } from '@mantine/core';
+import { completionIn, progressOf, type DistributionReport } from '@tenon/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useParams } from 'react-router';
+import { useDistributionReportQuery } from '../../../api/monitoring';
+import { Notice } from '../../../components/Notice';
+import { Loaded } from '../../../components/states';
+import { useFormat } from '../../../i18n/useFormat';
+import { ExportButton } from '../parts/ExportButton';
+import { Figures, ShareFigure } from '../parts/Figures';
+import { MonitoringHeader } from '../parts/MonitoringHeader';
+import { RemindButton } from '../reminders/RemindButton';
+import { QuestionCard } from './QuestionCard';
+
+function Summary({ report }: { report: DistributionReport }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, title, cohort, tally, questions } = report;
+  const handedIn = progressOf(tally.submitted + tally.validated, completionIn(tally).total);
+
+  return (
+    <>
+      <MonitoringHeader
+        title={title}
+        cohort={cohort}
+        subtitle={t('monitoring.due', { day: format.day(report.dueDate) })}
+      >
+        <ExportButton
+          sheets={[
+            {
+              label: t('monitoring.distribution.exportSummary'),
+              view: ['distributions', id],
+              name: `${t('monitoring.distribution.summary')} ${title}`,
+            },
+            {
+              label: t('monitoring.distribution.exportAnswers'),
+              view: ['distributions', id, 'answers'],
+              name: title,
+            },
+          ]}
+        />
+        {!cohort.closed && <RemindButton late={tally.late} within={{ distributionId: id }} />}
+      </MonitoringHeader>
+      <Figures tally={tally}>
+        <ShareFigure label={t('monitoring.figures.handedIn')} progress={handedIn} />
+      </Figures>
+      <Notice>{t(questions.length > 0 ? 'monitoring.distribution.hint' : 'answers.noQuestions')}</Notice>
+      <SimpleGrid type="container" cols={{ base: 1, '54rem': 2 }} spacing="sm">
+        {questions.map((summary) => (
+          <QuestionCard key={summary.question.id} report={report} summary={summary} />
+        ))}
+      </SimpleGrid>
+    </>
+  );
+}
+
+export default function DistributionPage(): ReactNode {
+  const query = useDistributionReportQuery(useParams().id!);
+  return <Loaded query={query}>{(report) => <Summary report={report} />}</Loaded>;
+}

@@ -1,0 +1,62 @@
+import { Anchor, Box, Stack } from '@mantine/core';
+import { useIntersection } from '@mantine/hooks';
+import type { Question } from '@tenon/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { useListedAnswersQuery } from '../../../api/monitoring';
+import { AnswerValue } from '../../../components/answers/AnswerValue';
+import { Loaded } from '../../../components/states';
+import { monitoringPaths } from '../paths';
+
+export function FirstAnswers({
+  distributionId: id,
+  question,
+}: {
+  distributionId: string;
+  question: Question;
+}): ReactNode {
+  const { t } = useTranslation();
+  // A form may have 200 such questions, so only those near the screen are loaded and kept fresh.
+  const { ref, entry } = useIntersection({ rootMargin: '100%' });
+  const query = useListedAnswersQuery(
+    { id, questionId: question.id, pageSize: 3 },
+    { skip: !entry?.isIntersecting },
+  );
+
+  return (
+    <Stack ref={ref} gap={6}>
+      <Loaded query={query}>
+        {({ items, total }) => (
+          <>
+            {items.map(({ id: activityId, enrollmentId, apprentice, answer }) => (
+              <Box key={activityId} px="sm" py={8} bg="gray.0" bdrs="md">
+                <AnswerValue question={question} answer={answer} />
+                <Anchor
+                  component={Link}
+                  to={monitoringPaths.activity(enrollmentId, activityId)}
+                  size="xs"
+                  c="dimmed"
+                >
+                  {apprentice.displayName || t('terms.deletedUser')}
+                </Anchor>
+              </Box>
+            ))}
+            {total > items.length && (
+              <Anchor
+                component={Link}
+                to={monitoringPaths.answers(id, question.id)}
+                size="sm"
+                fw={600}
+                mt={4}
+                mr="auto"
+              >
+                {t('monitoring.distribution.seeAll', { count: total })}
+              </Anchor>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Stack>
+  );
+}

@@ -1,0 +1,105 @@
+import { Button, Text } from '@mantine/core';
+import { completionIn, type CohortFigures, type Overview } from '@tenon/domain';
+import { Archive, Chart } from 'iconsax-reactjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { EmptyState } from '../../../components/EmptyState';
+import { FilterChips } from '../../../components/FilterChips';
+import type { QueryResult } from '../../../components/states';
+import { DataTable, type Column } from '../../../components/table/DataTable';
+import type { ListState } from '../../../components/table/useListState';
+import { useFormat } from '../../../i18n/useFormat';
+import { PercentBar } from '../parts/PercentBar';
+import { StandingCount } from '../parts/StandingChip';
+import { TallyBar } from '../parts/TallyBar';
+import { monitoringPaths } from '../paths';
+
+function useColumns(): Column<CohortFigures>[] {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return [
+    {
+      header: t('monitoring.overview.cohort'),
+      sort: 'name',
+      cell: ({ name, startDate, endDate }) => (
+        <>
+          {name}
+          <Text size="xs" fw={400} c="dimmed">
+            {format.dayRange(startDate, endDate)}
+          </Text>
+        </>
+      ),
+    },
+    {
+      header: t('monitoring.overview.apprentices'),
+      sort: 'apprentices',
+      cell: ({ apprentices }) => format.number(apprentices),
+    },
+    {
+      header: t('monitoring.completion'),
+      sort: 'completion',
+      width: '28%',
+      cell: ({ tally }) => (
+        <PercentBar percent={completionIn(tally).percent}>
+          <TallyBar tally={tally} />
+        </PercentBar>
+      ),
+    },
+    {
+      header: t('terms.late'),
+      sort: 'late',
+      cell: ({ tally }) => <StandingCount standing="late" count={tally.late} />,
+    },
+    {
+      header: t('monitoring.toValidate'),
+      sort: 'submitted',
+      cell: ({ tally }) => <StandingCount standing="submitted" count={tally.submitted} />,
+    },
+  ];
+}
+
+export function CohortsTable({
+  list,
+  query,
+}: {
+  list: ListState<'filter'>;
+  query: QueryResult<Overview>;
+}): ReactNode {
+  const { t } = useTranslation(undefined, { keyPrefix: 'monitoring.overview' });
+  const { filter, search } = list.params;
+  const filters = [
+    { value: undefined, label: t('open') },
+    { value: 'closed', label: t('closed') },
+  ];
+  const empty =
+    filter === 'closed' ? (
+      <EmptyState icon={Archive} tone="other" title={t('noneClosed')} hint={t('noneClosedHint')} />
+    ) : (
+      <EmptyState icon={Chart} title={t('noneOpen')} hint={t('noneOpenHint')}>
+        <Button component={Link} to="/cohorts">
+          {t('goToCohorts')}
+        </Button>
+      </EmptyState>
+    );
+
+  return (
+    <DataTable
+      label={t('cohorts')}
+      // Open and closed cohorts are two lists, each with its own empty state.
+      list={{ ...list, narrowed: search !== '' }}
+      query={query}
+      columns={useColumns()}
+      rowLink={({ id }) => monitoringPaths.cohort(id)}
+      searchLabel={t('search')}
+      toolbar={
+        <FilterChips
+          options={filters}
+          value={filter}
+          onChange={(chosen) => list.update({ filter: chosen })}
+        />
+      }
+      empty={empty}
+    />
+  );
+}
