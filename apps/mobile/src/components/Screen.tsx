@@ -5,6 +5,7 @@ import { RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-na
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEngine } from '../hooks/useServices';
+import { SyncBanner } from '../pages/sync/SyncBanner';
 import { layout } from '../theme/layout';
 
 interface Props {
@@ -34,6 +35,7 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {header}
+      <SyncBanner />
       {scroll ? (
         <KeyboardAwareScrollView {...scrollProps} ref={scrollRef} bottomOffset={48} style={layout.fill}>
           {children}

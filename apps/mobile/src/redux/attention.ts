@@ -8,7 +8,7 @@ import type { AppState } from './store';
 /** The unsent changes to one record, oldest first. To the user they are one thing: a form, a rating or a message. */
 export type UnsentItem = [PendingChange, ...PendingChange[]];
 
-export type QuestionConflict = AnswerConflict & { question: Question };
+export type QuestionConflict = AnswerConflict & { question: Question; editedAt: string };
 
 /** These concern the whole record, so whatever waits behind them would be refused as well. */
 const sweepingRejections = ['not_found', 'not_allowed', 'already_validated'];
@@ -36,13 +36,24 @@ export const selectUnsent = createSelector([(state: AppState) => state.outbox.ch
   };
 });
 
+export function selectHasMessageDraft({ notes }: AppState): boolean {
+  return Object.values(notes.messageDrafts).some((draft) => draft.trim() !== '');
+}
+
+/** Whether signing out would erase something that the server lacks. */
+export function selectHasUnsentWork(state: AppState): boolean {
+  const { changes, damaged } = state.outbox;
+  return changes.length > 0 || Object.keys(damaged).length > 0 || selectHasMessageDraft(state);
+}
+
 const none: never[] = [];
 
 const conflictsOf = weakMapMemoize(
   (timeline: TimelineEntry[], questions: Question[], notices: Notes['conflicts']): QuestionConflict[] => {
-    const met = timeline.flatMap(({ conflict }) =>
-      conflict && notices[conflict.clientId] ? conflict.answers : [],
-    );
+    const met = timeline.flatMap(({ conflict }) => {
+      const editedAt = conflict && notices[conflict.clientId]?.editedAt;
+      return editedAt ? conflict.answers.map((answer) => ({ ...answer, editedAt })) : [];
+    });
     // Clearing a question and then answering it meets the same answer twice.
     const distinct = new Map(met.map((one) => [JSON.stringify([one.questionId, one.otherAnswer]), one]));
     return questions.flatMap((question) =>

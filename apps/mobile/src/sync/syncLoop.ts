@@ -48,6 +48,12 @@ export class SyncLoop {
     return this.upcoming;
   }
 
+  /** The same, without waiting for a pause in the typing. */
+  nowWithDrafts(): Promise<boolean> {
+    this.afterWrite('now');
+    return this.now();
+  }
+
   /** A draft stays on the phone while its author types, so that the history does not grow with keystrokes. */
   afterWrite(urgency: 'now' | 'afterPause'): void {
     if (!this.started) return;

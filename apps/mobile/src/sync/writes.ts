@@ -96,11 +96,11 @@ export class Writes {
     );
   }
 
-  /** Sends a rejected change again, with a fresh count of attempts. */
-  async retry(clientId: string): Promise<void> {
+  /** Sends rejected changes again, with a fresh count of attempts. */
+  async retry(...clientIds: string[]): Promise<void> {
     await this.workspace.outbox.amend(
       (change) =>
-        change.clientId === clientId && {
+        clientIds.includes(change.clientId) && {
           attempts: 0,
           rejection: isCommand(change) ? undefined : change.rejection,
         },

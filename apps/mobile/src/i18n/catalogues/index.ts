@@ -4,3 +4,5 @@ export { auth } from './auth';
 export { common } from './common';
 export { form } from './form';
 export { shell } from './shell';
+export { sync } from './sync';
+export { unsent } from './unsent';

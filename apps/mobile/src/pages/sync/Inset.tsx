@@ -1,0 +1,43 @@
+import { colors, radii } from '@tenon/brand';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, type Action } from '../../components/Button';
+import { Text } from '../../components/Text';
+
+interface Props {
+  label?: string;
+  /** The one that counts, among several. */
+  outlined?: boolean;
+  action?: Action;
+  children: ReactNode;
+}
+
+/** Sets off, inside a card, something that a person wrote. */
+export function Inset({ label, outlined, action, children }: Props): ReactNode {
+  return (
+    <View style={[styles.inset, outlined && styles.outlined]}>
+      <View style={styles.words}>
+        {!!label && <Text variant="caption" size={12}>{label}</Text>}
+        {children}
+      </View>
+      {action && <Button {...action} variant="link" style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 9,
+    borderRadius: radii.card,
+    borderWidth: 1.5,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  outlined: { borderColor: colors.accentBright, backgroundColor: colors.card },
+  words: { flex: 1, gap: 2 },
+  action: { paddingHorizontal: 2 },
+});
