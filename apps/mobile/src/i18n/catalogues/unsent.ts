@@ -27,7 +27,8 @@ export const unsent = catalogue({
     keep: 'Keep it',
     stillRefused: 'It still can’t be sent',
     reasons: {
-      not_found: 'You no longer have access to this booklet. If that is a mistake, tell your training center.',
+      not_found:
+        'You no longer have access to this booklet. If that is a mistake, tell your training center.',
       not_allowed: 'Your role does not allow this on this activity.',
       already_validated: 'The activity was validated before this arrived, and can no longer change.',
       not_submitted: 'The activity is no longer waiting for validation.',
@@ -67,7 +68,8 @@ export const unsent = catalogue({
     keep: 'Conserver',
     stillRefused: 'L’envoi reste impossible',
     reasons: {
-      not_found: 'Vous n’avez plus accès à ce livret. Si c’est une erreur, prévenez votre centre de formation.',
+      not_found:
+        'Vous n’avez plus accès à ce livret. Si c’est une erreur, prévenez votre centre de formation.',
       not_allowed: 'Votre rôle ne le permet pas sur cette activité.',
       already_validated: 'L’activité a été validée entre-temps et ne peut plus être modifiée.',
       not_submitted: 'L’activité n’est plus en attente de validation.',
@@ -78,7 +80,8 @@ export const unsent = catalogue({
       too_long: 'C’est trop long pour le serveur. Raccourcissez le texte, puis renvoyez-le.',
       photo_missing: 'Une photo n’a pas pu être envoyée. Remplacez-la ou retirez-la.',
       unknown_skill: 'Cette compétence n’existe plus.',
-      invalid_change: 'Le serveur ne l’a pas accepté. Réessayez plus tard ou prévenez votre centre de formation.',
+      invalid_change:
+        'Le serveur ne l’a pas accepté. Réessayez plus tard ou prévenez votre centre de formation.',
     },
   },
 });

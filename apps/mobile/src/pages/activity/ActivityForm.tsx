@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useServices';
+import { SyncNotices } from '../sync/formNotices';
 import { FormFooter } from './FormFooter';
 import { FormHeader } from './FormHeader';
 import { FormPart } from './FormPart';
@@ -36,6 +37,7 @@ export function ActivityForm(): ReactNode {
     <Screen header={<FormHeader />} footer={<FormFooter onSubmit={submit} />} scrollRef={scrollRef}>
       {canReadAnswers(role, template) ? (
         <View ref={contentRef} collapsable={false} style={styles.content}>
+          <SyncNotices />
           <StatusNotices />
           <Readers />
           {sides.map((part) => (

@@ -30,7 +30,8 @@ export function ConflictCard({ activityId }: { activityId: string }): ReactNode 
   if (!view || !booklet) return null;
 
   const { activity, template } = view;
-  const title = role === 'apprentice' ? template.title : `${template.title} · ${nameOf(booklet.apprentice.id)}`;
+  const title =
+    role === 'apprentice' ? template.title : `${template.title} · ${nameOf(booklet.apprentice.id)}`;
   return (
     <Card>
       <CardHeading icon={Warning2} tone="late" title={title} caption={t('sync.alarms.conflict')} />
@@ -39,7 +40,9 @@ export function ConflictCard({ activityId }: { activityId: string }): ReactNode 
         const current = activity.answers[question.id];
         return (
           <Fragment key={question.id + otherAt}>
-            <Text variant="caption" weight={600}>{question.label}</Text>
+            <Text variant="caption" weight={600}>
+              {question.label}
+            </Text>
             {!sameAnswer(current, otherAnswer) && (
               <Inset outlined label={t('sync.conflict.ownKept', { when: dayAndTime(editedAt) })}>
                 <GivenAnswer question={question} answer={current} />
@@ -49,7 +52,12 @@ export function ConflictCard({ activityId }: { activityId: string }): ReactNode 
           </Fragment>
         );
       })}
-      <Button compact variant="soft" label={t('sync.checked')} onPress={() => write(writes.dismissConflicts(activityId))} />
+      <Button
+        compact
+        variant="soft"
+        label={t('sync.checked')}
+        onPress={() => write(writes.dismissConflicts(activityId))}
+      />
     </Card>
   );
 }

@@ -17,7 +17,11 @@ export function Inset({ label, outlined, action, children }: Props): ReactNode {
   return (
     <View style={[styles.inset, outlined && styles.outlined]}>
       <View style={styles.words}>
-        {!!label && <Text variant="caption" size={12}>{label}</Text>}
+        {!!label && (
+          <Text variant="caption" size={12}>
+            {label}
+          </Text>
+        )}
         {children}
       </View>
       {action && <Button {...action} variant="link" style={styles.action} />}

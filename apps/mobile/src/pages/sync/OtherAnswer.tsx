@@ -13,7 +13,13 @@ import { useWrite } from '../activity/useWrite';
 import { Inset } from './Inset';
 
 /** What another device answered. It can be restored until the activity is validated, even once handed in. */
-export function OtherAnswer({ activityId, conflict }: { activityId: string; conflict: QuestionConflict }): ReactNode {
+export function OtherAnswer({
+  activityId,
+  conflict,
+}: {
+  activityId: string;
+  conflict: QuestionConflict;
+}): ReactNode {
   const { question, otherAnswer, otherUserId, otherAt } = conflict;
   const { t } = useTranslation();
   const { writes } = useAccount();
@@ -35,7 +41,9 @@ export function OtherAnswer({ activityId, conflict }: { activityId: string; conf
       void write(give(otherAnswer), t('sync.conflict.restored'));
     },
   };
-  const undo = displaced ? { label: t('sync.conflict.undo'), onPress: () => write(give(displaced)) } : undefined;
+  const undo = displaced
+    ? { label: t('sync.conflict.undo'), onPress: () => write(give(displaced)) }
+    : undefined;
   const editable = activity.state !== 'validated' && !isReadOnly(booklet);
   const origin = { name: nameOf(otherUserId), when: dayAndTime(otherAt) };
   return (

@@ -31,7 +31,8 @@ export function RefusedCard({ item }: { item: UnsentItem }): ReactNode {
     await sync.now();
     setRetrying(false);
     const { changes } = store.getState().outbox;
-    if (changes.some(({ clientId }) => clientIds.includes(clientId))) showToast(t('unsent.stillRefused'), 'error');
+    if (changes.some(({ clientId }) => clientIds.includes(clientId)))
+      showToast(t('unsent.stillRefused'), 'error');
   }
 
   return (

@@ -29,7 +29,8 @@ export function Remedies({ clientIds, text, others = [] }: Props): ReactNode {
     void write(writes.discard(...clientIds));
   }
 
-  const copy = (): void => void setStringAsync(text).then((copied) => copied && showToast(t('unsent.copied')));
+  const copy = (): void =>
+    void setStringAsync(text).then((copied) => copied && showToast(t('unsent.copied')));
   const buttons = [
     ...others,
     ...(text ? [{ label: t('unsent.copy'), onPress: copy }] : []),

@@ -13,8 +13,18 @@ export function RestoredCard(): ReactNode {
   const write = useWrite();
   return (
     <Card>
-      <CardHeading icon={Clock} tone="pending" title={t('sync.alarms.restored')} caption={t('sync.alarms.restoredHint')} />
-      <Button compact variant="soft" label={t('sync.checked')} onPress={() => write(notes.set('serverRestored', false))} />
+      <CardHeading
+        icon={Clock}
+        tone="pending"
+        title={t('sync.alarms.restored')}
+        caption={t('sync.alarms.restoredHint')}
+      />
+      <Button
+        compact
+        variant="soft"
+        label={t('sync.checked')}
+        onPress={() => write(notes.set('serverRestored', false))}
+      />
     </Card>
   );
 }

@@ -43,7 +43,12 @@ export function SignOutWarning({ onSynced, onLeave, onStay }: Props): ReactNode 
     ...Object.keys(damaged).map(() => ({ title: t('sync.alarms.damaged') })),
     ...(hasMessageDraft ? [{ title: t('sync.signOut.messageDraft') }] : []),
   ];
-  const offer: ButtonProps = { label: t('sync.signOut.syncFirst'), variant: 'dark', busy: attempt === 'running', onPress: syncFirst };
+  const offer: ButtonProps = {
+    label: t('sync.signOut.syncFirst'),
+    variant: 'dark',
+    busy: attempt === 'running',
+    onPress: syncFirst,
+  };
   return (
     <Dialog
       title={t('sync.signOut.title')}
@@ -57,7 +62,9 @@ export function SignOutWarning({ onSynced, onLeave, onStay }: Props): ReactNode 
     >
       {losses.slice(0, itemsListed).map(({ title, caption }, index) => (
         <Inset key={index}>
-          <Text variant="row" numberOfLines={2}>{title}</Text>
+          <Text variant="row" numberOfLines={2}>
+            {title}
+          </Text>
           {!!caption && <Text variant="caption">{caption}</Text>}
         </Inset>
       ))}

@@ -40,7 +40,9 @@ function Banner({ alarm }: { alarm: Alarm }): ReactNode {
           <Text size={14} weight={600} tone={tone} maxFontSizeMultiplier={largestScale}>
             {t(`sync.alarms.${alarm}`)}
           </Text>
-          <Text size={13} maxFontSizeMultiplier={largestScale}>{t(`sync.alarms.${alarm}Hint`)}</Text>
+          <Text size={13} maxFontSizeMultiplier={largestScale}>
+            {t(`sync.alarms.${alarm}Hint`)}
+          </Text>
         </View>
         <ArrowRight2 size={16} color={ink} />
       </Touchable>
@@ -49,5 +51,11 @@ function Banner({ alarm }: { alarm: Alarm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: sizes.gutter, marginBottom: 8, paddingHorizontal: 14, paddingVertical: 10, borderRadius: radii.card },
+  banner: {
+    marginHorizontal: sizes.gutter,
+    marginBottom: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radii.card,
+  },
 });

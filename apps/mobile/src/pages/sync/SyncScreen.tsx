@@ -40,7 +40,9 @@ export function SyncScreen(): ReactNode {
         <WaitingRow key={item[0].recordId} item={item} />
       ))}
       {waiting.length > rowsListed && (
-        <Text variant="caption" centered>{t('sync.more', { count: waiting.length - rowsListed })}</Text>
+        <Text variant="caption" centered>
+          {t('sync.more', { count: waiting.length - rowsListed })}
+        </Text>
       )}
     </Screen>
   );

@@ -32,9 +32,18 @@ export function SyncSummary(): ReactNode {
         />
       )}
       {pullProgress !== null && (
-        <Transfer label={t('sync.summary.download', { percent: Math.round(pullProgress * 100) })} share={pullProgress} />
+        <Transfer
+          label={t('sync.summary.download', { percent: Math.round(pullProgress * 100) })}
+          share={pullProgress}
+        />
       )}
-      <Button variant="dark" icon={RotateLeft} label={t('sync.now')} busy={syncing} onPress={() => sync.nowWithDrafts()} />
+      <Button
+        variant="dark"
+        icon={RotateLeft}
+        label={t('sync.now')}
+        busy={syncing}
+        onPress={() => sync.nowWithDrafts()}
+      />
     </Card>
   );
 }
@@ -53,7 +62,8 @@ function useHeading(): Heading {
   const { all, refused } = useAppSelector(selectUnsent);
   const storageFailing = useAppSelector(({ outbox }) => outbox.storageFailing);
   const { offline, lastFailure } = useAppSelector(({ syncStatus }) => syncStatus);
-  const trouble = lastFailure && !offline && t(`sync.summary.${lastFailure === 'bad_reply' ? 'wifiHint' : 'failingHint'}`);
+  const trouble =
+    lastFailure && !offline && t(`sync.summary.${lastFailure === 'bad_reply' ? 'wifiHint' : 'failingHint'}`);
   const count = all.length;
 
   function outlook(): string {
@@ -62,14 +72,29 @@ function useHeading(): Heading {
   }
 
   if (storageFailing) {
-    return { icon: Danger, tone: 'late', title: t('sync.alarms.storage'), caption: t('sync.alarms.storageHint') };
+    return {
+      icon: Danger,
+      tone: 'late',
+      title: t('sync.alarms.storage'),
+      caption: t('sync.alarms.storageHint'),
+    };
   }
   if (count > 0) {
-    return { icon: CloudChange, tone: 'pending', title: t('sync.summary.safe', { count }), caption: trouble || outlook() };
+    return {
+      icon: CloudChange,
+      tone: 'pending',
+      title: t('sync.summary.safe', { count }),
+      caption: trouble || outlook(),
+    };
   }
   if (offline || trouble) {
     const caption = trouble || t('sync.summary.offlineHint');
     return { icon: CloudCross, tone: 'other', title: t('sync.summary.nothingToSend'), caption };
   }
-  return { icon: TickCircle, tone: 'done', title: t('sync.summary.synced'), caption: t('sync.summary.syncedHint') };
+  return {
+    icon: TickCircle,
+    tone: 'done',
+    title: t('sync.summary.synced'),
+    caption: t('sync.summary.syncedHint'),
+  };
 }

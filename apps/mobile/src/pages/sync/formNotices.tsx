@@ -33,7 +33,10 @@ export function SyncNotices(): ReactNode {
           tone="late"
           title={t('sync.alarms.refused')}
           message={refusal}
-          action={{ label: t('unsent.seeOptions'), onPress: () => navigation.navigate('Sync', undefined, { pop: true }) }}
+          action={{
+            label: t('unsent.seeOptions'),
+            onPress: () => navigation.navigate('Sync', undefined, { pop: true }),
+          }}
         />
       )}
       {conflicted && (

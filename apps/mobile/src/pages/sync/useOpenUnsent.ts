@@ -9,10 +9,15 @@ export function useOpenUnsent([{ entity, recordId, subject }]: UnsentItem): (() 
   const navigation = useNavigation();
   const chooseBooklet = useChooseBooklet();
   const exists = useAppSelector((state) =>
-    Boolean(entity === 'activity' ? selectActivityView(state, recordId) : selectBooklet(state, subject.enrollmentId)),
+    Boolean(
+      entity === 'activity'
+        ? selectActivityView(state, recordId)
+        : selectBooklet(state, subject.enrollmentId),
+    ),
   );
   if (!exists) return undefined;
-  if (entity === 'activity') return () => navigation.navigate('Activity', { activityId: recordId }, { pop: true });
+  if (entity === 'activity')
+    return () => navigation.navigate('Activity', { activityId: recordId }, { pop: true });
   return () => {
     chooseBooklet(subject.enrollmentId);
     if (entity === 'message') navigation.navigate('Messages', undefined, { pop: true });

@@ -8,7 +8,10 @@ const technicalKey = /^(entity|action|type|rejection|.*(Id|At))$/;
 /** The words that can still be made out in a stored change that is no longer whole. */
 export function salvageWords(stored: string): string {
   return [...stored.matchAll(keyedString)]
-    .filter(([, key = '', value, end]) => end !== '":' && !technicalKey.test(key) && !idSchema.safeParse(value).success)
+    .filter(
+      ([, key = '', value, end]) =>
+        end !== '":' && !technicalKey.test(key) && !idSchema.safeParse(value).success,
+    )
     .map(([, , value]) => parseStored(`"${value}"`) ?? value)
     .filter(Boolean)
     .join('\n');

@@ -1,5 +1,5 @@
 import { colors } from '@tenon/brand';
-import { scaleSteps } from '@tenon/domain';
+import { scaleSteps, type Answer, type Question } from '@tenon/domain';
 import TickSquare from 'iconsax-react-nativejs/dist/esm/TickSquare';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +9,14 @@ import { Text } from '../../../components/Text';
 import { useDates } from '../../../hooks/useDates';
 import { layout } from '../../../theme/layout';
 import { Photo } from '../photos/Photo';
-import type { InputProps } from './inputProps';
+
+interface Props {
+  question: Pick<Question, 'label' | 'type'>;
+  answer: Answer | undefined;
+}
 
 /** An answer that the user can read but not change. */
-export function GivenAnswer({ question, answer }: Pick<InputProps, 'question' | 'answer'>): ReactNode {
+export function GivenAnswer({ question, answer }: Props): ReactNode {
   const { t } = useTranslation();
   const { format } = useDates();
   if (answer === undefined) return <Text muted>{t('form.noAnswer')}</Text>;

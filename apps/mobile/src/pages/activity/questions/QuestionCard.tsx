@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/FieldError';
 import { Text } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useServices';
+import { QuestionConflicts } from '../../sync/formNotices';
 import { PhotoInput } from '../photos/PhotoInput';
 import { useActivity, useForm } from '../useActivity';
 import { useWrite } from '../useWrite';
@@ -58,6 +59,7 @@ export const QuestionCard = memo(function QuestionCard({ question, mustAnswer }:
         <GivenAnswer question={question} answer={answer} />
       )}
       {invalid && <FieldError message={t('form.missing')} />}
+      <QuestionConflicts questionId={question.id} />
     </Card>
   );
 });
