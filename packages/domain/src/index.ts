@@ -6,6 +6,7 @@ export * from './activities/rights';
 export * from './activities/status';
 export * from './calendar';
 export * from './days';
+export * from './deletion';
 export * from './entries';
 export * from './ledger';
 export * from './limits';

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation } from 'react-router';
 import { Logo } from '../components/Logo';
+import { PendingDeletions } from '../pages/deletion/PendingDeletions';
 import classes from './Shell.module.css';
 
 const sections = [
@@ -38,6 +39,7 @@ export function Sidebar({ children }: { children: ReactNode }): ReactNode {
             >
               <Icon size={20} variant={current ? 'Bold' : 'Linear'} aria-hidden />
               {t(`shell.nav.${name}`)}
+              {name === 'deletionRequests' && <PendingDeletions />}
             </Link>
           );
         })}

@@ -2,6 +2,7 @@ export { answers } from './answers';
 export { booklet } from './booklet';
 export { cohorts } from './cohorts';
 export { common } from './common';
+export { deletion } from './deletion';
 export { errors } from './errors';
 export { monitoring } from './monitoring';
 export { reminders } from './reminders';

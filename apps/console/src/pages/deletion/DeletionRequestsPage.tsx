@@ -1,7 +1,99 @@
+import { Text } from '@mantine/core';
+import type { AdminDeletionRequest } from '@tenon/domain';
+import { Clock, CloseCircle, ShieldTick, TickCircle } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeletionRequestsQuery } from '../../api/deletionRequests';
+import { EmptyState } from '../../components/EmptyState';
+import { FilterChips } from '../../components/FilterChips';
 import { PageHeader } from '../../components/PageHeader';
+import { Person } from '../../components/Person';
+import { DataTable, type Column } from '../../components/table/DataTable';
+import { useListState } from '../../components/table/useListState';
+import { ToneChip } from '../../components/ToneChip';
+import { useFormat } from '../../i18n/useFormat';
+import { Decision } from './Decision';
+
+const stateLooks = {
+  pending: { tone: 'pending', icon: Clock },
+  done: { tone: 'done', icon: TickCircle },
+  rejected: { tone: 'other', icon: CloseCircle },
+} as const;
+const states = Object.keys(stateLooks) as (keyof typeof stateLooks)[];
 
 export default function DeletionRequestsPage(): ReactNode {
-  return <PageHeader title={useTranslation().t('shell.nav.deletionRequests')} />;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const list = useListState({ filters: ['state'] });
+  const requests = useDeletionRequestsQuery(list.params);
+
+  const columns: Column<AdminDeletionRequest>[] = [
+    {
+      header: t('deletion.columns.person'),
+      cell: ({ displayName, email, role }) => (
+        <Person name={displayName} detail={[t(`terms.role.${role}`), email].filter(Boolean).join(' · ')} />
+      ),
+    },
+    {
+      header: t('deletion.columns.requested'),
+      width: '10rem',
+      cell: ({ requestedAt }) => (
+        <>
+          {format.daysAgo(requestedAt)}
+          <Detail>{format.instant(requestedAt)}</Detail>
+        </>
+      ),
+    },
+    {
+      header: t('deletion.columns.state'),
+      width: '26%',
+      cell: ({ state, decidedAt, reason }) => (
+        <>
+          <ToneChip {...stateLooks[state]}>{t(`deletion.states.${state}`)}</ToneChip>
+          {decidedAt && <Detail>{[format.instant(decidedAt), reason].filter(Boolean).join(' · ')}</Detail>}
+        </>
+      ),
+    },
+  ];
+  const filters = [
+    { value: undefined, label: t('deletion.all') },
+    ...states.map((value) => ({ value, label: t(`deletion.states.${value}`) })),
+  ];
+
+  return (
+    <>
+      <PageHeader title={t('shell.nav.deletionRequests')} subtitle={t('deletion.subtitle')} />
+      <DataTable
+        label={t('shell.nav.deletionRequests')}
+        list={list}
+        query={requests}
+        columns={columns}
+        searchLabel={t('deletion.search')}
+        toolbar={
+          <FilterChips
+            options={filters}
+            value={list.params.state}
+            onChange={(state) => list.update({ state })}
+          />
+        }
+        rowActions={(request) => request.state === 'pending' && <Decision request={request} />}
+        empty={
+          <EmptyState
+            icon={ShieldTick}
+            tone="done"
+            title={t('deletion.none.title')}
+            hint={t('deletion.none.hint')}
+          />
+        }
+      />
+    </>
+  );
+}
+
+function Detail({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Text size="xs" c="dimmed" mt={2} style={{ overflowWrap: 'anywhere' }}>
+      {children}
+    </Text>
+  );
 }
