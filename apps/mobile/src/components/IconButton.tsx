@@ -3,6 +3,7 @@ import type { Icon } from 'iconsax-react-nativejs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../theme/layout';
+import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
@@ -12,7 +13,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
   color?: string;
   /** Without the white disc. */
   plain?: boolean;
-  dot?: boolean;
+  /** Shows as a badge. Say it in the label too. */
+  count?: number;
 }
 
 export function IconButton({
@@ -20,7 +22,7 @@ export function IconButton({
   label,
   color = colors.text,
   plain,
-  dot,
+  count = 0,
   style,
   ...props
 }: Props): ReactNode {
@@ -31,7 +33,13 @@ export function IconButton({
       style={[layout.centered, styles.button, !plain && styles.disc, style]}
     >
       <Glyph size={21} color={props.disabled ? colors.onTimberInactive : color} />
-      {dot && <View style={styles.dot} />}
+      {count > 0 && (
+        <View style={styles.badge}>
+          <Text size={11} weight={700} color={colors.card} centered maxFontSizeMultiplier={1.3}>
+            {count > 99 ? '99+' : count}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -39,15 +47,14 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: { width: sizes.touch, height: sizes.touch, borderRadius: sizes.touch / 2 },
   disc: { backgroundColor: colors.card },
-  dot: {
+  badge: {
     position: 'absolute',
-    top: 7,
-    right: 7,
-    width: 12,
-    height: 12,
-    borderRadius: 6,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.accentBright,
+    top: -3,
+    right: -3,
+    minWidth: 19,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    borderRadius: 12,
+    backgroundColor: colors.accent,
   },
 });

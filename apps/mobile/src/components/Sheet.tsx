@@ -28,7 +28,13 @@ export function Sheet({ caption, footer, children, ...overlay }: Props): ReactNo
       />
       <View style={[styles.space, { minHeight: top + 24 }]} />
       <View style={[styles.sheet, { paddingBottom: Math.max(bottom, sizes.gutter) }]}>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {/* A new subject starts from the top. */}
+        <ScrollView
+          key={overlay.title}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <View style={styles.heading}>
             <Text role="heading" variant="heading">
               {overlay.title}

@@ -28,7 +28,7 @@ function MessagesButton({ enrollmentId }: { enrollmentId: string }): ReactNode {
     <IconButton
       icon={Messages2}
       label={count > 0 ? t('shell.messagesUnread', { count }) : t('shell.messages')}
-      dot={count > 0}
+      count={count}
       onPress={() => navigation.navigate('Messages')}
     />
   );

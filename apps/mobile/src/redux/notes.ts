@@ -9,6 +9,7 @@ const blankNotes: Notes = {
   tutorialSeen: false,
   chosenEnrollmentId: null,
   awaitedPhoto: null,
+  unsentLanguage: null,
   messageDrafts: {},
   messagesReadUpTo: {},
 };

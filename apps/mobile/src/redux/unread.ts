@@ -1,15 +1,25 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { Message } from '@tenon/domain';
+import { compareMessages, type Message } from '@tenon/domain';
 import { selectAuthor } from './lookups';
 import type { AppState } from './store';
 
-const countUnread = weakMapMemoize(
-  (messages: Message[] | undefined, readUpTo: number, userId: string | undefined) =>
-    messages?.filter(({ sequence, authorId }) => sequence > readUpTo && authorId !== userId).length ?? 0,
-);
+const unreadAmong = weakMapMemoize((messages: Message[] = [], readUpTo?: number, userId?: string) => {
+  const isOwn = ({ authorId }: Message): boolean => authorId === userId;
+  // On a new phone, what the user has already replied to is not news.
+  const mark = readUpTo ?? messages.filter(isOwn).reduce((last, { sequence }) => Math.max(last, sequence), 0);
+  return messages.filter((message) => message.sequence > mark && !isOwn(message)).sort(compareMessages);
+});
 
-/** How many of a thread's messages from others have not been read on this phone. */
+/** A thread's messages from others that have not been read on this phone, oldest first. */
+export function selectUnread(state: AppState, enrollmentId: string): Message[] {
+  const { cache, notes } = state;
+  return unreadAmong(
+    cache.messages[enrollmentId],
+    notes.messagesReadUpTo[enrollmentId],
+    selectAuthor(state)?.userId,
+  );
+}
+
 export function selectUnreadCount(state: AppState, enrollmentId: string): number {
-  const readUpTo = state.notes.messagesReadUpTo[enrollmentId] ?? 0;
-  return countUnread(state.cache.messages[enrollmentId], readUpTo, selectAuthor(state)?.userId);
+  return selectUnread(state, enrollmentId).length;
 }

@@ -5,8 +5,11 @@ import { useAppSelector } from '../hooks/useAppSelector';
 import { ActivityScreen } from '../pages/activity/ActivityScreen';
 import { ApprenticesScreen } from '../pages/apprentices/ApprenticesScreen';
 import { SignInScreen } from '../pages/auth/SignInScreen';
+import { DeletionScreen } from '../pages/deletion/DeletionScreen';
 import { MessagesScreen } from '../pages/messages/MessagesScreen';
 import { ProfileScreen } from '../pages/profile/ProfileScreen';
+import { RecordScreen } from '../pages/record/RecordScreen';
+import { SupportScreen } from '../pages/support/SupportScreen';
 import { SyncScreen } from '../pages/sync/SyncScreen';
 import { selectMe } from '../redux/lookups';
 import { navigationTheme } from '../theme/themes';
@@ -36,6 +39,9 @@ const rootStack = createNativeStackNavigator({
         Activity: ActivityScreen,
         Messages: withBooklet(MessagesScreen),
         OwnProfile: ProfileScreen,
+        Record: RecordScreen,
+        Support: SupportScreen,
+        Deletion: DeletionScreen,
         Sync: SyncScreen,
       },
     },

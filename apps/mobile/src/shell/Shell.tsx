@@ -13,6 +13,7 @@ import { Routes } from '../routes/Routes';
 import { fontFiles } from '../theme/fonts';
 import { paperTheme } from '../theme/themes';
 import { AutoSync } from './AutoSync';
+import { LanguageSender } from './LanguageSender';
 import { UnreadableScreen } from './UnreadableScreen';
 
 void SplashScreen.preventAutoHideAsync();
@@ -35,6 +36,7 @@ export function Shell(): ReactNode {
           <PaperProvider theme={paperTheme}>
             <StatusBar style="dark" />
             {status === 'signedIn' && <AutoSync />}
+            {status === 'signedIn' && <LanguageSender />}
             {status === 'signedIn' && <PhotoRecovery />}
             {status === 'unreadable' ? <UnreadableScreen /> : <Routes />}
             <ToastHost />

@@ -1,3 +1,4 @@
+import type { Language } from '@tenon/domain';
 import { Mutex } from 'async-mutex';
 import type { KeyValueStore } from '../infrastructure/storage';
 import { notesChanged } from '../redux/notes';
@@ -25,6 +26,8 @@ export interface Notes {
   chosenEnrollmentId: string | null;
   /** The question that the camera was opened for, in case the system ends the app meanwhile. */
   awaitedPhoto: { activityId: string; questionId: string } | null;
+  /** A language chosen on this phone, of which the server has yet to be told. */
+  unsentLanguage: Language | null;
   /** By enrollment id. */
   messageDrafts: Record<string, string>;
   /** By enrollment id: the `sequence` of the last message read. */

@@ -14,7 +14,11 @@ import {
 import { editsOf, type PendingChange } from './outbox/pendingChange';
 
 /** Above any sequence that a server gives, so that what is still queued sorts last. */
-export const firstQueuedSequence = 2 ** 52;
+const firstQueuedSequence = 2 ** 52;
+
+export function isQueued({ sequence }: Rating | Message): boolean {
+  return sequence >= firstQueuedSequence;
+}
 
 function expectedArrival({ createdAt, position }: PendingChange): Arrival {
   return { at: createdAt, sequence: firstQueuedSequence + position };

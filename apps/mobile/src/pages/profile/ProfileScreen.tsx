@@ -1,9 +1,77 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import LogoutCurve from 'iconsax-react-nativejs/dist/esm/LogoutCurve';
+import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
+import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
+import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TabHeader } from '../../components/TabHeader';
+import { BookletSwitch } from '../../components/BookletSwitch';
+import { BackHeader } from '../../components/Header';
+import { Menu, MenuRow } from '../../components/Menu';
 import { Screen } from '../../components/Screen';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBooklet } from '../../hooks/useBooklet';
+import { useDates } from '../../hooks/useDates';
+import { useAccount } from '../../hooks/useServices';
+import { selectLatestRequest } from '../deletion/latestRequest';
+import { RecordLinks } from '../record/RecordLinks';
+import { useSignOut } from '../sync/useSignOut';
+import { Identity } from './Identity';
+import { LanguageRow } from './LanguageRow';
+import { TeamRow } from './TeamRow';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('shell.tabs.Profile')} />} />;
+  const { navigate } = useNavigation();
+  const { signOut, dialog } = useSignOut();
+  const deletion = useAppSelector(selectLatestRequest);
+  // From the list of apprentices, the profile opens outside any booklet.
+  const standalone = useRoute().name === 'OwnProfile';
+  const chosen = useBooklet();
+  const booklet = standalone ? undefined : chosen;
+
+  return (
+    <Screen refreshable header={standalone && <BackHeader title={t('shell.tabs.Profile')} />}>
+      <Identity booklet={booklet} />
+      {booklet && <BookletSwitch />}
+      <RecordLinks />
+      <Menu title={t('profile.booklet')}>
+        <SyncRow />
+        {booklet && <TeamRow booklet={booklet} />}
+        <LanguageRow />
+      </Menu>
+      <Menu title={t('profile.help')}>
+        <MenuRow icon={MessageQuestion} label={t('support.title')} onPress={() => navigate('Support')} />
+      </Menu>
+      <Menu title={t('profile.account')}>
+        <MenuRow
+          icon={Trash}
+          label={t('deletion.title')}
+          value={deletion && t(`deletion.states.${deletion.state}`)}
+          onPress={() => navigate('Deletion')}
+        />
+        <MenuRow danger icon={LogoutCurve} label={t('profile.signOut')} onPress={signOut} />
+      </Menu>
+      {dialog}
+    </Screen>
+  );
+}
+
+function SyncRow(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { sync } = useAccount();
+  const { dayAndTime } = useDates();
+  const lastSyncAt = useAppSelector(({ notes }) => notes.lastSyncAt);
+  return (
+    <MenuRow
+      icon={RotateLeft}
+      label={t('profile.syncNow')}
+      value={lastSyncAt ? dayAndTime(lastSyncAt) : t('profile.neverSynced')}
+      onPress={() => {
+        void sync.now();
+        navigate('Sync');
+      }}
+    />
+  );
 }
