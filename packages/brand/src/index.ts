@@ -1,2 +1,3 @@
+export * from './dueMarks';
 export * from './logo';
 export * from './tokens';

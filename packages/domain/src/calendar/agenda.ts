@@ -2,7 +2,7 @@ import { addDays, type Day } from '../days';
 import type { Enrollment, Highlight, HighlightKind } from '../records/cohorts';
 import type { Due } from './dues';
 import { highlightsOn, isPeriod, periodKinds, type PeriodKind } from './highlights';
-import { layOutDays, type Schedule } from './layout';
+import type { CalendarDay, Schedule } from './layout';
 import { byStart, firstCoveredDay, type DayRange, type Span } from './spans';
 
 export type AgendaEntry<Item extends Due> = DayRange & ({ highlight: Highlight } | { due: Item });
@@ -44,13 +44,13 @@ export interface Stay {
 }
 
 /** Where an apprentice is over some days, in order. A period says more about that than what lies on top of it. */
-export function staysIn(highlights: Highlight[], range: DayRange): Stay[] {
+export function staysIn(days: CalendarDay[]): Stay[] {
   const stays = new Map<HighlightKind, Day[]>();
-  for (const { day, highlights: held } of layOutDays({ highlights, dues: [] }, range)) {
-    const kind = (held.find(isPeriod) ?? held[0])?.kind;
+  for (const { day, highlights } of days) {
+    const kind = (highlights.find(isPeriod) ?? highlights[0])?.kind;
     if (kind) stays.set(kind, [...(stays.get(kind) ?? []), day]);
   }
-  return [...stays].map(([kind, days]) => ({ kind, days }));
+  return [...stays].map(([kind, spent]) => ({ kind, days: spent }));
 }
 
 /** The next day at the center or, for someone who is there today or has no more to come, at the company. */

@@ -136,7 +136,7 @@ test('a split week gives each place with its days', () => {
     highlight('center', '2027-01-01', '2027-06-30', [1, 2]),
     highlight('exam', '2027-01-05'),
   ];
-  expect(staysIn(highlights, { start: '2027-01-04', end: '2027-01-10' })).toEqual([
+  expect(staysIn(layOutDays({ highlights, dues: [] }, { start: '2027-01-04', end: '2027-01-10' }))).toEqual([
     { kind: 'center', days: ['2027-01-04', '2027-01-05'] },
     { kind: 'company', days: ['2027-01-06', '2027-01-07', '2027-01-08'] },
   ]);

@@ -1,6 +1,7 @@
 export { activities } from './activities';
 export { apprentices } from './apprentices';
 export { auth } from './auth';
+export { calendar } from './calendar';
 export { common } from './common';
 export { deletion } from './deletion';
 export { form } from './form';

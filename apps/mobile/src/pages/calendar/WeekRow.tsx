@@ -1,0 +1,103 @@
+import { colors, radii, tones } from '@tenon/brand';
+import { bandsOf, daysIn, weekAround, type CalendarDay, type Day } from '@tenon/domain';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useDates } from '../../hooks/useDates';
+import { useToday } from '../../hooks/useToday';
+import { layout } from '../../theme/layout';
+import { DueGlyph, KindGlyph } from './marks';
+import type { DueActivity } from './schedule';
+import { useCalendarWords } from './useCalendarWords';
+
+interface Props {
+  days: (CalendarDay<DueActivity> | null)[];
+  chosen?: Day;
+  /** Without it, the days are only shown. */
+  onChoose?(day: Day): void;
+}
+
+// Seven columns leave no room for more. The chosen day is listed below at any text size.
+const largestScale = 1.3;
+const columns = (count: number): DimensionValue => `${(count * 100) / 7}%`;
+
+/** Seven days, over the bands of their highlights. */
+export function WeekRow({ days, chosen, onChoose }: Props): ReactNode {
+  const words = useCalendarWords();
+  return (
+    <View style={styles.week}>
+      {bandsOf(days).map(({ kind, from, length }) => (
+        <View
+          key={from}
+          aria-hidden
+          style={[
+            styles.band,
+            { left: columns(from), width: columns(length), backgroundColor: tones[kind].ground },
+          ]}
+        >
+          <KindGlyph kind={kind} size={11} />
+        </View>
+      ))}
+      {days.map((cell, column) => {
+        if (!cell) return <View key={column} style={styles.day} />;
+        const face = <DayFace {...cell} chosen={cell.day === chosen} />;
+        const props = { 'aria-label': words.spoken(cell), style: styles.day, children: face };
+        return onChoose ? (
+          <Touchable
+            key={column}
+            {...props}
+            onPress={() => onChoose(cell.day)}
+            accessibilityState={{ selected: cell.day === chosen }}
+          />
+        ) : (
+          <View key={column} {...props} accessible role="img" />
+        );
+      })}
+    </View>
+  );
+}
+
+function DayFace({ day, kind, mark, chosen }: CalendarDay & { chosen: boolean }): ReactNode {
+  const isToday = useToday() === day;
+  const ink = kind ? tones[kind].ink : colors.secondaryText;
+  return (
+    <>
+      <View style={[layout.centered, styles.disc, chosen && styles.chosen, isToday && styles.today]}>
+        <Text variant="row" color={isToday ? colors.card : ink} maxFontSizeMultiplier={largestScale}>
+          {Number(day.slice(8))}
+        </Text>
+      </View>
+      {mark && <DueGlyph mark={mark} />}
+    </>
+  );
+}
+
+export const WeekdayInitials = memo(function WeekdayInitials(): ReactNode {
+  const { format, firstWeekday } = useDates();
+  return (
+    <View aria-hidden style={styles.week}>
+      {daysIn(weekAround(useToday(), firstWeekday)).map((day) => (
+        <Text
+          key={day}
+          variant="chip"
+          muted
+          centered
+          maxFontSizeMultiplier={largestScale}
+          style={layout.fill}
+        >
+          {format(day, 'dd').charAt(0).toUpperCase()}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  band: { position: 'absolute', top: 0, bottom: 0, borderRadius: radii.icon, paddingLeft: 4, paddingTop: 4 },
+  day: { flex: 1, alignItems: 'center', height: 48, paddingTop: 7 },
+  disc: { width: 30, height: 30, borderRadius: 15 },
+  chosen: { borderWidth: 2, borderColor: colors.timber },
+  today: { backgroundColor: colors.timber },
+});
