@@ -6,6 +6,7 @@ import { ActivityScreen } from '../pages/activity/ActivityScreen';
 import { ApprenticesScreen } from '../pages/apprentices/ApprenticesScreen';
 import { SignInScreen } from '../pages/auth/SignInScreen';
 import { DeletionScreen } from '../pages/deletion/DeletionScreen';
+import { WeekScreen } from '../pages/calendar/week/WeekScreen';
 import { MessagesScreen } from '../pages/messages/MessagesScreen';
 import { ProfileScreen } from '../pages/profile/ProfileScreen';
 import { RecordScreen } from '../pages/record/RecordScreen';
@@ -43,6 +44,7 @@ const rootStack = createNativeStackNavigator({
         Support: SupportScreen,
         Deletion: DeletionScreen,
         Sync: SyncScreen,
+        Week: WeekScreen,
       },
     },
   },

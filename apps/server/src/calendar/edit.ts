@@ -6,14 +6,15 @@ import {
   spanProblemOf,
   spanProblems,
   type AdminHighlight,
-  type CalendarEdit,
+  type CalendarEditRequest,
   type EditedCalendar,
   type Highlight,
   type HighlightEdit,
   type HighlightInput,
+  type RhythmChoices,
 } from '@tenon/domain';
 import { findOpenCohort } from '../cohorts/save';
-import { anyOf } from '../db/columns';
+import { anyOf, jsonb } from '../db/columns';
 import { findOwned } from '../db/owned';
 import { Refusal } from '../http/refusal';
 import type { SyncedWrite } from '../sync/writeSynced';
@@ -23,7 +24,7 @@ import { readHighlights } from './read';
 export async function editCalendar(
   write: SyncedWrite,
   cohortId: string,
-  { before, after, baseRev }: CalendarEdit & { baseRev?: number },
+  { before, after, baseRev, rhythm }: CalendarEditRequest,
 ): Promise<EditedCalendar['undo']> {
   await findOpenCohort(write, cohortId);
   const { highlights, rev } = await readHighlights(write, cohortId);
@@ -50,6 +51,7 @@ export async function editCalendar(
     highlightSchema.parse({ ...draft, id: draft.id ?? randomUUID(), cohortId }),
   );
   if (saved.length > 0) await store(write, saved);
+  if (rhythm) await rememberRhythm(write, cohortId, rhythm);
   await wakeMembers(write, cohortId);
   return { before: saved, after: replaced };
 }
@@ -81,6 +83,14 @@ async function store({ db, orgId, stamp }: SyncedWrite, highlights: Highlight[])
         .column('id')
         .doUpdateSet(({ ref }) => Object.fromEntries(columns.map((name) => [name, ref(`excluded.${name}`)]))),
     )
+    .execute();
+}
+
+async function rememberRhythm({ db }: SyncedWrite, cohortId: string, rhythm: RhythmChoices): Promise<void> {
+  await db
+    .insertInto('cohortRhythms')
+    .values({ cohortId, rhythm: jsonb(rhythm) })
+    .onConflict((conflict) => conflict.column('cohortId').doUpdateSet({ rhythm: jsonb(rhythm) }))
     .execute();
 }
 

@@ -9,30 +9,25 @@ import {
   idParamsSchema,
 } from '@tenon/domain';
 import { admins } from '../auth/access';
-import { findOwned } from '../db/owned';
 import type { Api } from '../http/api';
-import { readOrganization, todayFor } from '../organizations/read';
+import { readOrganization } from '../organizations/read';
 import type { Services } from '../services';
 import { editCalendar } from './edit';
 import { listHolidayRegions, readHolidays } from './holidays';
 import { readCalendar } from './read';
 
-export function plannerRoutes(api: Api, { db, writeSynced, now }: Services): void {
+export function plannerRoutes(api: Api, { db, writeSynced }: Services): void {
   api.get(
     '/admin/cohorts/:id/calendar',
     {
       config: admins,
       schema: {
-        summary: 'Read all the highlights and due dates of a cohort',
+        summary: 'Read all the highlights of a cohort, and its last rhythm',
         params: idParamsSchema,
         response: { 200: cohortCalendarSchema },
       },
     },
-    async ({ caller, params }) => {
-      const scope = { db, orgId: caller.orgId };
-      await findOwned(scope, 'cohorts', params.id);
-      return readCalendar(scope, params.id, await todayFor(scope, now()));
-    },
+    ({ caller, params }) => readCalendar({ db, orgId: caller.orgId }, params.id),
   );
 
   api.patch(
@@ -47,9 +42,8 @@ export function plannerRoutes(api: Api, { db, writeSynced, now }: Services): voi
       },
     },
     async ({ caller, params, body }) => {
-      const scope = { db, orgId: caller.orgId };
       const undo = await writeSynced(caller.orgId, (write) => editCalendar(write, params.id, body));
-      return { undo, calendar: await readCalendar(scope, params.id, await todayFor(scope, now())) };
+      return { undo, calendar: await readCalendar({ db, orgId: caller.orgId }, params.id) };
     },
   );
 

@@ -2,16 +2,14 @@ import {
   highlightSchema,
   type AdminHighlight,
   type CohortCalendar,
-  type Day,
   type Highlight,
   type HighlightListQuery,
   type Page,
-  type PlannedDue,
 } from '@tenon/domain';
 import { sql } from 'kysely';
 import { fieldsOf } from '../db/columns';
 import { matching, pageOf } from '../db/lists';
-import type { OrgScope } from '../db/owned';
+import { findOwned, type OrgScope } from '../db/owned';
 
 export function listHighlights(
   { db, orgId }: OrgScope,
@@ -45,27 +43,12 @@ export async function readHighlights(
   return { highlights, rev };
 }
 
-function readDues({ db, orgId }: OrgScope, cohortId: string, today: Day): Promise<PlannedDue[]> {
-  const standings = sql<PlannedDue['standings']>`(
-    select coalesce(jsonb_agg(distinct jsonb_build_object('state', state, 'dueDate', activities.due_date)), '[]')
-    from activities join enrollments on enrollments.id = enrollment_id
-    where distribution_id = distributions.id and not activities.withdrawn
-      and (ended_on is null or ended_on >= ${today})
-  )`;
-  return db
-    .selectFrom('distributions')
-    .innerJoin('templateVersions', (join) =>
-      join.onRef('templateVersions.id', '=', 'templateId').onRef('version', '=', 'templateVersion'),
-    )
-    .select(['distributions.id', 'title', 'dueDate', 'distributions.stamp as rev', standings.as('standings')])
-    .where('distributions.orgId', '=', orgId)
+export async function readCalendar(scope: OrgScope, cohortId: string): Promise<CohortCalendar> {
+  await findOwned(scope, 'cohorts', cohortId);
+  const last = await scope.db
+    .selectFrom('cohortRhythms')
+    .select('rhythm')
     .where('cohortId', '=', cohortId)
-    .where('withdrawn', '=', false)
-    .orderBy('dueDate')
-    .orderBy('distributions.id')
-    .execute();
-}
-
-export async function readCalendar(scope: OrgScope, cohortId: string, today: Day): Promise<CohortCalendar> {
-  return { ...(await readHighlights(scope, cohortId)), dues: await readDues(scope, cohortId, today) };
+    .executeTakeFirst();
+  return { ...(await readHighlights(scope, cohortId)), rhythm: last?.rhythm ?? null };
 }

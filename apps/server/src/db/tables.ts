@@ -11,6 +11,7 @@ import type {
   Message,
   Organization,
   Rating,
+  RhythmChoices,
   Skill,
   SkillBlock,
   Template,
@@ -78,6 +79,7 @@ export interface Tables extends SignInTables, ReminderTables {
   files: FileRow;
 
   highlights: Defaults<Owned<Highlight> & { removed: boolean }, 'id' | 'source' | 'removed'>;
+  cohortRhythms: { cohortId: string; rhythm: RhythmChoices };
   calendarFeeds: { userId: string; tokenHash: Buffer; createdAt: string };
 
   recordExports: { id: Generated<string>; enrollmentId: string; fileId: string; generatedAt: string };

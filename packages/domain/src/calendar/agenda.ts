@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../days';
 import type { Enrollment, Highlight, HighlightKind } from '../records/cohorts';
 import type { Due } from './dues';
-import { highlightsOn, isPeriod, periodKinds, type PeriodKind } from './highlights';
+import { highlightsOn, isPeriod, periodKinds, type HighlightDraft, type PeriodKind } from './highlights';
 import type { CalendarDay, Schedule } from './layout';
 import { byStart, firstCoveredDay, type DayRange, type Span } from './spans';
 
@@ -44,7 +44,7 @@ export interface Stay {
 }
 
 /** Where an apprentice is over some days, in order. A period says more about that than what lies on top of it. */
-export function staysIn(days: CalendarDay[]): Stay[] {
+export function staysIn(days: CalendarDay<Due, HighlightDraft>[]): Stay[] {
   const stays = new Map<HighlightKind, Day[]>();
   for (const { day, highlights } of days) {
     const kind = (highlights.find(isPeriod) ?? highlights[0])?.kind;

@@ -47,10 +47,11 @@ export function planSave(highlights: Highlight[], saved: Omit<PlannedHighlight, 
   const rivals = highlights.filter(
     (other) => other.id !== saved.id && isPeriod(saved) && isPeriod(other) && overlaps(other, saved),
   );
-  const cut = cutOut(rivals, new Set(coveredDays(saved)));
+  const days = coveredDays(saved);
+  const cut = cutOut(rivals, new Set(days));
   return {
     before: [...highlights.filter(({ id }) => id === saved.id), ...cut.before],
-    after: [{ ...saved, source: 'manual' }, ...cut.after],
+    after: [{ ...saved, ...foldDays(days, saved.weekdays)[0], source: 'manual' }, ...cut.after],
   };
 }
 
@@ -75,36 +76,46 @@ export function planRhythm(
   };
 }
 
-/**
- * Adds imported or copied highlights, less whatever is there already. Their periods take days from
- * a rhythm's, and never from those set by hand.
- */
-export function planAdditions(highlights: Highlight[], drafts: HighlightDraft[]): CalendarEdit {
+/** Gives what a calendar lacks of a draft: all of it, some of its days, or nothing. Days set by hand lack nothing. */
+export function missingFrom(highlights: Highlight[]): (draft: HighlightDraft) => HighlightDraft[] {
   // Without the kind, which an admin may have corrected since the last import.
   const nameKey = ({ title, start, end }: HighlightDraft): string => [foldText(title), start, end].join();
   const known = new Set(highlights.map(nameKey));
-  const fresh = drafts.filter((draft) => !known.has(nameKey(draft)));
   const periods = highlights.filter(isPeriod);
   const settledFor = (wanted: Highlight['kind']): Set<Day> =>
     new Set(
       periods.filter(({ kind, source }) => kind === wanted || source === 'manual').flatMap(coveredDays),
     );
-  const [center, company] = [settledFor('center'), settledFor('company')];
+  // A rhythm's public holiday is the one in a holiday feed, whatever each calls it.
+  const holidays = new Set(
+    highlights
+      .filter(({ kind, source }) => kind === 'other' && source === 'rhythm')
+      .map(({ start }) => start),
+  );
+  const settled = { center: settledFor('center'), company: settledFor('company') };
 
-  const added = fresh.filter(isPeriod).flatMap((draft) => {
-    const settled = draft.kind === 'center' ? center : company;
-    const missing = coveredDays(draft).filter((day) => !settled.has(day));
-    return foldDays(missing, draft.weekdays).map((span) => ({ ...draft, ...span }));
-  });
+  return (draft) => {
+    const { kind, start, end, weekdays } = draft;
+    if (known.has(nameKey(draft)) || (kind === 'other' && start === end && holidays.has(start))) return [];
+    if (kind === 'exam' || kind === 'other') return [draft];
+    const missing = coveredDays(draft).filter((day) => !settled[kind].has(day));
+    return foldDays(missing, weekdays).map((span) => ({ ...draft, ...span }));
+  };
+}
+
+/** Adds imported or copied highlights, less whatever is there already. Their periods take days from a rhythm's. */
+export function planAdditions(highlights: Highlight[], drafts: HighlightDraft[]): CalendarEdit {
+  const added = drafts.flatMap(missingFrom(highlights));
+  const taken = added.filter(isPeriod).flatMap(coveredDays);
   const cuts = periodKinds.map((kind) => {
     const confirmed = new Set(drafts.filter((draft) => draft.kind === kind).flatMap(coveredDays));
     return cutOut(
-      periods.filter((period) => period.kind === kind && period.source === 'rhythm'),
-      new Set(added.flatMap(coveredDays).filter((day) => !confirmed.has(day))),
+      highlights.filter((period) => period.kind === kind && period.source === 'rhythm'),
+      new Set(taken.filter((day) => !confirmed.has(day))),
     );
   });
   return {
     before: cuts.flatMap(({ before }) => before),
-    after: [...fresh.filter((draft) => !isPeriod(draft)), ...added, ...cuts.flatMap(({ after }) => after)],
+    after: [...added, ...cuts.flatMap(({ after }) => after)],
   };
 }

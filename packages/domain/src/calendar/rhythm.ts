@@ -28,7 +28,7 @@ export const rhythmSchema = z
     /** The rhythm's last day. Before and after it, the apprentice is at the company. */
     until: daySchema,
     /** While the center is closed, the apprentice is at the company. The rhythm does not shift. */
-    closures: z.array(z.object({ start: daySchema, end: daySchema })),
+    closures: z.array(z.object({ start: daySchema, end: daySchema })).max(100),
   })
   .refine(({ firstCenterDay, until }) => firstCenterDay <= until, {
     path: ['until'],

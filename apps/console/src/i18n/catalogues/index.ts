@@ -1,5 +1,6 @@
 export { answers } from './answers';
 export { booklet } from './booklet';
+export { calendar } from './calendar';
 export { cohorts } from './cohorts';
 export { common } from './common';
 export { deletion } from './deletion';

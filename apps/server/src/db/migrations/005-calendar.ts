@@ -16,6 +16,12 @@ create table highlights (
 create index on highlights (cohort_id, stamp);
 create index on highlights (org_id, start) where not removed;
 
+-- What an admin last filled the year from, which the planner offers again.
+create table cohort_rhythms (
+  cohort_id uuid primary key references cohorts on delete cascade,
+  rhythm jsonb not null
+);
+
 -- Only the hash of a link's secret is kept, so a copy of the database opens nobody's calendar.
 create table calendar_feeds (
   user_id uuid primary key references users on delete cascade,

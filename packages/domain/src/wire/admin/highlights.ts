@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { rhythmSchema } from '../../calendar/rhythm';
 import { firstCoveredDay, type Span } from '../../calendar/spans';
 import { daysBetween } from '../../days';
 import { limits } from '../../limits';
-import { activitySchema } from '../../records/activities';
 import { highlightKindSchema, highlightSchema, weekdaysSchema } from '../../records/cohorts';
-import { daySchema, idSchema, languageSchema, nameSchema } from '../../records/fields';
+import { daySchema, idSchema, languageSchema, nameSchema, textSchema } from '../../records/fields';
 import { baseRevField, listQuerySchema, revField } from '../lists';
 
 export const spanProblems = {
@@ -48,27 +48,24 @@ const plannedHighlightSchema = contentSchema
   .extend({ id: idSchema.optional(), source: highlightSchema.shape.source.default('manual') })
   .check(soundSpan);
 
+const regionSchema = textSchema(20).toUpperCase();
+
+export const rhythmChoicesSchema = rhythmSchema.safeExtend({ holidayRegion: regionSchema.nullable() });
+export type RhythmChoices = z.infer<typeof rhythmChoicesSchema>;
+
 /** Refused whole unless each of `before` is still as given and, with `baseRev`, no other has changed either. */
 export const calendarEditSchema = z.object({
   before: z.array(highlightSchema).max(limits.highlightsPerCohort).default([]),
   after: z.array(plannedHighlightSchema).max(limits.highlightsPerCohort).default([]),
+  /** What the edit was worked out from, to be offered again. */
+  rhythm: rhythmChoicesSchema.optional(),
   ...baseRevField,
 });
-
-const plannedDueSchema = z.object({
-  /** The distribution's. */
-  id: idSchema,
-  title: z.string(),
-  dueDate: daySchema,
-  /** Each different pair among its activities, from which the reader works out its mark for today. */
-  standings: z.array(activitySchema.pick({ state: true, dueDate: true })),
-  ...revField,
-});
-export type PlannedDue = z.infer<typeof plannedDueSchema>;
+export type CalendarEditRequest = z.infer<typeof calendarEditSchema>;
 
 export const cohortCalendarSchema = z.object({
   highlights: z.array(highlightSchema),
-  dues: z.array(plannedDueSchema),
+  rhythm: rhythmChoicesSchema.nullable(),
   ...revField,
 });
 export type CohortCalendar = z.infer<typeof cohortCalendarSchema>;
@@ -90,7 +87,7 @@ export const holidayRegionsSchema = z.object({
 export type HolidayRegions = z.infer<typeof holidayRegionsSchema>;
 
 export const holidaysQuerySchema = holidayRegionsQuerySchema
-  .extend({ region: z.string().max(20).toUpperCase(), start: daySchema, end: daySchema })
+  .extend({ region: regionSchema, start: daySchema, end: daySchema })
   .refine(({ start, end }) => start <= end && Number(end.slice(0, 4)) - Number(start.slice(0, 4)) <= 10, {
     path: ['end'],
     message: 'Expected a day in the ten years that follow the start',
