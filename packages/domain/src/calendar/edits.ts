@@ -93,12 +93,15 @@ export function missingFrom(highlights: Highlight[]): (draft: HighlightDraft) =>
       .map(({ start }) => start),
   );
   const settled = { center: settledFor('center'), company: settledFor('company') };
+  const imported = new Set(periods.filter(({ source }) => source === 'import').flatMap(coveredDays));
 
   return (draft) => {
-    const { kind, start, end, weekdays } = draft;
+    const { kind, start, end, weekdays, source } = draft;
     if (known.has(nameKey(draft)) || (kind === 'other' && start === end && holidays.has(start))) return [];
     if (kind === 'exam' || kind === 'other') return [draft];
-    const missing = coveredDays(draft).filter((day) => !settled[kind].has(day));
+    // A copied rhythm flows around a timetable, as the cohort's own would.
+    const isTaken = (day: Day): boolean => settled[kind].has(day) || (source === 'rhythm' && imported.has(day));
+    const missing = coveredDays(draft).filter((day) => !isTaken(day));
     return foldDays(missing, weekdays).map((span) => ({ ...draft, ...span }));
   };
 }

@@ -4,12 +4,13 @@ import { Avatar } from '../../components/Avatar';
 import { TabHeader } from '../../components/TabHeader';
 import { useBooklet } from '../../hooks/useBooklet';
 import { useMe } from '../../hooks/usePeople';
+import { useWhereThisWeek } from '../calendar/useWhereThisWeek';
 
 export function ActivitiesHeader(): ReactNode {
   const { t } = useTranslation();
   const { role, displayName } = useMe();
   const booklet = useBooklet();
-  const caption = booklet?.cohort.name;
+  const caption = useWhereThisWeek(booklet) ?? booklet?.cohort.name;
   if (role !== 'apprentice') return <TabHeader title={t('shell.tabs.Activities')} caption={caption} />;
   const [name = ''] = displayName.split(' ');
   return (

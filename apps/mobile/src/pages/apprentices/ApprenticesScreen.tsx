@@ -17,6 +17,7 @@ import { useBooklet, useChooseBooklet } from '../../hooks/useBooklet';
 import { useMe } from '../../hooks/usePeople';
 import { useToday } from '../../hooks/useToday';
 import type { TabName } from '../../routes/TabBar';
+import { WeekEntry } from '../calendar/week/WeekEntry';
 import { ApprenticeRow } from './ApprenticeRow';
 import { selectStandings, standingGroupOf, standingGroups, waitingIn } from './standings';
 
@@ -61,6 +62,7 @@ export function ApprenticesScreen({ route }: StaticScreenProps<{ tab: TabName } 
             items: found.filter((standing) => standingGroupOf(standing) === group),
           }))}
           renderItem={(standing) => <ApprenticeRow {...standing} onOpen={open} />}
+          header={any && !search ? <WeekEntry /> : undefined}
           empty={
             any ? (
               <EmptyState

@@ -42,7 +42,7 @@ export function CalendarScreen({ booklet }: { booklet: Booklet }): ReactNode {
       <Segments
         options={views.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
         value={view}
-        onChange={setView}
+        onChange={(chosen) => setView(chosen)}
       />
     </TabHeader>
   );

@@ -8,8 +8,7 @@ import {
   type Stay,
 } from '@tenon/domain';
 import { useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
-import { useAppSelector } from '../../../hooks/useAppSelector';
+import { sameItems, useAppSelector } from '../../../hooks/useAppSelector';
 import { useToday } from '../../../hooks/useToday';
 import { selectBooklets, type Booklet } from '../../../redux/booklets';
 import { selectSchedule, trainingRange, type DueActivity } from '../schedule';
@@ -28,7 +27,7 @@ export function useApprenticeWeeks({ start, end }: DayRange): ApprenticeWeek[] {
   const booklets = useAppSelector(selectBooklets);
   const schedules = useAppSelector(
     (state) => booklets.map((booklet) => selectSchedule(state, booklet, today)),
-    shallowEqual,
+    sameItems,
   );
 
   return useMemo(() => {
