@@ -86,9 +86,9 @@ test('repeats are expanded with their exclusions, moves and additions, in a zone
   expect(startsOf(file)).toEqual(['2027-03-22', '2027-04-07', '2027-04-19', '2027-05-03', '2027-05-20']);
 });
 
-test('a byte order mark, bare line feeds and a fold inside a letter change nothing', () => {
+test('a byte order mark, spaces before bare line feeds and a fold inside a letter change nothing', () => {
   const [head, tail] = `\uFEFF${icsFile(allDay('Lundi de Pâques\\, f#rié', '20270329', '20270330'))}`
-    .replaceAll('\r', '')
+    .replaceAll('\r', ' ')
     .split('#');
   const file = Buffer.concat([Buffer.from(head), Buffer.from([0xc3, 0x0a, 0x20, 0xa9]), Buffer.from(tail)]);
   expect(rowsOf(file)).toEqual(['2027-03-29 2027-03-29 other Lundi de Pâques, férié']);

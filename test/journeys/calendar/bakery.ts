@@ -23,10 +23,16 @@ export const test = base.extend({
     server.clock.now = new Date('2027-01-07T10:00:00+01:00');
     const center = await createCenter(server);
     const { admin, cohort } = center;
-    await admin.patch(`/admin/cohorts/${cohort.id}`, { name: 'Bakery 2026', startDate: training.start, endDate: training.end });
+    await admin.patch(`/admin/cohorts/${cohort.id}`, {
+      name: 'Bakery 2026',
+      startDate: training.start,
+      endDate: training.end,
+    });
 
     async function fill({ cohortId = cohort.id, language = 'en', ...choices } = {}) {
-      const holidays = await admin.get(`/admin/holidays?${new URLSearchParams({ region: 'FR', language, ...training })}`);
+      const holidays = await admin.get(
+        `/admin/holidays?${new URLSearchParams({ region: 'FR', language, ...training })}`,
+      );
       const chosen = { ...rhythm, ...choices };
       const after = fillRhythm(chosen, { training, language, holidays });
       await admin.patch(`/admin/cohorts/${cohortId}/calendar`, { after, rhythm: chosen });
@@ -49,7 +55,8 @@ export const test = base.extend({
       return page;
     }
 
-    const addHighlight = (title, kind, start, end = start) => admin.post('/admin/highlights', { cohortId: cohort.id, title, kind, start, end });
+    const addHighlight = (title, kind, start, end = start) =>
+      admin.post('/admin/highlights', { cohortId: cohort.id, title, kind, start, end });
     await use({ ...center, fill, addHighlight, phoneOf, planner });
   },
 });
@@ -67,5 +74,7 @@ export async function drag(page, from, to) {
 }
 
 export function chooseFile(page, text) {
-  return page.locator('input[type=file]').setInputFiles({ name: 'timetable.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
+  return page
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'timetable.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
 }

@@ -30,7 +30,9 @@ test('a year filled from a rhythm shows on the phone, then offline', async ({ ba
   await expect(heading(phone, 'Today, Thursday 7 January')).toBeVisible();
 });
 
-test('a moved due date moves on the phone and in the feed, and a tap opens the activity', async ({ bakery }) => {
+test('a moved due date moves on the phone and in the feed, and a tap opens the activity', async ({
+  bakery,
+}) => {
   await bakery.fill();
   await bakery.distribute({ title: 'Workshop review' }, '2027-01-15');
   const [desk, phone] = await Promise.all([bakery.planner(), bakery.phoneOf(bakery.tutor)]);
@@ -63,7 +65,10 @@ test('a moved due date moves on the phone and in the feed, and a tap opens the a
   await expect(cell(desk, '2027-01-15')).toHaveAccessibleName(/Due: Workshop review/);
 });
 
-test('phones in any time zone agree with the console on “late”, and roll over at the center’s midnight', async ({ bakery, server }) => {
+test('phones in any time zone agree with the console on “late”, and roll over at the center’s midnight', async ({
+  bakery,
+  server,
+}) => {
   await bakery.distribute({ title: 'Workshop review' }, '2027-01-07');
   server.clock.now = new Date('2027-01-07T23:50:00+01:00');
   const zones = ['Europe/Paris', 'America/Martinique', 'America/Santiago', 'Pacific/Auckland'];
@@ -80,7 +85,9 @@ test('phones in any time zone agree with the console on “late”, and roll ove
       await page.clock.setFixedTime(server.clock.now);
       await page.clock.fastForward(30_000);
     }
-    await expect(cell(desk, '2027-01-07')).toHaveAccessibleName(`Thursday 7 January 2027. ${mark}: Workshop review`);
+    await expect(cell(desk, '2027-01-07')).toHaveAccessibleName(
+      `Thursday 7 January 2027. ${mark}: Workshop review`,
+    );
     for (const phone of phones) {
       await expect(heading(phone, `Today, ${today}`)).toBeVisible();
       await expect(button(phone, new RegExp(`Thursday 7 January. ${mark}: Workshop review`))).toBeVisible();

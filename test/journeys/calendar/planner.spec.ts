@@ -2,7 +2,8 @@ import { allDay, icsFile, lesson } from '../../calendar/icsFiles';
 import { expect } from '../../support/browser/fixtures';
 import { button, cell, chooseFile, drag, test } from './bakery';
 
-const expectDay = (page, day, words) => expect(cell(page, day)).toHaveAccessibleName(new RegExp(`\\d{4}\\. ${words}$`));
+const expectDay = (page, day, words) =>
+  expect(cell(page, day)).toHaveAccessibleName(new RegExp(`\\d{4}\\. ${words}$`));
 const menuItem = (page, name) => page.getByRole('menuitem', { name });
 
 test('an admin plans by dragging, by keyboard and by form, with undo', async ({ bakery }) => {
@@ -56,10 +57,18 @@ test('an admin plans by dragging, by keyboard and by form, with undo', async ({ 
 });
 
 test('an admin imports a timetable, twice, and copies another cohort', async ({ bakery }) => {
-  const other = await bakery.admin.post('/admin/cohorts', { name: 'Pastry 2026', startDate: '2026-09-07', endDate: '2027-08-31' });
+  const other = await bakery.admin.post('/admin/cohorts', {
+    name: 'Pastry 2026',
+    startDate: '2026-09-07',
+    endDate: '2027-08-31',
+  });
   await bakery.fill({ cohortId: other.id });
   const desk = await bakery.planner();
-  const timetable = icsFile(lesson('Maths', '20270111'), lesson('English', '20270112'), allDay('Jury', '20270614', '20270615'));
+  const timetable = icsFile(
+    lesson('Maths', '20270111'),
+    lesson('English', '20270112'),
+    allDay('Jury', '20270614', '20270615'),
+  );
 
   await button(desk, 'Import .ics').click();
   await chooseFile(desk, 'name;date');

@@ -26,9 +26,15 @@ async function planYear({ fill, addHighlight, distribute, apprentice }, language
 }
 
 async function addPastryCohort({ admin, fill, enroll, addPerson }) {
-  const cohort = await admin.post('/admin/cohorts', { name: 'Pastry, three years', startDate: '2026-09-07', endDate: '2029-06-29' });
+  const cohort = await admin.post('/admin/cohorts', {
+    name: 'Pastry, three years',
+    startDate: '2026-09-07',
+    endDate: '2029-06-29',
+  });
   await fill({ cohortId: cohort.id, pattern: 'weekdays', centerDays: [2, 3], companyDays: [4, 5, 6] });
-  await enroll(await addPerson('apprentice', 'Anne-Charlotte de Villeneuve-Ouedraogo'), { cohortId: cohort.id });
+  await enroll(await addPerson('apprentice', 'Anne-Charlotte de Villeneuve-Ouedraogo'), {
+    cohortId: cohort.id,
+  });
   return cohort;
 }
 
@@ -82,7 +88,8 @@ for (const language of tourLanguages) {
     const close = () => button(desk.getByRole('dialog'), common[language].close).click();
     await checkScreen(desk, 'planner-empty');
     await button(desk, words.rhythm.closures).click();
-    for (const day of [21, 25]) await desk.getByRole('button', { name: new RegExp(`^${day} sept`, 'i') }).click();
+    for (const day of [21, 25])
+      await desk.getByRole('button', { name: new RegExp(`^${day} sept`, 'i') }).click();
     await expect(desk.getByText(words.rhythm.previewing)).toBeVisible();
     await expect(desk.getByRole('dialog')).toBeHidden();
     await button(desk, words.rhythm.workingDays).click();
@@ -103,8 +110,17 @@ for (const language of tourLanguages) {
 
     await button(desk, words.import.open).click();
     await checkScreen(desk, 'planner-import');
-    const lessons = ['20270111', '20270118', '20270215'].map((day) => lesson('Technologie professionnelle - M. Girard - Fournil 2', day));
-    await chooseFile(desk, icsFile(...lessons, allDay('Examen blanc', '20270315', '20270317'), allDay('Jury', '20270620', '20270610')));
+    const lessons = ['20270111', '20270118', '20270215'].map((day) =>
+      lesson('Technologie professionnelle - M. Girard - Fournil 2', day),
+    );
+    await chooseFile(
+      desk,
+      icsFile(
+        ...lessons,
+        allDay('Examen blanc', '20270315', '20270317'),
+        allDay('Jury', '20270620', '20270610'),
+      ),
+    );
     await expect(desk.getByText(words.import.known)).toBeVisible();
     await checkScreen(desk, 'planner-import-preview');
     await close();

@@ -100,7 +100,8 @@ export function missingFrom(highlights: Highlight[]): (draft: HighlightDraft) =>
     if (known.has(nameKey(draft)) || (kind === 'other' && start === end && holidays.has(start))) return [];
     if (kind === 'exam' || kind === 'other') return [draft];
     // A copied rhythm flows around a timetable, as the cohort's own would.
-    const isTaken = (day: Day): boolean => settled[kind].has(day) || (source === 'rhythm' && imported.has(day));
+    const isTaken = (day: Day): boolean =>
+      settled[kind].has(day) || (source === 'rhythm' && imported.has(day));
     const missing = coveredDays(draft).filter((day) => !isTaken(day));
     return foldDays(missing, weekdays).map((span) => ({ ...draft, ...span }));
   };

@@ -13,7 +13,8 @@ export interface Entry {
 
 function parseEntry(line: number, text: string): Entry {
   try {
-    const event = ICAL.Component.fromString(text);
+    const unfolded = text.replace(/\r\n[ \t]/g, '').split('\r\n');
+    const event = ICAL.Component.fromString(unfolded.map((field) => field.trimEnd()).join('\r\n'));
     const summary = String(event.getFirstPropertyValue('summary') ?? '').replace(/\s+/g, ' ');
     return { line, event, title: storableText(summary.slice(0, limits.nameLength)).trim() };
   } catch {

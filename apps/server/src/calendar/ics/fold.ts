@@ -29,9 +29,9 @@ const patterns = {
 };
 
 /** A guess from the title, in English or French, that the admin can correct in the preview. */
-function kindOf({ title, allDay }: Occurrence): HighlightKind {
+function kindOf({ title, allDay, start, end }: Occurrence): HighlightKind {
   const text = foldText(title);
-  const { other, company } = patterns[allDay ? 'allDay' : 'timed'];
+  const { other, company } = patterns[allDay || start < end ? 'allDay' : 'timed'];
   if (exam.test(text) && !preparation.test(text)) return 'exam';
   if (other.test(text)) return 'other';
   if (company.test(text)) return 'company';
