@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { RouteObject } from 'react-router';
+import { replace, type RouteObject } from 'react-router';
 import { CrashPage } from './shell/CrashPage';
 import { SignedInGate, SignedOutGate } from './shell/gates';
 import { NotFoundPage } from './shell/NotFoundPage';
@@ -32,13 +32,32 @@ const signedInPages = [
   page('monitoring/distributions/:id/answers', () => import('./pages/monitoring/distribution/AnswersPage')),
   page('monitoring/reminders', () => import('./pages/monitoring/reminders/ReminderLogPage')),
 
+  page('cohorts', () => import('./pages/cohorts/CohortsPage'), [
+    page('new', () => import('./pages/cohorts/NewCohortDialog')),
+  ]),
   page('cohorts/:cohortId', () => import('./pages/cohorts/CohortPage'), [
+    { index: true, loader: () => replace('calendar'), element: null },
+    page('activities', () => import('./pages/cohorts/activities/ActivitiesTab')),
+    page('apprentices', () => import('./pages/cohorts/apprentices/ApprenticesTab')),
+    page('settings', () => import('./pages/cohorts/settings/SettingsTab')),
     page('calendar', () => import('./pages/calendar/CalendarTab')),
   ]),
 
   page('users', () => import('./pages/users/UsersPage')),
 
   page('deletion-requests', () => import('./pages/deletion/DeletionRequestsPage')),
+
+  page('templates', () => import('./pages/templates/TemplatesPage')),
+  page('templates/starters', () => import('./pages/templates/starters/StartersPage')),
+  page('templates/new', () => import('./pages/templates/NewTemplatePage')),
+  page('templates/:templateId', () => import('./pages/templates/TemplatePage')),
+  page('templates/:templateId/versions/:version?', () => import('./pages/templates/VersionsPage')),
+
+  page('frameworks', () => import('./pages/frameworks/FrameworksPage')),
+  page('frameworks/new', () => import('./pages/frameworks/FrameworkPage')),
+  page('frameworks/:frameworkId', () => import('./pages/frameworks/FrameworkPage')),
+
+  page('settings', () => import('./pages/settings/SettingsPage')),
 
   { path: '*', Component: NotFoundPage },
 ];

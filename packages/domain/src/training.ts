@@ -1,4 +1,4 @@
-import { addDays, type Day } from './days';
+import { addDays, dayMoment, toDay, type Day } from './days';
 import type { Cohort, Enrollment } from './records/cohorts';
 
 const catchUpDays = 14;
@@ -29,4 +29,10 @@ export function isRecordAvailable(
 /** Someone who joins after a due date gets time to catch up. */
 export function dueDateOnJoining(dueDate: Day, joinedOn: Day): Day {
   return dueDate < joinedOn ? addDays(joinedOn, catchUpDays) : dueDate;
+}
+
+/** A due date and its repeats, up to a last day. Each counts from the first, so a 31st outlives February. */
+export function repeatDueDate(first: Day, every: number, unit: 'weeks' | 'months', lastDay: Day): Day[] {
+  const repeats = Math.max(0, Math.floor(dayMoment(lastDay).diff(dayMoment(first), unit) / every));
+  return Array.from({ length: repeats + 1 }, (_, index) => toDay(dayMoment(first).add(index * every, unit)));
 }

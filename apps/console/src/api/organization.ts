@@ -1,10 +1,11 @@
-import { dayIn, type AdminOrganization, type Day, type OrganizationEdit } from '@tenon/domain';
+import { dayIn, type AdminOrganization, type Day, type OrganizationEdit, type Setup } from '@tenon/domain';
 import { createContext, use } from 'react';
 import { api } from './api';
 
-export const { useOrganizationQuery, useEditOrganizationMutation } = api.injectEndpoints({
+export const { useOrganizationQuery, useSetupQuery, useEditOrganizationMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     organization: build.query<AdminOrganization, void>({ query: () => '/admin/organization' }),
+    setup: build.query<Setup, void>({ query: () => '/admin/organization/setup' }),
     editOrganization: build.mutation<AdminOrganization, OrganizationEdit>({
       query: (data) => ({ method: 'PATCH', url: '/admin/organization', data }),
     }),

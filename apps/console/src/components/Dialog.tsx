@@ -1,11 +1,24 @@
 import { Modal, type ModalProps } from '@mantine/core';
-import { useModals } from '@mantine/modals';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type KeyboardEvent, type ReactNode } from 'react';
+
+/** A menu's item is gone by the time its dialog closes, so the menu's button stands for it. */
+function findOpener(): HTMLElement | null {
+  const focused = document.activeElement as HTMLElement | null;
+  const menuButtonId = focused?.closest('[role="menu"]')?.getAttribute('aria-labelledby');
+  return menuButtonId ? document.getElementById(menuButtonId) : focused;
+}
 
 /** A modal that is open for as long as it is mounted, so that each opening starts afresh. */
 export function Dialog(props: Omit<ModalProps, 'opened'>): ReactNode {
-  const underQuestion = useModals().modals.length > 0;
-  const [opener] = useState(document.activeElement as HTMLElement | null);
+  const [opener] = useState(findOpener);
   useEffect(() => () => opener?.focus(), [opener]);
-  return <Modal opened size="32rem" closeOnEscape={!underQuestion} {...props} />;
+
+  // Mantine would close every open modal at once. An open dropdown marks its field, and closes first.
+  function closeOnEscape(event: KeyboardEvent): void {
+    if (event.key !== 'Escape') return;
+    event.stopPropagation();
+    if ((event.target as HTMLElement).dataset.mantineStopPropagation !== 'true') props.onClose();
+  }
+
+  return <Modal opened size="32rem" closeOnEscape={false} onKeyDown={closeOnEscape} {...props} />;
 }

@@ -1,8 +1,9 @@
-import { Avatar, Box, Group, Text } from '@mantine/core';
+import { Avatar, Group } from '@mantine/core';
 import type { Tone } from '@tenon/brand';
 import { initialsOf } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Titled } from './Titled';
 
 const avatarTones: Tone[] = ['accent', 'center', 'exam', 'done'];
 
@@ -20,16 +21,7 @@ export function Person({ name, detail }: { name: string; detail?: ReactNode }): 
   return (
     <Group gap="sm" wrap="nowrap">
       <PersonAvatar name={name} />
-      <Box miw="6rem" style={{ overflowWrap: 'anywhere' }}>
-        <Text size="sm" fw={600}>
-          {name || t('terms.deletedUser')}
-        </Text>
-        {detail && (
-          <Text size="xs" fw={400} c="dimmed">
-            {detail}
-          </Text>
-        )}
-      </Box>
+      <Titled title={name || t('terms.deletedUser')} detail={detail} />
     </Group>
   );
 }

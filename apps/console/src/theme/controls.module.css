@@ -68,6 +68,7 @@
 }
 
 .segment {
+  padding: 0.385rem 0.75rem;
   font-weight: 600;
 
   &:not([data-active]) {

@@ -10,3 +10,8 @@ body {
 svg {
   flex-shrink: 0;
 }
+
+/* Keeps a focused field clear of an editor's sticky header. */
+html {
+  scroll-padding-block: 8rem 4rem;
+}

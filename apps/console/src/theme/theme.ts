@@ -68,6 +68,7 @@ export const theme: MantineThemeOverride = createTheme({
       defaultProps: { size: 'md', radius: 14, fz: 'sm' },
       classNames: { root: classes.button },
     },
+    Checkbox: { defaultProps: { radius: 6 } },
     Drawer: { defaultProps: { ...dialog, position: 'right' }, classNames: { title: classes.dialogTitle } },
     Input: { classNames: { wrapper: classes.inputWrapper, input: classes.input } },
     InputWrapper: {

@@ -1,7 +1,5 @@
 import {
   openStates,
-  type AssignmentListQuery,
-  type AssignmentRow,
   type Day,
   type DistributionListQuery,
   type DistributionRow,
@@ -42,22 +40,4 @@ export function listDistributions(
     .orderBy('dueDate')
     .orderBy('distributions.id');
   return pageOf(distributions, query);
-}
-
-export function listAssignments(
-  { db, orgId }: OrgScope,
-  query: AssignmentListQuery,
-): Promise<Page<AssignmentRow>> {
-  const activities = db
-    .selectFrom('activities')
-    .innerJoin('templateVersions', (join) =>
-      join.onRef('templateVersions.id', '=', 'templateId').onRef('version', '=', 'templateVersion'),
-    )
-    .select(['activities.id', 'dueDate', 'state', 'withdrawn', 'rev', 'title', 'kind', 'place'])
-    .where('activities.orgId', '=', orgId)
-    .where('enrollmentId', '=', query.enrollmentId)
-    .where(matching(query.search, 'title'))
-    .orderBy('dueDate', query.order)
-    .orderBy('activities.id');
-  return pageOf(activities, query);
 }

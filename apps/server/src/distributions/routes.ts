@@ -2,8 +2,6 @@ import {
   activitySchema,
   adminDistributionSchema,
   assignmentEditSchema,
-  assignmentListQuerySchema,
-  assignmentRowSchema,
   distributionInputSchema,
   distributionListQuerySchema,
   distributionRowSchema,
@@ -17,7 +15,7 @@ import { todayFor } from '../organizations/read';
 import type { Services } from '../services';
 import { distribute } from './assign';
 import { editAssignment, editDistribution } from './edit';
-import { listAssignments, listDistributions } from './list';
+import { listDistributions } from './list';
 
 export function distributionRoutes(api: Api, { db, writeSynced, now }: Services): void {
   const response = { 200: adminDistributionSchema };
@@ -76,19 +74,6 @@ export function distributionRoutes(api: Api, { db, writeSynced, now }: Services)
     },
     ({ caller, params, body }) =>
       writeSynced(caller.orgId, (write) => editDistribution(write, params.id, body)),
-  );
-
-  api.get(
-    '/admin/activities',
-    {
-      config: admins,
-      schema: {
-        summary: 'List what one apprentice was given',
-        querystring: assignmentListQuerySchema,
-        response: { 200: pageSchema(assignmentRowSchema) },
-      },
-    },
-    ({ caller, query }) => listAssignments({ db, orgId: caller.orgId }, query),
   );
 
   api.patch(

@@ -10,7 +10,7 @@ export function readSetup({ db, orgId }: OrgScope): Promise<Setup> {
     .selectNoFrom([
       hasAny('frameworks').as('framework'),
       hasAny('templates').as('template'),
-      hasAny('cohorts').as('cohort'),
+      db.selectFrom('cohorts').select('id').where('orgId', '=', orgId).orderBy('stamp', 'desc').limit(1).as('cohortId'),
       hasAny('enrollments').as('enrollment'),
       hasAny('distributions').as('distribution'),
     ])

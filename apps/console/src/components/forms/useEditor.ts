@@ -13,6 +13,10 @@ interface EditorOptions<Values, Input, Saved> {
   /** The record's latest `rev`. A new record has none. */
   rev?: number;
   save(input: Input, baseRev: number | undefined): Promise<Saved>;
+  /** Asks before a save that has consequences. */
+  confirmSave?(input: Input, loaded: Values): Promise<boolean>;
+  /** Brings the first wrong field on screen, in a form that shows only some. */
+  reveal?(path: string): void;
   onSaved?(saved: Saved): void;
   rules?: RuleWords;
   failures?: FailureWords;
@@ -38,7 +42,17 @@ export function useEditor<Values extends object, Input, Saved>(
   options: EditorOptions<Values, Input, Saved>,
 ): Editor<Values> {
   const { schema, values, rev } = options;
-  const form = useForm<Values>({ initialValues: values, validate: zodErrors(schema, options.rules) });
+  const validate = zodErrors(schema, options.rules);
+  const form: UseFormReturnType<Values> = useForm<Values>({
+    initialValues: values,
+    validate,
+    // A change can mend another field than its own: a list, or the end date that follows a start date.
+    onValuesChange(changed) {
+      const shown = Object.keys(form.errors);
+      const remaining = shown.length > 0 ? validate(changed) : {};
+      for (const path of shown) if (!remaining[path]) form.clearFieldError(path);
+    },
+  });
   const [baseRev, setBaseRev] = useState(rev);
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
@@ -74,18 +88,23 @@ export function useEditor<Values extends object, Input, Saved>(
     }
   }
 
-  function submit(event?: FormEvent): void {
+  async function submit(event?: FormEvent): Promise<void> {
     event?.preventDefault();
     // React would pass the event on to a form whose dialog opened this one.
     event?.stopPropagation();
     if (saving) return;
     setFailure(null);
-    if (flushSync(form.validate).hasErrors) {
+    const [wrongPath] = Object.keys(flushSync(form.validate).errors);
+    if (wrongPath !== undefined) {
+      flushSync(() => options.reveal?.(wrongPath));
       event?.currentTarget.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
       return;
     }
+    if ((await options.confirmSave?.(schema.parse(form.getValues()), form.getInitialValues())) === false)
+      return;
     setSaving(true);
-    void saveOver(baseRev).finally(() => setSaving(false));
+    await saveOver(baseRev);
+    setSaving(false);
   }
 
   return { form, dirty, saving, failure, submit };

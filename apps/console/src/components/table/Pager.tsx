@@ -1,6 +1,7 @@
-import { Group, Pagination, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PageButtons } from '../PageButtons';
 import type { ListState } from './useListState';
 
 export function Pager({ list, total }: { list: ListState; total: number }): ReactNode {
@@ -23,16 +24,7 @@ export function Pager({ list, total }: { list: ListState; total: number }): Reac
           total,
         })}
       </Text>
-      <Pagination
-        total={lastPage}
-        value={page}
-        onChange={(chosen) => list.update({ page: chosen })}
-        styles={{ control: { border: 0 } }}
-        getItemProps={(item) => ({ 'aria-label': t('common.table.page', { page: item }) })}
-        getControlProps={(control) => ({
-          'aria-label': t(control === 'next' ? 'common.table.next' : 'common.table.previous'),
-        })}
-      />
+      <PageButtons total={lastPage} value={page} onChange={(chosen) => list.update({ page: chosen })} />
     </Group>
   );
 }

@@ -6,6 +6,7 @@ import { Link } from 'react-router';
 import { useOverviewQuery } from '../../api/monitoring';
 import { PageHeader } from '../../components/PageHeader';
 import { useListState } from '../../components/table/useListState';
+import { SetupChecklist } from '../setup/SetupChecklist';
 import { CohortsTable } from './overview/CohortsTable';
 import { MonthsCard } from './overview/MonthsCard';
 import { MostLate } from './overview/MostLate';
@@ -44,6 +45,7 @@ export default function MonitoringPage(): ReactNode {
           </>
         )}
       </PageHeader>
+      <SetupChecklist />
       {overview && (
         <Figures tally={overview.overall.tally}>
           <TutorsFigure count={overview.overall.tutorsToJoin} />

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { activitySchema } from '../../records/activities';
+import { limits } from '../../limits';
 import { daySchema, idSchema } from '../../records/fields';
 import { templateSchema } from '../../records/templates';
 import { baseRevField, listQuerySchema, revField } from '../lists';
-import { limits } from '../../limits';
 
 export const distributionInputSchema = z.object({
   cohortId: idSchema,
@@ -39,10 +38,8 @@ export const distributionListQuerySchema = listQuerySchema.extend({
 });
 export type DistributionListQuery = z.infer<typeof distributionListQuerySchema>;
 
-const templateHeading = templateSchema.pick({ title: true, kind: true, place: true }).shape;
-
 export const distributionRowSchema = adminDistributionSchema.extend({
-  ...templateHeading,
+  ...templateSchema.pick({ title: true, kind: true, place: true }).shape,
   /** Its activities by group, without those withdrawn or whose apprentice has left. Late ones are also in their group. */
   counts: z.object({
     todo: z.int(),
@@ -53,15 +50,6 @@ export const distributionRowSchema = adminDistributionSchema.extend({
   }),
 });
 export type DistributionRow = z.infer<typeof distributionRowSchema>;
-
-export const assignmentListQuerySchema = listQuerySchema.extend({ enrollmentId: idSchema });
-export type AssignmentListQuery = z.infer<typeof assignmentListQuerySchema>;
-
-/** What one apprentice was given, without their answers. */
-export const assignmentRowSchema = activitySchema
-  .pick({ id: true, dueDate: true, state: true, withdrawn: true, rev: true })
-  .extend(templateHeading);
-export type AssignmentRow = z.infer<typeof assignmentRowSchema>;
 
 /** Moves a due date or withdraws, for a whole distribution or for one apprentice's activity. */
 export const assignmentEditSchema = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailSchema, languageSchema, nameSchema, textSchema, timeZoneSchema } from '../../records/fields';
+import { emailSchema, idSchema, languageSchema, nameSchema, textSchema, timeZoneSchema } from '../../records/fields';
 import { organizationSchema } from '../../records/people';
 import { baseRevField, revField } from '../lists';
 
@@ -29,7 +29,8 @@ export type AdminOrganization = z.infer<typeof adminOrganizationSchema>;
 export const setupSchema = z.object({
   framework: z.boolean(),
   template: z.boolean(),
-  cohort: z.boolean(),
+  /** The cohort that was changed last. */
+  cohortId: idSchema.nullable(),
   enrollment: z.boolean(),
   distribution: z.boolean(),
 });

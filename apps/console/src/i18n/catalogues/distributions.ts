@@ -1,0 +1,120 @@
+import { defineCatalogue } from '../defineCatalogue';
+
+export const distributions = defineCatalogue({
+  en: {
+    activity: 'Activity',
+    dueDate: 'Due date',
+    progress: 'Progress',
+    answers: 'See the answers',
+    search: 'Search activities',
+    distribute: 'Distribute a template',
+    validatedOf_one: '{{count, number}} of {{total, number}} validated',
+    validatedOf_other: '{{count, number}} of {{total, number}} validated',
+    late: '{{late, number}} late',
+    filters: { assigned: 'Assigned', withdrawn: 'Withdrawn' },
+    empty: {
+      title: 'No activities yet',
+      hint: 'Distribute a template with a due date, and each apprentice finds it on their phone.',
+    },
+    form: {
+      effect: 'Each apprentice gets its current version, as does anyone who joins later.',
+      noTemplates: 'There is no template to distribute yet. Create one first.',
+      nthDate: 'Due date {{position}}',
+      addDate: 'Add a date',
+      removeDate: 'Remove date {{position}}',
+      sameDate: 'Two dates are the same.',
+      repeat: 'Repeat',
+      repeatHint: 'From the first date to the cohort’s end',
+      every: {
+        weeks_one: 'Every week',
+        weeks_other: 'Every {{count}} weeks',
+        months_one: 'Every month',
+        months_other: 'Every {{count}} months',
+      },
+      past: 'A date is in the past, so that activity will show as late at once.',
+      submit_one: 'Distribute',
+      submit_other: 'Distribute on {{count}} dates',
+      done_one: 'Activity distributed',
+      done_other: '{{count}} activities distributed',
+    },
+    move: {
+      action: 'Move the due date',
+      effect: {
+        cohort:
+          'The date moves for everyone whose activity is not yet validated, even if they had a date of their own.',
+        apprentice: 'The date moves for this apprentice only.',
+      },
+      done: 'Due date moved',
+    },
+    withdraw: {
+      action: 'Withdraw',
+      question: 'Withdraw {{title}}?',
+      effect: {
+        cohort:
+          'It leaves every booklet in which it is not yet validated, and stops counting. Answers are kept, and you can restore it.',
+        apprentice:
+          'It leaves this apprentice’s booklet and stops counting. Answers are kept, and you can restore it.',
+      },
+      done: 'Activity withdrawn',
+    },
+    restore: { cohort: 'Restore for everyone', apprentice: 'Restore', done: 'Activity restored' },
+  },
+  fr: {
+    activity: 'Activité',
+    dueDate: 'Échéance',
+    progress: 'Avancement',
+    answers: 'Voir les réponses',
+    search: 'Rechercher une activité',
+    distribute: 'Distribuer un modèle',
+    validatedOf_one: '{{count, number}} validée sur {{total, number}}',
+    validatedOf_other: '{{count, number}} validées sur {{total, number}}',
+    late: '{{late, number}} en retard',
+    filters: { assigned: 'Attribuées', withdrawn: 'Retirées' },
+    empty: {
+      title: 'Aucune activité pour l’instant',
+      hint: 'Distribuez un modèle avec une échéance : chaque apprenti le retrouve sur son téléphone.',
+    },
+    form: {
+      effect: 'Chaque apprenti en reçoit la version actuelle, y compris ceux qui arriveront plus tard.',
+      noTemplates: 'Il n’y a encore aucun modèle à distribuer. Créez-en un d’abord.',
+      nthDate: 'Échéance {{position}}',
+      addDate: 'Ajouter une date',
+      removeDate: 'Retirer la date {{position}}',
+      sameDate: 'Deux dates sont identiques.',
+      repeat: 'Répéter',
+      repeatHint: 'De la première date à la fin de la promotion',
+      every: {
+        weeks_one: 'Chaque semaine',
+        weeks_other: 'Toutes les {{count}} semaines',
+        months_one: 'Chaque mois',
+        months_other: 'Tous les {{count}} mois',
+      },
+      past: 'Une date est déjà passée : cette activité apparaîtra aussitôt en retard.',
+      submit_one: 'Distribuer',
+      submit_other: 'Distribuer à {{count}} dates',
+      done_one: 'Activité distribuée',
+      done_other: '{{count}} activités distribuées',
+    },
+    move: {
+      action: 'Déplacer l’échéance',
+      effect: {
+        cohort:
+          'La date change pour tous ceux dont l’activité n’est pas encore validée, même s’ils avaient une date à eux.',
+        apprentice: 'La date ne change que pour cet apprenti.',
+      },
+      done: 'Échéance déplacée',
+    },
+    withdraw: {
+      action: 'Retirer',
+      question: 'Retirer {{title}} ?',
+      effect: {
+        cohort:
+          'L’activité quitte tous les livrets où elle n’est pas encore validée et ne compte plus. Les réponses sont conservées et vous pourrez la rétablir.',
+        apprentice:
+          'L’activité quitte le livret de cet apprenti et ne compte plus. Les réponses sont conservées et vous pourrez la rétablir.',
+      },
+      done: 'Activité retirée',
+    },
+    restore: { cohort: 'Rétablir pour tous', apprentice: 'Rétablir', done: 'Activité rétablie' },
+  },
+});

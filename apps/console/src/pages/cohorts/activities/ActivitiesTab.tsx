@@ -1,0 +1,101 @@
+import { Button, Menu } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import type { DistributionRow } from '@tenon/domain';
+import { Chart, Send2, TaskSquare } from 'iconsax-reactjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { useDistributionsQuery, useEditDistributionMutation } from '../../../api/distributions';
+import { EmptyState } from '../../../components/EmptyState';
+import { FilterChips } from '../../../components/FilterChips';
+import { PlaceChip } from '../../../components/PlaceChip';
+import { DataTable, type Column } from '../../../components/table/DataTable';
+import { useListState } from '../../../components/table/useListState';
+import { Titled } from '../../../components/Titled';
+import { useFormat } from '../../../i18n/useFormat';
+import { monitoringPaths } from '../../monitoring/paths';
+import { CohortActions, useCohort } from '../cohortTab';
+import { AssignmentMenu } from './AssignmentMenu';
+import { DistributeDialog } from './DistributeDialog';
+import { DistributionProgress } from './DistributionProgress';
+
+export default function ActivitiesTab(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const cohort = useCohort();
+  const list = useListState({ sort: 'dueDate', filters: ['withdrawn'] });
+  const query = useDistributionsQuery({ ...list.params, cohortId: cohort.id });
+  const [edit] = useEditDistributionMutation();
+  const [distributing, dialog] = useDisclosure();
+
+  const columns: Column<DistributionRow>[] = [
+    {
+      header: t('distributions.activity'),
+      sort: 'title',
+      cell: ({ title, kind, templateVersion: version }) => (
+        <Titled
+          title={title}
+          detail={`${t(`terms.kind.${kind}`)} · ${t('templates.version', { version })}`}
+        />
+      ),
+    },
+    { header: t('templates.place'), cell: ({ place }) => <PlaceChip place={place} /> },
+    {
+      header: t('distributions.dueDate'),
+      sort: 'dueDate',
+      width: 130,
+      cell: ({ dueDate }) => format.day(dueDate),
+    },
+    { header: t('distributions.progress'), cell: (row) => <DistributionProgress distribution={row} /> },
+  ];
+  const distributeButton = !cohort.closed && (
+    <Button leftSection={<Send2 size={18} aria-hidden />} onClick={dialog.open}>
+      {t('distributions.distribute')}
+    </Button>
+  );
+
+  return (
+    <>
+      <CohortActions>{distributeButton}</CohortActions>
+      <DataTable
+        label={t('cohorts.tabs.activities')}
+        searchLabel={t('distributions.search')}
+        list={list}
+        query={query}
+        columns={columns}
+        rowActions={(row) => (
+          <AssignmentMenu scope="cohort" assignment={row} edit={edit} editable={!cohort.closed}>
+            <Menu.Item
+              component={Link}
+              to={monitoringPaths.distribution(row.id)}
+              leftSection={<Chart size={18} aria-hidden />}
+            >
+              {t('distributions.answers')}
+            </Menu.Item>
+          </AssignmentMenu>
+        )}
+        toolbar={
+          <FilterChips
+            value={list.params.withdrawn}
+            onChange={(withdrawn) => list.update({ withdrawn })}
+            options={[
+              { value: undefined, label: t('common.all') },
+              { value: 'false', label: t('distributions.filters.assigned') },
+              { value: 'true', label: t('distributions.filters.withdrawn') },
+            ]}
+          />
+        }
+        empty={
+          <EmptyState
+            icon={TaskSquare}
+            title={t('distributions.empty.title')}
+            hint={t('distributions.empty.hint')}
+          >
+            {distributeButton}
+          </EmptyState>
+        }
+      />
+      {distributing && <DistributeDialog cohort={cohort} onClose={dialog.close} />}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { Button, CloseButton, Group, Input, Menu, SimpleGrid } from '@mantine/core';
+import type { UseFormReturnType } from '@mantine/form';
+import { limits, repeatDueDate, type Day, type DistributionSeries } from '@tenon/domain';
+import { Add, Repeat } from 'iconsax-reactjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DayInput } from '../../../components/forms/DayInput';
+
+const intervals = [
+  { count: 1, unit: 'weeks' },
+  { count: 2, unit: 'weeks' },
+  { count: 1, unit: 'months' },
+  { count: 2, unit: 'months' },
+  { count: 3, unit: 'months' },
+  { count: 6, unit: 'months' },
+] as const;
+
+interface DueDatesFieldProps {
+  form: UseFormReturnType<DistributionSeries>;
+  lastDay: Day;
+}
+
+export function DueDatesField({ form, lastDay }: DueDatesFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { dueDates } = form.values;
+  const [first = ''] = dueDates;
+  const several = dueDates.length > 1;
+
+  return (
+    <>
+      <SimpleGrid cols={several ? 2 : 1} verticalSpacing="sm">
+        {dueDates.map((_day, index) => (
+          <DayInput
+            key={index}
+            label={several ? t('distributions.form.nthDate', { position: index + 1 }) : t('distributions.dueDate')}
+            rightSection={
+              several && (
+                <CloseButton
+                  aria-label={t('distributions.form.removeDate', { position: index + 1 })}
+                  onClick={() => form.removeListItem('dueDates', index)}
+                />
+              )
+            }
+            {...form.getInputProps(`dueDates.${index}`)}
+          />
+        ))}
+      </SimpleGrid>
+      {form.errors.dueDates && <Input.Error role="alert">{form.errors.dueDates}</Input.Error>}
+      <Group gap="xs" justify="flex-end">
+        <Button
+          variant="light"
+          size="xs"
+          leftSection={<Add size={18} aria-hidden />}
+          disabled={dueDates.length >= limits.datesPerSeries}
+          onClick={() => form.insertListItem('dueDates', '')}
+        >
+          {t('distributions.form.addDate')}
+        </Button>
+        <Menu>
+          <Menu.Target>
+            <Button variant="light" size="xs" leftSection={<Repeat size={16} aria-hidden />} disabled={!first}>
+              {t('distributions.form.repeat')}
+            </Button>
+          </Menu.Target>
+          <Menu.Dropdown>
+            <Menu.Label>{t('distributions.form.repeatHint')}</Menu.Label>
+            {intervals.map(({ count, unit }) => (
+              <Menu.Item key={count + unit} onClick={() => form.setValues({ dueDates: repeatDueDate(first, count, unit, lastDay) })}>
+                {t(`distributions.form.every.${unit}`, { count })}
+              </Menu.Item>
+            ))}
+          </Menu.Dropdown>
+        </Menu>
+      </Group>
+    </>
+  );
+}

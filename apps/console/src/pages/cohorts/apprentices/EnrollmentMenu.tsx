@@ -1,0 +1,68 @@
+import { Menu } from '@mantine/core';
+import type { EnrollmentRow } from '@tenon/domain';
+import { CalendarRemove, Edit2, TaskSquare, UserRemove } from 'iconsax-reactjs';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { useDeleteEnrollmentMutation } from '../../../api/enrollments';
+import { confirm } from '../../../components/confirm';
+import { notifyOutcome } from '../../../components/notify';
+import { RowMenu } from '../../../components/RowMenu';
+import { monitoringPaths } from '../../monitoring/paths';
+import { EarlyEndDialog } from './EarlyEndDialog';
+import { PairingDialog } from './PairingDialog';
+
+const choices = [
+  { name: 'pairing', Icon: Edit2, Dialog: PairingDialog },
+  { name: 'earlyEnd', Icon: CalendarRemove, Dialog: EarlyEndDialog },
+] as const;
+
+export function EnrollmentMenu({ enrollment }: { enrollment: EnrollmentRow }): ReactNode {
+  const { t } = useTranslation();
+  const [deleteEnrollment] = useDeleteEnrollmentMutation();
+  const [chosen, setChosen] = useState<(typeof choices)[number] | null>(null);
+  const name = enrollment.apprentice.displayName;
+  // The booklet of a deleted user no longer changes.
+  if (!name) return null;
+
+  async function remove(): Promise<void> {
+    const words = t('enrollments.remove', { returnObjects: true, name });
+    if (
+      await confirm({
+        title: words.question,
+        body: words.effect,
+        confirmLabel: words.action,
+        destructive: true,
+      })
+    )
+      await notifyOutcome(deleteEnrollment(enrollment.id), words.done, { in_use: words.hasWork });
+  }
+
+  return (
+    <>
+      <RowMenu name={name}>
+        <Menu.Item
+          component={Link}
+          to={monitoringPaths.booklet(enrollment.id)}
+          leftSection={<TaskSquare size={18} aria-hidden />}
+        >
+          {t('enrollments.booklet')}
+        </Menu.Item>
+        {choices.map((choice) => (
+          <Menu.Item
+            key={choice.name}
+            leftSection={<choice.Icon size={18} aria-hidden />}
+            onClick={() => setChosen(choice)}
+          >
+            {t(`enrollments.${choice.name}.action`)}
+          </Menu.Item>
+        ))}
+        <Menu.Divider />
+        <Menu.Item color="late" leftSection={<UserRemove size={18} aria-hidden />} onClick={remove}>
+          {t('enrollments.remove.action')}
+        </Menu.Item>
+      </RowMenu>
+      {chosen && <chosen.Dialog enrollment={enrollment} onClose={() => setChosen(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { Button, Text } from '@mantine/core';
+import { Lock1, Unlock } from 'iconsax-reactjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEditCohortMutation } from '../../../api/cohorts';
+import { Card } from '../../../components/Card';
+import { confirm } from '../../../components/confirm';
+import { notifyOutcome } from '../../../components/notify';
+import { useCohort } from '../cohortTab';
+
+export function ClosingCard(): ReactNode {
+  const { t } = useTranslation();
+  const { id, name, closed } = useCohort();
+  const [edit, { isLoading }] = useEditCohortMutation();
+  const words = t(closed ? 'cohorts.reopen' : 'cohorts.close', { returnObjects: true, name });
+
+  async function toggle(): Promise<void> {
+    if (await confirm({ title: words.question, body: words.effect, confirmLabel: words.action }))
+      await notifyOutcome(edit({ id, closed: !closed }), words.done);
+  }
+
+  return (
+    <Card title={words.title} icon={closed ? Unlock : Lock1}>
+      <Text size="sm" c="dimmed">
+        {words.effect}
+      </Text>
+      <Button variant="default" mt="md" loading={isLoading} onClick={toggle}>
+        {words.action}
+      </Button>
+    </Card>
+  );
+}

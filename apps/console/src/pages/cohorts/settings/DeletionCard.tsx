@@ -1,0 +1,39 @@
+import { Button, Text } from '@mantine/core';
+import { Trash } from 'iconsax-reactjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
+import { useDeleteCohortMutation } from '../../../api/cohorts';
+import { useEnrollmentsQuery } from '../../../api/enrollments';
+import { Card } from '../../../components/Card';
+import { confirm } from '../../../components/confirm';
+import { notifyOutcome } from '../../../components/notify';
+import { useCohort } from '../cohortTab';
+
+/** Shown only while the cohort has no apprentices. */
+export function DeletionCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const { id, name } = useCohort();
+  const [deleteCohort] = useDeleteCohortMutation();
+  const enrollments = useEnrollmentsQuery({ cohortId: id, pageSize: 1 });
+  if (enrollments.data?.total !== 0) return null;
+  const words = t('cohorts.delete', { returnObjects: true, name });
+
+  async function remove(): Promise<void> {
+    const question = { title: words.question, body: words.effect, confirmLabel: words.action, destructive: true };
+    if (!(await confirm(question))) return;
+    if (await notifyOutcome(deleteCohort(id), words.done)) await navigate('/cohorts', { replace: true });
+  }
+
+  return (
+    <Card title={words.title} icon={Trash}>
+      <Text size="sm" c="dimmed">
+        {words.effect}
+      </Text>
+      <Button variant="light" color="late" mt="md" onClick={remove}>
+        {words.action}
+      </Button>
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { Menu } from '@mantine/core';
+import type { FrameworkSummary } from '@tenon/domain';
+import { ExportCurve, Trash } from 'iconsax-reactjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeleteFrameworkMutation } from '../../api/frameworks';
+import { confirm } from '../../components/confirm';
+import { notifyOutcome } from '../../components/notify';
+import { RowMenu } from '../../components/RowMenu';
+import { useFrameworkExport } from './useFrameworkExport';
+
+export function FrameworkMenu({ framework }: { framework: FrameworkSummary }): ReactNode {
+  const { t } = useTranslation();
+  const exportFramework = useFrameworkExport();
+  const [deleteFramework] = useDeleteFrameworkMutation();
+
+  async function remove(): Promise<void> {
+    const words = t('frameworks.delete', { returnObjects: true, title: framework.title });
+    if (await confirm({ title: words.question, body: words.effect, confirmLabel: t('common.delete'), destructive: true }))
+      await notifyOutcome(deleteFramework(framework.id), words.done, { in_use: words.inUse });
+  }
+
+  return (
+    <RowMenu name={framework.title}>
+      <Menu.Item leftSection={<ExportCurve size={18} aria-hidden />} onClick={() => exportFramework(framework)}>
+        {t('frameworks.export')}
+      </Menu.Item>
+      <Menu.Item color="late" leftSection={<Trash size={18} aria-hidden />} onClick={remove}>
+        {t('common.delete')}
+      </Menu.Item>
+    </RowMenu>
+  );
+}

@@ -1,0 +1,66 @@
+import { Button, Grid, Stack, TextInput } from '@mantine/core';
+import type { AdminFramework } from '@tenon/domain';
+import { ExportCurve } from 'iconsax-reactjs';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { EditorForm } from '../../../components/forms/EditorForm';
+import { SaveButton } from '../../../components/forms/SaveButton';
+import { Notice } from '../../../components/Notice';
+import { PageHeader } from '../../../components/PageHeader';
+import { useFrameworkExport } from '../useFrameworkExport';
+import { BlockCard } from './BlockCard';
+import { BlockList } from './BlockList';
+import type { Spot } from './draft';
+import { SkillFinder } from './SkillFinder';
+import { useFrameworkEditor } from './useFrameworkEditor';
+
+export function FrameworkEditor({ framework }: { framework?: AdminFramework }): ReactNode {
+  const { t } = useTranslation();
+  const exportFramework = useFrameworkExport();
+  // Each visit mounts the block's card afresh, on the skill that was asked for.
+  const [shown, setShown] = useState<Spot & { visit: number }>({ block: 0, visit: 0 });
+  const show = (spot: Spot) => setShown({ ...spot, visit: shown.visit + 1 });
+  const editor = useFrameworkEditor(framework, show);
+  const { form } = editor;
+  const { blocks } = form.values;
+  const block = Math.min(shown.block, blocks.length - 1);
+  const skillCount = blocks.flatMap(({ skills }) => skills).filter(({ label }) => label).length;
+
+  const header = (
+    <PageHeader
+      title={framework?.title ?? t('frameworks.new')}
+      parents={[{ label: t('shell.nav.frameworks'), to: '/frameworks' }]}
+      subtitle={t('frameworks.skillCount', { count: skillCount })}
+    >
+      {framework && !editor.dirty && (
+        <>
+          <Button variant="default" leftSection={<ExportCurve size={18} aria-hidden />} onClick={() => exportFramework(framework)}>
+            {t('frameworks.export')}
+          </Button>
+        </>
+      )}
+      <SaveButton editor={editor} />
+    </PageHeader>
+  );
+  return (
+    <EditorForm editor={editor} header={header}>
+      {form.errors.blocks && <Notice tone="late">{form.errors.blocks}</Notice>}
+      <Grid>
+        <Grid.Col span={{ base: 12, md: 5, xl: 4 }}>
+          <Stack>
+            <Card>
+              <TextInput label={t('frameworks.editor.title')} placeholder={t('frameworks.editor.titleExample')} autoFocus={!framework} {...form.getInputProps('title')} />
+            </Card>
+            <BlockList form={form} current={block} onShow={show}>
+              <SkillFinder blocks={blocks} onFound={show} />
+            </BlockList>
+          </Stack>
+        </Grid.Col>
+        <Grid.Col span={{ base: 12, md: 7, xl: 8 }}>
+          {block >= 0 && <BlockCard key={shown.visit} form={form} spot={{ ...shown, block }} onShow={show} />}
+        </Grid.Col>
+      </Grid>
+    </EditorForm>
+  );
+}

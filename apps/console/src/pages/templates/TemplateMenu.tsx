@@ -1,0 +1,37 @@
+import { Menu } from '@mantine/core';
+import type { AdminTemplate } from '@tenon/domain';
+import { Archive, Clock, Copy } from 'iconsax-reactjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { useEditTemplateMutation } from '../../api/templates';
+import { confirm } from '../../components/confirm';
+import { notifyOutcome } from '../../components/notify';
+import { RowMenu } from '../../components/RowMenu';
+
+export function TemplateMenu({ template }: { template: Pick<AdminTemplate, 'id' | 'title' | 'archived'> }): ReactNode {
+  const { t } = useTranslation();
+  const [edit] = useEditTemplateMutation();
+  const { id, title, archived } = template;
+  const words = t('templates.archive', { returnObjects: true, title });
+
+  async function archive(): Promise<void> {
+    if (await confirm({ title: words.question, body: words.effect, confirmLabel: words.action }))
+      await notifyOutcome(edit({ id, archived: true }), words.done);
+  }
+  const restore = () => notifyOutcome(edit({ id, archived: false }), words.undone);
+
+  return (
+    <RowMenu name={title}>
+      <Menu.Item component={Link} to={`/templates/new?from=${id}`} leftSection={<Copy size={18} aria-hidden />}>
+        {t('templates.duplicate')}
+      </Menu.Item>
+      <Menu.Item component={Link} to={`/templates/${id}/versions`} leftSection={<Clock size={18} aria-hidden />}>
+        {t('templates.versions.title')}
+      </Menu.Item>
+      <Menu.Item leftSection={<Archive size={18} aria-hidden />} onClick={archived ? restore : archive}>
+        {archived ? words.undo : words.action}
+      </Menu.Item>
+    </RowMenu>
+  );
+}

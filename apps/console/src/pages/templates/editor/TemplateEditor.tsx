@@ -1,0 +1,83 @@
+import { Grid, Stack } from '@mantine/core';
+import type { AdminTemplate } from '@tenon/domain';
+import { Archive } from 'iconsax-reactjs';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
+import { useCreateTemplateMutation, useEditTemplateMutation } from '../../../api/templates';
+import { EditorForm } from '../../../components/forms/EditorForm';
+import { SaveButton } from '../../../components/forms/SaveButton';
+import { useEditor, type Editor } from '../../../components/forms/useEditor';
+import { Notice } from '../../../components/Notice';
+import { notifyDone } from '../../../components/notify';
+import { PageHeader } from '../../../components/PageHeader';
+import { TemplateMenu } from '../TemplateMenu';
+import { TemplatePreview } from '../TemplatePreview';
+import { draftSchema, inputOf, type TemplateDraft } from './draft';
+import classes from './editor.module.css';
+import { HeadingCard } from './HeadingCard';
+import { LinkedSkillsCard } from './LinkedSkillsCard';
+import { QuestionList } from './QuestionList';
+
+const DraftPreview = memo(function DraftPreview({ draft }: { draft: TemplateDraft }) {
+  const title = useTranslation().t('templates.editor.preview');
+  return (
+    <div className={classes.preview} role="group" aria-label={title} tabIndex={0}>
+      <TemplatePreview title={title} template={{ ...inputOf(draft), skills: draft.skills }} />
+    </div>
+  );
+});
+
+export function TemplateEditor({ template, draft }: { template?: AdminTemplate; draft: TemplateDraft }): ReactNode {
+  const { t } = useTranslation();
+  const navigate = useNavigate();
+  const [create] = useCreateTemplateMutation();
+  const [edit] = useEditTemplateMutation();
+  const [openId, setOpenId] = useState(draft.questions.find(({ label }) => label === '')?.id);
+  const editor: Editor<TemplateDraft> = useEditor({
+    schema: draftSchema,
+    values: draft,
+    rev: template?.rev,
+    rules: { options: t('templates.question.optionsRule') },
+    reveal: (path) => setOpenId(editor.form.values.questions[Number(path.split('.')[1])]?.id ?? openId),
+    save: (input, baseRev) => (template ? edit({ ...input, id: template.id, baseRev }) : create(input)).unwrap(),
+    onSaved({ id, version }) {
+      notifyDone(t(template && version > template.version ? 'templates.editor.savedVersion' : 'templates.editor.saved', { version }));
+      if (!template) void navigate(`/templates/${id}`, { replace: true });
+    },
+  });
+  const { form } = editor;
+  const previewed = useDeferredValue(form.values);
+
+  const header = (
+    <PageHeader
+      title={template?.title ?? t('templates.new')}
+      parents={[{ label: t('shell.nav.templates'), to: '/templates' }]}
+      subtitle={template && `${t('templates.version', { version: template.version })} · ${t('templates.editor.versionNote')}`}
+    >
+      {template && !editor.dirty && <TemplateMenu template={template} />}
+      <SaveButton editor={editor} />
+    </PageHeader>
+  );
+  return (
+    <EditorForm editor={editor} header={header}>
+      {template?.archived && (
+        <Notice tone="other" icon={Archive}>
+          {t('templates.archive.notice')}
+        </Notice>
+      )}
+      <Grid>
+        <Grid.Col span={{ base: 12, lg: 7 }}>
+          <Stack>
+            <HeadingCard form={form} />
+            <QuestionList form={form} openId={openId} onOpen={setOpenId} />
+            <LinkedSkillsCard skills={form.values.skills} onChange={(skills) => form.setFieldValue('skills', skills)} />
+          </Stack>
+        </Grid.Col>
+        <Grid.Col span={{ base: 12, lg: 5 }}>
+          <DraftPreview draft={previewed} />
+        </Grid.Col>
+      </Grid>
+    </EditorForm>
+  );
+}
