@@ -6,7 +6,8 @@ const manifest = JSON.parse(await readFile('package.json', 'utf8')) as {
 };
 
 await build({
-  entryPoints: ['src/main.ts', 'src/createOrganization.ts'],
+  entryPoints: ['src/main.ts', 'src/createOrganization.ts', 'src/imports/opener/openerProcess.js'],
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   platform: 'node',

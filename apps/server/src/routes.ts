@@ -8,6 +8,7 @@ import { fileRoutes } from './files/routes';
 import { frameworkRoutes } from './frameworks/routes';
 import type { Api } from './http/api';
 import { healthRoutes } from './http/health';
+import { importRoutes } from './imports/routes';
 import { liveRoutes } from './live/routes';
 import { monitoringRoutes } from './monitoring/routes';
 import { organizationRoutes } from './organizations/routes';
@@ -29,6 +30,7 @@ export function registerRoutes(api: Api, services: Services): void {
   fileRoutes(api, services);
   frameworkRoutes(api, services);
   healthRoutes(api, services);
+  importRoutes(api, services);
   liveRoutes(api, services);
   monitoringRoutes(api, services);
   organizationRoutes(api, services);

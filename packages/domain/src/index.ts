@@ -28,6 +28,8 @@ export * from './wire/admin/deletionRequests';
 export * from './wire/admin/distributions';
 export * from './wire/admin/enrollments';
 export * from './wire/admin/frameworks';
+export * from './wire/admin/importProblems';
+export * from './wire/admin/imports';
 export * from './wire/admin/highlights';
 export * from './wire/admin/monitoring';
 export * from './wire/admin/organization';

@@ -22,4 +22,6 @@ export const limits = {
   changesRequestBytes: 2 * MB,
   importBytes: 10 * MB,
   importRows: 20_000,
+  importColumns: 1_000,
+  cohortsPerImport: 500,
 } as const;

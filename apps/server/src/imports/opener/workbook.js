@@ -1,0 +1,77 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import readExcelFile from 'read-excel-file/universal';
+
+/**
+ * The library gives an empty cell for a formula that failed or was never worked out.
+ * As text, such a cell can be reported with its line.
+ * @param {string} xml
+ */
+function showFormulaErrors(xml) {
+  const withoutResult = /<c [^<>]*?\b(r="\w+")[^<>]*><f\b[^<>]*>[^<]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+  return xml
+    .replace(withoutResult, (cell, place) =>
+      cell.includes('t="str"') ? cell : `<c ${place} t="e"><v>#N/A</v></c>`,
+    )
+    .replace(/(<c [^<>]*)\bt="e"/g, '$1t="str"');
+}
+
+/**
+ * Repeats a cell that is merged over several rows on each of them, as the eye reads it.
+ * @param {unknown[][]} rows
+ * @param {string} xml
+ */
+function fillMergedCells(rows, xml) {
+  for (const [, letters = '', top, bottom] of xml.matchAll(/mergeCell ref="([A-Z]+)(\d+):[A-Z]+(\d+)"/g)) {
+    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0) - 1;
+    const [first, ...below] = rows.slice(Number(top) - 1, Number(bottom));
+    for (const row of below) if (row.some((cell) => cell !== null)) row[column] ??= first?.[column];
+  }
+}
+
+/**
+ * The XML of each sheet, in the workbook's order.
+ * @param {Map<string, string>} parts
+ */
+function sheetParts(parts) {
+  const relations = parts.get('xl/_rels/workbook.xml.rels')?.split('<') ?? [];
+  const sheets = parts.get('xl/workbook.xml')?.matchAll(/<(?:\w+:)?sheet [^<>]*:id="([^"]*)"/g) ?? [];
+  return [...sheets].map(([, id]) => {
+    const target = relations.find((tag) => tag.includes(`Id="${id}"`))?.match(/Target="(?:\/xl\/)?([^"]*)"/);
+    return parts.get(`xl/${target?.[1]}`) ?? '';
+  });
+}
+
+/** @param {unknown} cell */
+function textOf(cell) {
+  return cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '') : String(cell ?? '');
+}
+
+/**
+ * @param {import('./openFile').OpenRequest} request
+ * @returns {Promise<import('./openFile').OpenReply>}
+ */
+export async function openWorkbook({ content, maxBytes, maxRows }) {
+  let unpacked = 0;
+  const files = unzipSync(content, {
+    filter: ({ name, size, originalSize }) =>
+      /\.(xml|rels)$/.test(name) && (unpacked += Math.max(size, originalSize)) <= maxBytes,
+  });
+  if (unpacked > maxBytes) return { failure: 'size' };
+
+  const parts = new Map(
+    Object.entries(files).map(([name, xml]) => [name, showFormulaErrors(strFromU8(xml))]),
+  );
+  const entries = Object.fromEntries([...parts].map(([name, xml]) => [name, strToU8(xml)]));
+  const xmlOfSheets = sheetParts(parts);
+  const sheets = (await readExcelFile(zipSync(entries, { level: 0 }))).map(({ sheet, data }, index) => {
+    fillMergedCells(data, xmlOfSheets[index] ?? '');
+    const lines = data.flatMap((row, at) =>
+      row.some((cell) => cell !== null) ? [{ number: at + 1, cells: Array.from(row, textOf) }] : [],
+    );
+    return { name: sheet, lines };
+  });
+  if (sheets.some(({ lines }) => lines.length > maxRows)) return { failure: 'rows' };
+  // As in a CSV file, an empty cell counts for a byte.
+  const cells = sheets.flatMap(({ lines }) => lines).reduce((sum, line) => sum + line.cells.length, 0);
+  return cells > maxBytes ? { failure: 'size' } : { sheets };
+}

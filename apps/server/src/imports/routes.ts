@@ -1,0 +1,104 @@
+import {
+  frameworkChoicesSchema,
+  frameworkImportSchema,
+  frameworkPreviewSchema,
+  frameworkSchema,
+  importKinds,
+  languageSchema,
+  limits,
+  rosterChoicesSchema,
+  rosterImportSchema,
+  rosterPreviewSchema,
+  rosterResultSchema,
+} from '@tenon/domain';
+import { z } from 'zod';
+import { admins } from '../auth/access';
+import type { Api } from '../http/api';
+import { sendCsv } from '../http/csv';
+import { readUpload } from '../http/upload';
+import type { Services } from '../services';
+import { applyFramework, previewFramework } from './framework/importFramework';
+import { modelFiles } from './modelFiles';
+import { applyRoster } from './roster/apply';
+import { previewRoster } from './roster/preview';
+
+const consumes = ['multipart/form-data'];
+
+export function importRoutes(api: Api, services: Services): void {
+  const { db, writeSynced } = services;
+
+  api.post(
+    '/admin/imports/roster/preview',
+    {
+      config: admins,
+      schema: {
+        summary: 'Read people from a CSV or XLSX `file`, and write nothing',
+        consumes,
+        response: { 200: rosterPreviewSchema },
+      },
+    },
+    async (request) => {
+      const { content, fields } = await readUpload(request, rosterChoicesSchema, limits.importBytes);
+      return previewRoster({ db, orgId: request.caller.orgId }, content, fields);
+    },
+  );
+
+  api.post(
+    '/admin/imports/roster',
+    {
+      config: admins,
+      bodyLimit: limits.importBytes,
+      schema: {
+        summary: 'Invite, enroll and pair the rows of a preview',
+        body: rosterImportSchema,
+        response: { 200: rosterResultSchema },
+      },
+    },
+    ({ caller, body }) => applyRoster(services, caller, body),
+  );
+
+  api.post(
+    '/admin/imports/framework/preview',
+    {
+      config: admins,
+      schema: {
+        summary: 'Read blocks and skills from a CSV or XLSX `file`, and write nothing',
+        consumes,
+        response: { 200: frameworkPreviewSchema },
+      },
+    },
+    async (request) => {
+      const { content, fields } = await readUpload(request, frameworkChoicesSchema, limits.importBytes);
+      return previewFramework({ db, orgId: request.caller.orgId }, content, fields);
+    },
+  );
+
+  api.post(
+    '/admin/imports/framework',
+    {
+      config: admins,
+      bodyLimit: limits.importBytes,
+      schema: {
+        summary: 'Save the rows of a preview as a new framework, or into an existing one',
+        body: frameworkImportSchema,
+        response: { 200: frameworkSchema },
+      },
+    },
+    ({ caller, body }) => writeSynced(caller.orgId, (write) => applyFramework(write, body)),
+  );
+
+  api.get(
+    '/admin/imports/:kind/model',
+    {
+      config: admins,
+      schema: {
+        summary: 'Download a model file to fill in',
+        params: z.object({ kind: z.enum(importKinds) }),
+        querystring: z.object({ language: languageSchema.default('en') }),
+        produces: ['text/csv'],
+      },
+    },
+    ({ params, query: { language } }, reply) =>
+      sendCsv(reply, { ...modelFiles[params.kind][language], language }),
+  );
+}
