@@ -9,11 +9,6 @@ const server = await startTestServer();
 afterAll(server.stop);
 afterEach(() => (server.clock.now = undefined));
 
-async function expireAccessToken({ device: { secrets } }) {
-  const tokens = JSON.parse(await secrets.getItem('tenon.tokens'));
-  await secrets.setItem('tenon.tokens', JSON.stringify({ ...tokens, accessToken: 'expired' }));
-}
-
 const updateUser = ({ id }, fields) =>
   server.services.db.updateTable('users').set(fields).where('id', '=', id).execute();
 const endSignIns = ({ id }) => server.services.db.deleteFrom('sessions').where('userId', '=', id).execute();
@@ -33,7 +28,7 @@ function expectWiped(phone) {
 describe('fault 10: tokens', () => {
   test('five 401s at once cause one refresh', async () => {
     const { phone } = await createScene(server);
-    await expireAccessToken(phone);
+    await phone.expireAccessToken();
     await Promise.all(Array.from({ length: 5 }, () => phone.engine.api.call({ url: '/sync' })));
     expect(refreshesOf(phone)).toBe(1);
   });
@@ -43,7 +38,7 @@ describe('fault 10: tokens', () => {
     ['it gets a 503', refused('unavailable')],
   ])('when a refresh fails because %s, the phone is still signed in the next day', async (_, fault) => {
     const { phone } = await createScene(server);
-    await expireAccessToken(phone);
+    await phone.expireAccessToken();
     expect(await phone.sync(on('request', fault, /refresh/))).toBe(false);
     server.clock.now = new Date(Date.now() + 24 * 3_600_000);
     await phone.launch();
@@ -52,7 +47,7 @@ describe('fault 10: tokens', () => {
 
   test('a refresh that outlives its sign-in leaves the next user as they are', async () => {
     const { phone, tutor } = await createScene(server);
-    await expireAccessToken(phone);
+    await phone.expireAccessToken();
     const changeHands = (_, proceed) =>
       proceed().finally(() => phone.engine.signOut().then(() => phone.engine.signIn(tutor.signedIn)));
     const call = phone.do(

@@ -99,6 +99,12 @@ export class VirtualPhone {
     return this.do(() => this.engine.signIn(person.signedIn));
   }
 
+  async expireAccessToken() {
+    const { secrets } = this.device;
+    const tokens = JSON.parse(await secrets.getItem('tenon.tokens'));
+    await secrets.setItem('tenon.tokens', JSON.stringify({ ...tokens, accessToken: 'expired' }));
+  }
+
   /** Whether it succeeded. */
   sync(fault) {
     return this.do(() => this.engine.account.sync.now(), fault);

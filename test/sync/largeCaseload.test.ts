@@ -1,0 +1,94 @@
+import { afterAll, expect, test } from 'vitest';
+import { selectBooklets } from '../../apps/mobile/src/redux/booklets';
+import { createEnrollments } from '../../apps/server/src/enrollments/save';
+import { addActiveUsers } from '../../dev/people';
+import { createCenter, simpleTemplate } from '../support/center';
+import { startTestServer } from '../support/server';
+import { createAndroidDevice } from '../support/virtualPhone/androidStore';
+import { killBefore, nth, on } from '../support/virtualPhone/faults';
+import { VirtualPhone } from '../support/virtualPhone/phone';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+const MB = 1024 * 1024;
+
+/** 100 booklets of 30 long forms, 150 ratings and 100 messages. The first one's thread alone is over 2 MB. */
+async function createCaseload() {
+  const center = await createCenter(server);
+  const { admin, orgId, cohort, referent, skills, enrollment, today } = center;
+  const template = await admin.post('/admin/templates', { ...simpleTemplate, place: 'center' });
+  for (let count = 0; count < 30; count++) {
+    await admin.post('/admin/distributions', {
+      cohortId: cohort.id,
+      templateId: template.id,
+      dueDate: today,
+    });
+  }
+  const people = Array.from({ length: 99 }, (_, index) => ({
+    email: `apprentice${index}@example.org`,
+    displayName: `Apprentice ${index}`,
+    role: 'apprentice',
+  }));
+  const pairing = { cohortId: cohort.id, tutorIds: [], referentIds: [referent.id], company: '' };
+  const inputs = (await addActiveUsers(server.services, orgId, people)).map(({ id }) => ({
+    ...pairing,
+    apprenticeId: id,
+  }));
+  await server.services.writeSynced(orgId, (write) => createEnrollments(write, inputs, today));
+
+  const { pool } = server.services;
+  await pool.query(
+    `update activities set answers = jsonb_build_object('hardest', repeat('Pétrir la pâte. ', 420))`,
+  );
+  await pool.query(
+    `insert into ratings (id, enrollment_id, skill_id, rater_id, rater_role, level, comment, rated_at, sequence, stamp)
+     select gen_random_uuid(), id, $1, apprentice_id, 'apprentice', 2, 'Getting there', now(), number, stamp
+     from enrollments, generate_series(1, 150) as number`,
+    [skills[0].id],
+  );
+  await pool.query(
+    `insert into messages (id, enrollment_id, author_id, body, sent_at, client_id, sequence, stamp)
+     select gen_random_uuid(), id, apprentice_id, repeat('🥖', case id when $1 then 1000 else 70 end), now(), number, number, stamp
+     from enrollments, generate_series(1, case id when $1 then 800 else 100 end) as number`,
+    [enrollment.id],
+  );
+  return center;
+}
+
+test("a referent with 100 full booklets works within Android's limits, and a cut first sync resumes", async () => {
+  const { referent, enrollment } = await createCaseload();
+  const device = createAndroidDevice(256);
+  const phone = new VirtualPhone(server.url, device);
+  await phone.launch();
+  await phone.signIn(referent);
+
+  await phone.sync(on('request', nth(4, killBefore)));
+  expect(phone.state.syncStatus.pullProgress).toBeGreaterThan(0.3);
+  await phone.launch();
+  expect(phone.state.cache.complete).toBe(false);
+  expect(await phone.sync()).toBe(true);
+
+  const lists = ['activities', 'ratings', 'messages'];
+  const pages = phone.requests.map(({ reply }) => JSON.parse(reply));
+  const sizes = [3_000, 15_000, 10_700];
+  expect(lists.map((list) => pages.flatMap((page) => page[list] ?? []).length)).toEqual(sizes);
+  const thread = phone.state.cache.messages[enrollment.id];
+  await phone.launch();
+  expect(lists.map((list) => Object.values(phone.state.cache[list]).flat().length)).toEqual(sizes);
+  expect(phone.state.cache.messages[enrollment.id]).toEqual(thread);
+  expect(selectBooklets(phone.state)).toHaveLength(100);
+  expect(device.usedBytes()).toBeGreaterThan(32 * MB);
+  expect(device.largestValueBytes()).toBeLessThan(MB);
+
+  // Saving and syncing one answer rewrites that booklet's forms, and no other's.
+  let written = 0;
+  phone.fault = on('write', ({ value = '' }, proceed) => {
+    written += value.length;
+    return proceed();
+  });
+  await phone.writes.answer(phone.state.cache.activities[enrollment.id][0].id, { advice: 'Well done' });
+  await phone.sync();
+  expect(phone.queue).toEqual([]);
+  expect(written).toBeLessThan(MB);
+});
