@@ -18,6 +18,8 @@ export function connectDatabase(url: string, log: FastifyBaseLogger): { pool: pg
     types,
     connectionTimeoutMillis: 10_000,
     lock_timeout: 10_000,
+    // Compiling a query takes PostgreSQL longer than any of ours takes to run.
+    options: '-c jit=off',
     // A frozen server must not keep an organization's lock.
     idle_in_transaction_session_timeout: 60_000,
   });

@@ -43,7 +43,7 @@ export async function createHttpApp(services: Services): Promise<Api> {
     encodings: ['br', 'gzip'],
     threshold: 4_096,
     globalDecompression: false,
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { level: 3 },
   });
   await api.register(cookie);

@@ -3,10 +3,13 @@ import type { Caller } from '../auth/access';
 import { withSupportUrl } from '../organizations/read';
 import type { Services } from '../services';
 import { loadTemplates } from '../templates/versions';
-import { decodeCursor, encodeCursor, type Cursor } from './cursor';
-import { readPage } from './pullQuery';
+import { decodeCursor, encodeCursor, lastSeen, type Cursor, type Position } from './cursor';
+import { readEntries } from './pullEntries';
+import { readOutline, rowsPerPage } from './pullOutline';
 
 const lastSyncPrecisionMs = 10 * 60_000;
+const lowestId = '00000000-0000-0000-0000-000000000000';
+const beginning: Position = { enrollmentId: lowestId, stamp: 0, id: lowestId };
 
 /** The next page of what has changed for a user, or has become visible to them, since a cursor. */
 export async function pull(services: Services, caller: Caller, since: string): Promise<SyncResponse> {
@@ -24,25 +27,39 @@ async function pullFrom(
   cursor: Cursor | undefined,
   reset: boolean,
 ): Promise<SyncResponse> {
-  const { latest, cursorKnown, stop, organization, activities, ...lists } = await readPage(
-    services.db,
-    caller,
-    cursor,
-  );
+  const { db } = services;
+  const { since, after } = cursor?.paging ?? { since: cursor?.upTo.value ?? 0, after: beginning };
+  const { latest, cursorKnown, ranges, last, organization, ...context } = await readOutline(db, caller, {
+    since,
+    after,
+    ceiling: cursor?.paging ? cursor.upTo.value : Number.MAX_SAFE_INTEGER,
+    firstPage: !cursor?.paging,
+    seen: cursor && lastSeen(cursor),
+  });
   if (cursor && !cursorKnown) return pullFrom(services, caller, undefined, true);
 
   const upTo = cursor?.paging ? cursor.upTo : latest;
-  const since = cursor?.paging?.since ?? cursor?.upTo.value ?? 0;
-  const wrote = cursor?.paging && cursor.wrote;
+  const { incomplete, activities, ...entries } = await readEntries(db, ranges, {
+    ceiling: upTo.value,
+    after,
+    last: last ?? after,
+  });
+  const full = ranges.reduce((rows, { count }) => rows + count, 0) === rowsPerPage;
+  const { progress, ...stop } = last ?? { ...after, progress: 0 };
   return {
-    cursor: encodeCursor({ upTo, paging: stop ? { since, after: stop.position } : undefined, wrote }),
-    // What changed between the pages is still to come.
-    more: stop !== null || upTo.value < latest.value,
+    cursor: encodeCursor({
+      upTo,
+      paging: full ? { since, after: stop } : undefined,
+      wrote: cursor?.paging && cursor.wrote,
+    }),
+    // What changed while the pages were being read is still to come.
+    more: full || incomplete || upTo.value < latest.value,
     reset,
-    progress: stop?.progress,
-    organization: organization?.map((record) => withSupportUrl(services, record))[0],
-    activities: activities ? await withoutPrivateAnswers(services, caller, activities) : undefined,
-    ...Object.fromEntries(Object.entries(lists).filter(([, records]) => records !== null)),
+    progress: full ? progress : undefined,
+    organization: organization ? withSupportUrl(services, organization[0]) : undefined,
+    ...Object.fromEntries(Object.entries(context).filter(([, records]) => records !== null)),
+    activities: activities && (await withoutPrivateAnswers(services, caller, activities)),
+    ...entries,
   };
 }
 

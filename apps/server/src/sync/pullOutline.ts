@@ -1,0 +1,97 @@
+import type { Organization, SyncResponse } from '@tenon/domain';
+import type { Caller } from '../auth/access';
+import type { Db } from '../db/connect';
+import { prepared } from '../db/prepared';
+import type { Mark, Position } from './cursor';
+import { contextQueries } from './pullContext';
+import { entryLists, shownIn, valuesOf, type EntryRange } from './pullEntries';
+
+export const rowsPerPage = 4_000;
+
+/** A booklet's `floor` is the stamp up to which the phone has it: zero when it has just become visible. */
+const booklets = `
+  select enrollments.id, enrollments.cohort_id, enrollments.stamp,
+    case when memberships.stamp > asked.since then 0 else asked.since end as floor
+  from asked
+  join memberships on memberships.user_id = asked.user_id and active and memberships.stamp <= asked.ceiling
+  join enrollments on enrollments.id = memberships.enrollment_id`;
+
+const entries = entryLists.map(
+  (list) => `
+    select '${list}' as list, stamp, id from ${list}
+    where enrollment_id = remaining.id and stamp > remaining.floor and stamp <= asked.ceiling and ${shownIn(list)}`,
+);
+
+const page = `
+  select remaining.id as enrollment_id, remaining.floor, entries.*
+  from (select booklets.* from booklets, asked where id >= after_enrollment order by id) as remaining, asked,
+    lateral (${entries.join(' union all ')} offset 0) as entries
+  where (remaining.id, entries.stamp, entries.id) > (after_enrollment, after_stamp, after_id)
+  order by remaining.id, entries.stamp, entries.id limit ${rowsPerPage}`;
+
+const contextLists = Object.entries(contextQueries).map(
+  ([list, query]) =>
+    `case when asked.first_page then (select json_agg(r) from (${query}) as r) end as "${list}"`,
+);
+
+type ContextList = Exclude<keyof typeof contextQueries, 'organization'>;
+
+type Outline = { [List in ContextList]: SyncResponse[List] | null } & {
+  organization: [Organization] | null;
+  latest: Mark;
+  cursorKnown: boolean;
+  ranges: EntryRange[];
+  /** The page's last row, and the share of the booklets that come before it. */
+  last: (Position & { progress: number }) | null;
+};
+
+const outline = prepared<Outline>(
+  'pullOutline',
+  `with asked as not materialized (
+     select $1::uuid as user_id, $2::uuid as org_id, $3::bigint as since, $4::bigint as ceiling,
+       $5::boolean as first_page, $6::uuid as after_enrollment, $7::bigint as after_stamp, $8::uuid as after_id
+   ),
+   booklets as materialized (${booklets}),
+   followed as materialized (select cohort_id as id, min(floor) as floor from booklets group by cohort_id),
+   page as materialized (${page})
+   select
+     (select json_build_object('value', value, 'tag', tag) from sync_counters where org_id = asked.org_id) as latest,
+     exists (select from sync_tags where org_id = asked.org_id and value = $9 and tag = $10) as cursor_known,
+     (select coalesce(json_agg(r), '[]') from (
+        select list, sum(count) as count, array_agg(enrollment_id) as "enrollmentIds", array_agg(floor) as floors
+        from (select list, enrollment_id, floor, count(*) from page group by 1, 2, 3) as parts group by list
+      ) as r) as ranges,
+     (select json_build_object('enrollmentId', enrollment_id, 'stamp', stamp, 'id', id,
+        'progress', (select avg((booklets.id < last.enrollment_id)::int) from booklets))
+      from (select * from page offset (select greatest(count(*) - 1, 0) from page)) as last) as last,
+     ${contextLists.join(',\n')}
+   from asked`,
+);
+
+interface Asked {
+  since: number;
+  ceiling: number;
+  firstPage: boolean;
+  after: Position;
+  seen: Mark | undefined;
+}
+
+/** The counter, the context and which rows make the next page, in one statement and so in one snapshot. */
+export async function readOutline(
+  db: Db,
+  { userId, orgId }: Caller,
+  { since, ceiling, firstPage, after, seen }: Asked,
+): Promise<Outline> {
+  const [row] = await outline(
+    db,
+    userId,
+    orgId,
+    since,
+    ceiling,
+    firstPage,
+    ...valuesOf(after),
+    seen?.value,
+    seen?.tag,
+  );
+  return row!;
+}
