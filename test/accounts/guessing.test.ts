@@ -9,8 +9,8 @@ import { freePort } from '../../dev/ports';
 import {
   behindProxy,
   codeIn,
-  daysFromNow,
   invite,
+  inviteLongAgo,
   newAddress,
   newPassword,
   visitor,
@@ -122,9 +122,7 @@ describe('whether an address has an account', () => {
     await admin.post('/admin/invitations/revoke', { userIds: [revoked.id] });
     const disabled = await addPerson('tutor', 'Paul Roche');
     await admin.patch(`/admin/users/${disabled.id}`, { status: 'disabled' });
-    server.clock.now = daysFromNow(-21);
-    const expired = await invite(server, admin);
-    server.clock.now = undefined;
+    const expired = await inviteLongAgo(server, admin);
     addresses = [newAddress(), ...[invited, accepted, revoked, disabled, expired].map(({ email }) => email)];
   });
 

@@ -32,3 +32,9 @@ export function visitor(server, ip = `2001:db8:${++networks}::1`) {
 }
 
 export const behindProxy = { TRUST_PROXY: '127.0.0.1' };
+
+/** An invitation that was sent three weeks ago. */
+export async function inviteLongAgo(server, admin, fields) {
+  server.clock.now = daysFromNow(-21);
+  return invite(server, admin, fields).finally(() => (server.clock.now = undefined));
+}

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { replace, type RouteObject } from 'react-router';
+import { stepPaths } from './pages/auth/stepPaths';
 import { CrashPage } from './shell/CrashPage';
 import { SignedInGate, SignedOutGate } from './shell/gates';
 import { NotFoundPage } from './shell/NotFoundPage';
@@ -15,9 +16,11 @@ function page(
   return path === '' ? { index: true, lazy } : { path, lazy, children };
 }
 
-// prettier-ignore
-const signedOutPages = [
-  page('sign-in', () => import('./pages/auth/SignInPage')),
+const signedOutPages: RouteObject[] = [
+  {
+    lazy: async () => ({ Component: (await import('./pages/auth/SignInPage')).default }),
+    children: Object.entries(stepPaths).map(([step, path]) => ({ path, handle: step, element: null })),
+  },
 ];
 
 const signedInPages = [
@@ -44,6 +47,7 @@ const signedInPages = [
   ]),
 
   page('users', () => import('./pages/users/UsersPage')),
+  page('users/:userId', () => import('./pages/users/person/PersonPage')),
 
   page('deletion-requests', () => import('./pages/deletion/DeletionRequestsPage')),
 

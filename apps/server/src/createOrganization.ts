@@ -52,6 +52,6 @@ await runCommand(async () => {
   await closeServices(services);
   console.log(`Created ${name}. The invitation code for ${email} is ${invited!.code}`);
   console.log(
-    `Enter it at ${services.settings.PUBLIC_URL}/console/code. The server also sends it by e-mail.`,
+    `Enter it at ${services.settings.PUBLIC_URL}/console/invitation. The server also sends it by e-mail.`,
   );
 });

@@ -1,7 +1,7 @@
-import { samplePassword } from '../../../dev/people';
+import { submitPassword } from './signIn';
 
-export async function signInOnConsole(page, { email }) {
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
-  await page.getByLabel(/^(Password|Mot de passe)$/).fill(samplePassword);
-  await page.getByRole('button', { name: /^(Sign in|Se connecter)$/ }).click();
+/** Signs in, and waits until the console is open. */
+export async function signInOnConsole(page, admin) {
+  await submitPassword(page, admin);
+  await page.getByRole('navigation').first().waitFor();
 }

@@ -1,11 +1,14 @@
 import { Box, Menu, Text, UnstyledButton } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { languages, type User } from '@tenon/domain';
-import { LogoutCurve, TickCircle } from 'iconsax-reactjs';
+import { Devices, Lock, LogoutCurve, TickCircle } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { notifyFailure } from '../components/notify';
 import { PersonAvatar } from '../components/Person';
 import { chooseLanguage } from '../i18n/setup';
+import { ChangePasswordDialog } from '../pages/auth/ChangePasswordDialog';
+import { signOutOtherDevices } from '../pages/auth/signOutOtherDevices';
 import { signOut } from '../redux/signIn';
 import classes from './Shell.module.css';
 
@@ -17,6 +20,7 @@ export function AccountMenu({
   organizationName?: string;
 }): ReactNode {
   const { t, i18n } = useTranslation();
+  const [changingPassword, passwordDialog] = useDisclosure();
   return (
     <Menu position="top-start" width="target">
       <Menu.Target>
@@ -46,6 +50,12 @@ export function AccountMenu({
           </Menu.Item>
         ))}
         <Menu.Divider />
+        <Menu.Item leftSection={<Lock size={18} aria-hidden />} onClick={passwordDialog.open}>
+          {t('signIn.security.change')}
+        </Menu.Item>
+        <Menu.Item leftSection={<Devices size={18} aria-hidden />} onClick={signOutOtherDevices}>
+          {t('signIn.security.signOutOthers')}
+        </Menu.Item>
         <Menu.Item
           leftSection={<LogoutCurve size={18} aria-hidden />}
           onClick={() => signOut().catch(notifyFailure)}
@@ -53,6 +63,7 @@ export function AccountMenu({
           {t('shell.signOut')}
         </Menu.Item>
       </Menu.Dropdown>
+      {changingPassword && <ChangePasswordDialog email={user.email} onClose={passwordDialog.close} />}
     </Menu>
   );
 }

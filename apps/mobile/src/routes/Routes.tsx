@@ -11,7 +11,9 @@ import { MessagesScreen } from '../pages/messages/MessagesScreen';
 import { ProfileScreen } from '../pages/profile/ProfileScreen';
 import { RecordScreen } from '../pages/record/RecordScreen';
 import { SupportScreen } from '../pages/support/SupportScreen';
+import { SecurityScreen } from '../pages/security/SecurityScreen';
 import { SyncScreen } from '../pages/sync/SyncScreen';
+import { FirstRunScreen, TutorialScreen, useIsFirstRun } from '../pages/tutorial/TutorialScreen';
 import { selectMe } from '../redux/lookups';
 import { navigationTheme } from '../theme/themes';
 import { homeTabs } from './homeTabs';
@@ -35,6 +37,7 @@ const rootStack = createNativeStackNavigator({
     signedIn: {
       if: useIsSignedIn,
       screens: {
+        FirstRun: { if: useIsFirstRun, screen: FirstRunScreen },
         Apprentices: { if: useFollowsApprentices, screen: ApprenticesScreen },
         Home: homeTabs,
         Activity: ActivityScreen,
@@ -43,8 +46,10 @@ const rootStack = createNativeStackNavigator({
         Record: RecordScreen,
         Support: SupportScreen,
         Deletion: DeletionScreen,
+        Security: SecurityScreen,
         Sync: SyncScreen,
         Week: WeekScreen,
+        Tutorial: TutorialScreen,
       },
     },
   },

@@ -13,7 +13,7 @@ import { folded, matching, pageOf } from '../db/lists';
 import type { OrgScope } from '../db/owned';
 import { Refusal } from '../http/refusal';
 
-const namesShown = 3;
+const namesShown = 2;
 
 function invitationState(now: Date): RawBuilder<InvitationState | null> {
   return sql`case

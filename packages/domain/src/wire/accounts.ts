@@ -38,3 +38,6 @@ export const preferencesSchema = z.object({
   remindersEnabled: z.boolean().optional(),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
+
+/** The reply of a route that has nothing to say but that it worked. */
+export const doneSchema = z.object({});

@@ -1,7 +1,26 @@
+import { Button } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { Add } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageHeader } from '../../components/PageHeader';
+import { FailedInvitations } from './FailedInvitations';
+import { InviteDialog } from './InviteDialog';
+import { UsersTable } from './UsersTable';
 
 export default function UsersPage(): ReactNode {
-  return <PageHeader title={useTranslation().t('shell.nav.users')} />;
+  const { t } = useTranslation();
+  const [inviting, invitation] = useDisclosure();
+  return (
+    <>
+      <PageHeader title={t('shell.nav.users')} subtitle={t('users.subtitle')}>
+        <Button leftSection={<Add size={18} aria-hidden />} onClick={invitation.open}>
+          {t('users.invite')}
+        </Button>
+      </PageHeader>
+      <FailedInvitations />
+      <UsersTable />
+      {inviting && <InviteDialog onClose={invitation.close} />}
+    </>
+  );
 }

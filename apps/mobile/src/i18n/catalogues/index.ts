@@ -1,6 +1,5 @@
 export { activities } from './activities';
 export { apprentices } from './apprentices';
-export { auth } from './auth';
 export { calendar } from './calendar';
 export { common } from './common';
 export { deletion } from './deletion';
@@ -13,3 +12,5 @@ export { skills } from './skills';
 export { support } from './support';
 export { sync } from './sync';
 export { unsent } from './unsent';
+export { signInWords as signIn } from '@tenon/sign-in';
+export { tutorial } from './tutorial';

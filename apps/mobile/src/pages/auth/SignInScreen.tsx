@@ -1,40 +1,53 @@
-import { signedInSchema } from '@tenon/domain';
-import { useState, type ReactNode } from 'react';
+import { exitsOf, wordsOf, type Step } from '@tenon/sign-in';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import { useEngine } from '../../hooks/useServices';
+import { Text } from '../../components/Text';
+import { Brand } from './Brand';
+import { ProblemNotice } from './ProblemNotice';
+import { StepFields } from './StepFields';
+import { useFirstStep, usePhoneSignIn } from './usePhoneSignIn';
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation();
-  const engine = useEngine();
-  const [email, setEmail] = useState('');
-  const [password, setPassword] = useState('');
-  const [error, setError] = useState<string>();
+  const firstStep = useFirstStep();
+  return <Screen>{firstStep && <Steps firstStep={firstStep} />}</Screen>;
+}
 
-  function signIn(): void {
-    engine.api
-      .callAnonymously({ method: 'POST', url: '/auth/login', data: { email, password } }, signedInSchema)
-      .then((signedIn) => engine.signIn(signedIn))
-      .catch(() => setError(t('auth.failed')));
-  }
+function Steps({ firstStep }: { firstStep: Step }): ReactNode {
+  const { t } = useTranslation();
+  const flow = usePhoneSignIn(firstStep);
+  const { holder, problem } = flow;
+  const words = wordsOf(flow);
 
   return (
-    <Screen header={<Header title="Tenon" />}>
-      <Card>
-        <TextField label={t('auth.email')} inputMode="email" value={email} onChangeText={setEmail} />
-        <TextField
-          label={t('auth.password')}
-          secureTextEntry
-          value={password}
-          onChangeText={setPassword}
-          error={error}
-        />
-        <Button arrow variant="dark" label={t('auth.signIn')} onPress={signIn} />
+    <View style={styles.column}>
+      <Brand />
+      <Text role="heading" variant="title" size={28}>
+        {t(`${words}.title`)}
+      </Text>
+      <Text muted weight={500}>
+        {t(`${words}.lead`, { ...holder })}
+      </Text>
+      <Card style={styles.card}>
+        {flow.codeSent && <Notice tone="done" message={t('signIn.codeSent')} />}
+        <StepFields flow={flow} />
+        {problem && <ProblemNotice problem={problem} onRemedy={flow.applyRemedy} />}
+        <Button arrow variant="dark" label={t(`${words}.submit`)} busy={flow.busy} onPress={flow.submit} />
       </Card>
-    </Screen>
+      <View>
+        {exitsOf(flow).map(({ label, follow }) => (
+          <Button key={label} variant="link" label={t(label)} disabled={flow.busy} onPress={follow} />
+        ))}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: 8 },
+  card: { gap: 18, marginTop: 12, padding: 18 },
+});

@@ -1,4 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import LogoutCurve from 'iconsax-react-nativejs/dist/esm/LogoutCurve';
 import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
 import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
@@ -41,9 +43,11 @@ export function ProfileScreen(): ReactNode {
         <LanguageRow />
       </Menu>
       <Menu title={t('profile.help')}>
+        <MenuRow icon={InfoCircle} label={t('profile.tutorial')} onPress={() => navigate('Tutorial')} />
         <MenuRow icon={MessageQuestion} label={t('support.title')} onPress={() => navigate('Support')} />
       </Menu>
       <Menu title={t('profile.account')}>
+        <MenuRow icon={Lock} label={t('profile.security')} onPress={() => navigate('Security')} />
         <MenuRow
           icon={Trash}
           label={t('deletion.title')}

@@ -21,7 +21,7 @@ async function presentCode(
   const { email, language, role } = recipient;
   const { locale, [found.purpose]: say } = wordsIn(language);
   const code = formatCode(unseal(settings, found.sealed));
-  const page = role === 'admin' ? 'console/code' : `open/${found.purpose}?language=${language}`;
+  const page = role === 'admin' ? `console/${found.purpose}` : `open/${found.purpose}?language=${language}`;
   const deadline = new Date(found.expiresAt).toLocaleString(locale, {
     dateStyle: 'long',
     timeStyle: 'short',

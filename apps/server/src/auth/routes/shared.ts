@@ -1,7 +1,6 @@
-import { z } from 'zod';
+import { doneSchema } from '@tenon/domain';
 
-/** The reply of a route that has nothing to say but that it worked. */
-export const done = { 200: z.object({}) };
+export const done = { 200: doneSchema };
 
 export const redemptions = [
   { name: 'redeem', purpose: 'invitation', summary: 'Accept an invitation and choose a password' },

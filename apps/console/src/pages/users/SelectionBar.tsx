@@ -1,0 +1,55 @@
+import { Anchor, Button, CloseButton, Group, Text } from '@mantine/core';
+import { limits } from '@tenon/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUsersQuery, type UserFilter } from '../../api/users';
+import { Card } from '../../components/Card';
+import type { ListParams } from '../../components/table/useListState';
+import { useInvitationActions } from './useUserActions';
+
+interface Props {
+  /** From `useSet`, so that changing it shows. */
+  selection: Set<string>;
+  params: ListParams<UserFilter>;
+}
+
+export function SelectionBar({ selection, params }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { resend, revoke } = useInvitationActions([...selection]);
+  const everyPage = { ...params, status: 'invited', page: 1, pageSize: limits.usersPerRequest };
+  const invited =
+    useUsersQuery(everyPage, { refetchOnFocus: false, refetchOnMountOrArgChange: true }).currentData?.items ??
+    [];
+
+  return (
+    <Card pos="sticky" bottom={16} py="sm" shadow="lg" withBorder style={{ zIndex: 5 }}>
+      <Group gap="sm">
+        <CloseButton aria-label={t('common.cancel')} onClick={() => selection.clear()} />
+        <Text size="sm" fw={600} role="status">
+          {t('invitations.selected', { count: selection.size })}
+        </Text>
+        {invited.some(({ id }) => !selection.has(id)) && (
+          <Anchor
+            component="button"
+            size="sm"
+            fw={500}
+            onClick={() => invited.forEach(({ id }) => selection.add(id))}
+          >
+            {t('invitations.selectAll', { count: invited.length })}
+          </Anchor>
+        )}
+        <Group gap="sm" ml="auto">
+          {[revoke, resend].map((action) => (
+            <Button
+              key={action.label}
+              variant={action === resend ? 'filled' : 'default'}
+              onClick={async () => (await action.run()) && selection.clear()}
+            >
+              {action.label}
+            </Button>
+          ))}
+        </Group>
+      </Group>
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { Anchor, Button, Text, Title } from '@mantine/core';
+import type { EnrollmentRow } from '@tenon/domain';
+import { Profile2User } from 'iconsax-reactjs';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { useEnrollmentsQuery } from '../../../api/enrollments';
+import { EmptyState } from '../../../components/EmptyState';
+import { Person } from '../../../components/Person';
+import { DataTable, type Column } from '../../../components/table/DataTable';
+import { useListState } from '../../../components/table/useListState';
+import { PairingDialog } from '../../cohorts/apprentices/PairingDialog';
+
+/** The booklets that someone is in, in any seat. */
+export function Pairings({ userId }: { userId: string }): ReactNode {
+  const { t } = useTranslation();
+  const list = useListState();
+  const query = useEnrollmentsQuery({ ...list.params, userId });
+  const [editedId, setEditedId] = useState<string>();
+  const edited = query.data?.items.find(({ id }) => id === editedId);
+
+  const names = (people: EnrollmentRow['tutors']): ReactNode => (
+    <Text size="sm" c={people.length === 0 ? 'dimmed' : undefined}>
+      {people.map(({ displayName }) => displayName || t('terms.deletedUser')).join(', ') ||
+        t('users.unpaired')}
+    </Text>
+  );
+  const columns: Column<EnrollmentRow>[] = [
+    {
+      header: t('terms.role.apprentice'),
+      cell: ({ apprentice, company }) => <Person name={apprentice.displayName} detail={company} />,
+    },
+    {
+      header: t('users.pairings.cohort'),
+      cell: ({ cohortId, cohortName }) => (
+        <Anchor component={Link} to={`/cohorts/${cohortId}`} size="sm" fw={500}>
+          {cohortName}
+        </Anchor>
+      ),
+    },
+    { header: t('users.roles.tutor'), cell: ({ tutors }) => names(tutors) },
+    { header: t('users.roles.referent'), cell: ({ referents }) => names(referents) },
+  ];
+
+  return (
+    <>
+      <Title order={2} mt="xs">
+        {t('users.pairings.title')}
+      </Title>
+      <DataTable
+        label={t('users.pairings.title')}
+        list={list}
+        query={query}
+        columns={columns}
+        rowActions={({ id }) => (
+          <Button variant="default" size="sm" onClick={() => setEditedId(id)}>
+            {t('users.pairings.change')}
+          </Button>
+        )}
+        empty={
+          <EmptyState
+            icon={Profile2User}
+            title={t('users.pairings.none')}
+            hint={t('users.pairings.noneHint')}
+          >
+            <Button component={Link} to="/cohorts">
+              {t('users.pairings.open')}
+            </Button>
+          </EmptyState>
+        }
+      />
+      {edited && <PairingDialog enrollment={edited} onClose={() => setEditedId(undefined)} />}
+    </>
+  );
+}

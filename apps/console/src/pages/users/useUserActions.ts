@@ -1,0 +1,69 @@
+import type { AdminUser } from '@tenon/domain';
+import { CloseCircle, Send2, Slash, TickCircle, type Icon } from 'iconsax-reactjs';
+import { useTranslation } from 'react-i18next';
+import {
+  useEditUserMutation,
+  useResendInvitationsMutation,
+  useRevokeInvitationsMutation,
+} from '../../api/users';
+import { confirm } from '../../components/confirm';
+import { notifyOutcome } from '../../components/notify';
+
+interface Action {
+  label: string;
+  icon: Icon;
+  /** Resolves to whether it was done. */
+  run(): Promise<boolean>;
+}
+
+export function useInvitationActions(userIds: string[]): Record<'resend' | 'revoke', Action> {
+  const { t } = useTranslation();
+  const [resend] = useResendInvitationsMutation();
+  const [revoke] = useRevokeInvitationsMutation();
+  const count = userIds.length;
+
+  function action(name: 'resend' | 'revoke', icon: Icon): Action {
+    const label = t(`invitations.${name}.action`, { count });
+    const question = {
+      title: t(`invitations.${name}.title`, { count }),
+      body: t(`invitations.${name}.body`),
+      confirmLabel: label,
+      destructive: name === 'revoke',
+    };
+    const run = async (): Promise<boolean> =>
+      (await confirm(question)) &&
+      notifyOutcome({ resend, revoke }[name](userIds), t(`invitations.${name}.done`, { count }));
+    return { label, icon, run };
+  }
+
+  return { resend: action('resend', Send2), revoke: action('revoke', CloseCircle) };
+}
+
+/** What can be done about one person's access, as it stands. */
+export function useUserActions({ id, displayName: name, status, invitation }: AdminUser): Action[] {
+  const { t } = useTranslation();
+  const [edit] = useEditUserMutation();
+  const { resend, revoke } = useInvitationActions([id]);
+
+  if (status === 'disabled') {
+    const run = (): Promise<boolean> =>
+      notifyOutcome(edit({ id, status: 'active' }), t('users.enable.done', { name }));
+    return [{ label: t('users.enable.action'), icon: TickCircle, run }];
+  }
+  const label = t('users.disable.action');
+  const question = {
+    title: t('users.disable.title', { name }),
+    body: t('users.disable.body'),
+    confirmLabel: label,
+    destructive: true,
+  };
+  const disable: Action = {
+    label,
+    icon: Slash,
+    run: async () =>
+      (await confirm(question)) &&
+      notifyOutcome(edit({ id, status: 'disabled' }), t('users.disable.done', { name })),
+  };
+  if (status === 'active') return [disable];
+  return invitation === 'revoked' ? [resend, disable] : [resend, revoke, disable];
+}

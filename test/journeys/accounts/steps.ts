@@ -1,0 +1,17 @@
+import { signInWords } from '@tenon/sign-in';
+import { newPassword } from '../../support/accounts';
+
+export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+export const field = (page, label) => page.getByRole('textbox', { name: label, exact: true });
+export const heading = (page, name) => page.getByRole('heading', { name });
+
+export async function enterCode(page, { email, code }, { fields, steps } = signInWords.en) {
+  await field(page, fields.email).fill(email);
+  await field(page, fields.invitation).fill(code);
+  await press(page, steps.invitation.submit);
+}
+
+export async function choosePassword(page, { fields } = signInWords.en) {
+  await field(page, fields.newPassword).fill(newPassword);
+  await page.keyboard.press('Enter');
+}
