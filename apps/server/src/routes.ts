@@ -6,6 +6,7 @@ import { distributionRoutes } from './distributions/routes';
 import { enrollmentRoutes } from './enrollments/routes';
 import { fileRoutes } from './files/routes';
 import { frameworkRoutes } from './frameworks/routes';
+import { fontRoutes } from './html/fonts';
 import type { Api } from './http/api';
 import { healthRoutes } from './http/health';
 import { importRoutes } from './imports/routes';
@@ -28,6 +29,7 @@ export function registerRoutes(api: Api, services: Services): void {
   distributionRoutes(api, services);
   enrollmentRoutes(api, services);
   fileRoutes(api, services);
+  fontRoutes(api);
   frameworkRoutes(api, services);
   healthRoutes(api, services);
   importRoutes(api, services);

@@ -36,7 +36,7 @@ export function Sheet({ caption, footer, children, ...overlay }: Props): ReactNo
           contentContainerStyle={styles.content}
         >
           <View style={styles.heading}>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" size={overlay.title.length > 80 ? 15 : undefined}>
               {overlay.title}
             </Text>
             {!!caption && <Text variant="caption">{caption}</Text>}

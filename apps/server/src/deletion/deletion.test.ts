@@ -7,6 +7,7 @@ import { activityChange, messageChange, ratingChange } from '../../../../test/su
 import { httpClient, multipart } from '../../../../test/support/http';
 import { pagesOf } from '../../../../test/support/pdf';
 import { photoOf } from '../../../../test/support/photo';
+import { allRows } from '../../../../test/support/rows';
 import { startTestServer } from '../../../../test/support/server';
 import { Engine } from '../../../mobile/src/sync/engine';
 
@@ -15,15 +16,8 @@ afterAll(server.stop);
 
 /** The tables, of any schema, in which one of these texts appears. */
 async function tablesHolding(...texts) {
-  const { pool } = server.services;
-  const { rows } = await pool.query(`
-    select format('%I.%I', schemaname, tablename) as name from pg_tables
-    where schemaname not in ('pg_catalog', 'information_schema')`);
-  const searches = rows.map(
-    ({ name }) => `select '${name}' as name from ${name} as r where r::text ilike any($1)`,
-  );
-  const found = await pool.query(searches.join(' union '), [texts.map((text) => `%${text}%`)]);
-  return found.rows.map(({ name }) => name);
+  const rows = (await allRows(server)).filter((row) => texts.some((text) => row.includes(text)));
+  return [...new Set(rows.map((row) => row.split(' ')[0].replace('public.', '')))].sort();
 }
 
 async function erase(admin, person) {
@@ -91,19 +85,25 @@ test('an erased apprentice is found neither in the database nor on their tutorâ€
   await tutor.push(activityChange(record, 'reopen', { comment: 'Confided by the tutor' }));
   await admin.patch(`/admin/enrollments/${enrollment.id}`, { endedOn: addDays(today, -3) });
   await apprentice.post('/record');
+  await apprentice.post('/calendar-feed', {});
   const anonymous = httpClient(server.url);
   await anonymous.send('POST', '/auth/login', { email: apprentice.email, password: 'not my password' });
+  await anonymous.post('/auth/new-code', { email: apprentice.email });
+  await server.inbox.waitFor(apprentice.email);
   const phone = await phoneOf(tutor);
   await phone.account.writes.sendMessage(enrollment.id, 'Still queued');
   const traces = ['Quillebeuf', apprentice.email, 'Confided', photo];
   expect(traces.filter((trace) => phone.stored().includes(trace))).toEqual(traces);
-  expect(await tablesHolding(...traces)).toContain('public.activity_events');
+  expect(await tablesHolding(...traces)).toContain('activity_events');
 
   expect(await erase(admin, apprentice)).toMatchObject({ state: 'done', deleted: true, displayName: '' });
   await phone.account.sync.now();
 
   expect(await tablesHolding(...traces)).toEqual([]);
-  expect(await tablesHolding(enrollment.id)).not.toContain('public.files');
+  expect((await tablesHolding(apprentice.id)).join()).toBe(
+    'deletion_requests,enrollments,memberships,messages,ratings,receipts,users',
+  );
+  expect(await tablesHolding(enrollment.id)).not.toContain('files');
   expect(traces.filter((trace) => phone.stored().includes(trace))).toEqual([]);
   expect(phone.stored()).toContain('See you on Monday');
   expect((await apprentice.send('GET', '/sync')).body.error).toBe('user_deleted');

@@ -36,6 +36,7 @@ export async function eraseBooklets(
     .execute();
   const activityIds = activities.map(({ id }) => id);
   await db.deleteFrom('activityEvents').where('activityId', '=', anyOf(activityIds)).execute();
+  await db.deleteFrom('reminderNotices').where('activityId', '=', anyOf(activityIds)).execute();
   await db.deleteFrom('files').where('enrollmentId', '=', booklets).execute();
   await db
     .updateTable('ratings')

@@ -41,6 +41,7 @@ export async function erasePerson(services: Services, write: SyncedWrite, userId
   await updateUser(write, userId, erasedUser);
   await eraseSignInData(services, db, user);
   await db.deleteFrom('calendarFeeds').where('userId', '=', userId).execute();
+  await db.deleteFrom('reminders').where('userId', '=', userId).execute();
   await db
     .updateTable('deletionRequests')
     .set({ reason: null, stamp })

@@ -1,10 +1,12 @@
 import { colors, logoSvg, radii, sizes } from '@tenon/brand';
 import type { Language } from '@tenon/domain';
 import type { FastifyReply } from 'fastify';
+import { fontRules } from './fonts';
 import { html, type Markup } from './markup';
 
 const styles: Markup = {
   markup: `<style>
+    ${fontRules}
     * { box-sizing: border-box }
     [hidden] { display: none !important }
     body { max-width: 520px; margin: 0 auto; padding: 32px ${sizes.gutter}px; overflow-wrap: anywhere;
@@ -15,8 +17,16 @@ const styles: Markup = {
     p { margin: 8px 0; color: ${colors.secondaryText} }
     a { color: ${colors.accent}; font-weight: 600 }
     :focus-visible { outline: 2px solid ${colors.accentBright}; outline-offset: 2px }
-    summary { padding: 10px 0; font-weight: 600; cursor: pointer }
+    details { font-size: 15px }
+    details + details { border-top: 1px solid ${colors.hairline} }
+    details p { margin: 0 0 14px }
+    summary { display: flex; align-items: center; gap: 16px; padding: 14px 0; font-weight: 600; cursor: pointer }
+    summary::-webkit-details-marker { display: none }
+    summary::after { content: ''; margin: 0 4px 0 auto; padding: 3px; rotate: 45deg;
+      border: solid ${colors.secondaryText}; border-width: 0 2px 2px 0 }
+    [open] summary::after { rotate: 225deg }
     .card { margin: 16px 0; padding: ${sizes.gutter}px; border-radius: ${radii.summary}px; background: ${colors.card} }
+    .card:has(details) { padding-block: 4px }
     .button { display: block; margin: 12px 0; padding: 16px; border-radius: ${radii.card}px; text-align: center;
       text-decoration: none; color: ${colors.card}; background: ${colors.timber} }
     .card :last-child { margin-bottom: 0 }

@@ -1,9 +1,10 @@
 import { Text } from '@mantine/core';
-import type { AdminDeletionRequest } from '@tenon/domain';
+import { dayIn, type AdminDeletionRequest } from '@tenon/domain';
 import { Clock, CloseCircle, ShieldTick, TickCircle } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeletionRequestsQuery } from '../../api/deletionRequests';
+import { useOrganization } from '../../api/organization';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterChips } from '../../components/FilterChips';
 import { PageHeader } from '../../components/PageHeader';
@@ -24,6 +25,8 @@ const states = Object.keys(stateLooks) as (keyof typeof stateLooks)[];
 export default function DeletionRequestsPage(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { timeZone } = useOrganization();
+  const dayOf = (instant: string): string => format.day(dayIn(timeZone, new Date(instant)));
   const list = useListState({ filters: ['state'] });
   const requests = useDeletionRequestsQuery(list.params);
 
@@ -36,21 +39,21 @@ export default function DeletionRequestsPage(): ReactNode {
     },
     {
       header: t('deletion.columns.requested'),
-      width: '10rem',
+      width: '8rem',
       cell: ({ requestedAt }) => (
         <>
           {format.daysAgo(requestedAt)}
-          <Detail>{format.instant(requestedAt)}</Detail>
+          <Detail>{dayOf(requestedAt)}</Detail>
         </>
       ),
     },
     {
       header: t('deletion.columns.state'),
-      width: '26%',
+      width: '22%',
       cell: ({ state, decidedAt, reason }) => (
         <>
           <ToneChip {...stateLooks[state]}>{t(`deletion.states.${state}`)}</ToneChip>
-          {decidedAt && <Detail>{[format.instant(decidedAt), reason].filter(Boolean).join(' · ')}</Detail>}
+          {decidedAt && <Detail>{[dayOf(decidedAt), reason].filter(Boolean).join(' · ')}</Detail>}
         </>
       ),
     },

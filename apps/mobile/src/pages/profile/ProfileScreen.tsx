@@ -3,7 +3,7 @@ import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import LogoutCurve from 'iconsax-react-nativejs/dist/esm/LogoutCurve';
 import MessageQuestion from 'iconsax-react-nativejs/dist/esm/MessageQuestion';
-import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
+import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -69,7 +69,7 @@ function SyncRow(): ReactNode {
   const lastSyncAt = useAppSelector(({ notes }) => notes.lastSyncAt);
   return (
     <MenuRow
-      icon={RotateLeft}
+      icon={Refresh2}
       label={t('profile.syncNow')}
       value={lastSyncAt ? dayAndTime(lastSyncAt) : t('profile.neverSynced')}
       onPress={() => {

@@ -1,12 +1,8 @@
-import { createRequire } from 'node:module';
 import { colors } from '@tenon/brand';
+import { fontFaces, fontFile, type FontFace } from '../../html/fonts';
 
 /** An A4 page, in points. */
 export const page = { width: 595.28, height: 841.89, left: 48, top: 52, bottom: 776, inner: 499.28 } as const;
-
-// The fonts built into PDF readers silently drop most letters beyond Western European ones.
-const { resolve } = createRequire(import.meta.url);
-const faces = ['400Regular', '600SemiBold', '700Bold'] as const;
 
 const styles = {
   name: { face: '700Bold', size: 28, color: colors.text },
@@ -17,7 +13,7 @@ const styles = {
   body: { face: '400Regular', size: 9.5, color: colors.text },
   label: { face: '600SemiBold', size: 8, color: colors.secondaryText },
   note: { face: '400Regular', size: 7.5, color: colors.secondaryText },
-} satisfies Record<string, { face: (typeof faces)[number]; size: number; color: string }>;
+} satisfies Record<string, { face: FontFace; size: number; color: string }>;
 
 /** A run of text, and the column that it wraps in. */
 export interface Text {
@@ -34,9 +30,8 @@ export class Sheet {
   y: number = page.top;
 
   constructor(readonly pdf: PDFKit.PDFDocument) {
-    for (const face of faces) {
-      pdf.registerFont(face, resolve(`@expo-google-fonts/inter/${face}/Inter_${face}.ttf`));
-    }
+    // The fonts built into PDF readers silently drop most letters beyond Western European ones.
+    for (const face of fontFaces) pdf.registerFont(face, fontFile(face));
   }
 
   heightOf(text: Text): number {
