@@ -70,8 +70,10 @@ export const calendar = catalogue({
     },
     reminders: {
       title: 'Reminders',
-      on: 'By e-mail, a week before it is due',
-      off: 'No e-mails about due dates',
+      on: 'By e-mail',
+      off: 'Off',
+      sent: 'By e-mail, a week before it is due',
+      notSent: 'No e-mails about due dates',
     },
   },
   fr: {
@@ -148,8 +150,10 @@ export const calendar = catalogue({
     },
     reminders: {
       title: 'Rappels',
-      on: 'Par e-mail, une semaine avant l’échéance',
-      off: 'Aucun e-mail sur les échéances',
+      on: 'Par e-mail',
+      off: 'Désactivés',
+      sent: 'Par e-mail, une semaine avant l’échéance',
+      notSent: 'Aucun e-mail sur les échéances',
     },
   },
 });

@@ -1,3 +1,4 @@
+import type { FailureCode } from '@tenon/api-client';
 import {
   daysIn,
   foldDays,
@@ -29,6 +30,7 @@ interface CalendarWords {
   weekdays(weekdays: number[]): string;
   /** All that a day shows, for a screen reader. */
   spoken(day: CalendarDay<DueActivity>): string;
+  failure(code: FailureCode | null): string | undefined;
 }
 
 /** French writes months and weekdays in lower case, except at the start. */
@@ -69,6 +71,7 @@ export function useCalendarWords(): CalendarWords {
       ];
       return [words.day(day), ...(parts.length > 0 ? parts : [t('calendar.nothingPlanned')])].join('. ');
     },
+    failure: (code) => (code ? t(code === 'no_network' ? 'calendar.offline' : 'calendar.failed') : undefined),
   };
   return words;
 }

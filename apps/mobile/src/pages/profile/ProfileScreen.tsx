@@ -15,6 +15,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBooklet } from '../../hooks/useBooklet';
 import { useDates } from '../../hooks/useDates';
 import { useAccount } from '../../hooks/useServices';
+import { CalendarMenuRows } from '../calendar/CalendarMenuRows';
 import { selectLatestRequest } from '../deletion/latestRequest';
 import { RecordLinks } from '../record/RecordLinks';
 import { useSignOut } from '../sync/useSignOut';
@@ -41,6 +42,7 @@ export function ProfileScreen(): ReactNode {
         <SyncRow />
         {booklet && <TeamRow booklet={booklet} />}
         <LanguageRow />
+        <CalendarMenuRows />
       </Menu>
       <Menu title={t('profile.help')}>
         <MenuRow icon={InfoCircle} label={t('profile.tutorial')} onPress={() => navigate('Tutorial')} />

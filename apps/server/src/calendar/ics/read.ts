@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { clipTo, limits, overlaps, type CalendarPreview, type Language } from '@tenon/domain';
 import type ICAL from 'ical.js';
 import { Refusal } from '../../http/refusal';
@@ -16,7 +17,8 @@ function mendFolds(content: Buffer): Buffer {
 /** Reads an iCalendar file as highlights, and says what it leaves out. */
 export function readCalendarFile(content: Buffer, setting: Setting, language: Language): CalendarPreview {
   const say = importWords[language];
-  const text = new TextDecoder().decode(mendFolds(content));
+  const bytes = mendFolds(content);
+  const text = new TextDecoder().decode(bytes);
   if (!/^\s*BEGIN:V(CALENDAR|EVENT)/i.test(text)) throw new Refusal('unreadable_file', say.notCalendar);
 
   const problems: CalendarPreview['problems'] = [];
@@ -66,6 +68,7 @@ export function readCalendarFile(content: Buffer, setting: Setting, language: La
   if (cancelled > 0) problems.push({ message: say.cancelled(cancelled) });
   if (inside.length < occurrences.length)
     problems.push({ message: say.outside(occurrences.length - inside.length) });
+  if (!isUtf8(bytes)) problems.push({ message: say.notUtf8 });
   if (!/END:VCALENDAR/i.test(text)) problems.push({ message: say.cutShort });
   if (rows.length + problems.length === 0) problems.push({ message: say.noEvents });
   return { rows: training ? clipTo(training, rows) : rows, problems };

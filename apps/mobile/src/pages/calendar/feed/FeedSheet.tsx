@@ -1,29 +1,36 @@
 import { calendarFeedSchema, type CalendarFeed } from '@tenon/domain';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useDates } from '../../../hooks/useDates';
-import { useRequest } from '../useRequest';
+import { useOnlineAction } from '../../../hooks/useOnlineAction';
+import { useEngine } from '../../../hooks/useServices';
+import { useCalendarWords } from '../useCalendarWords';
 import { FreshLink } from './FreshLink';
 
 export function FeedSheet({ onDismiss }: { onDismiss(): void }): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
-  const { busy, failure, run } = useRequest();
+  const { api } = useEngine();
   const [feed, setFeed] = useState<CalendarFeed & { revoked: boolean }>();
-  const ask = useCallback(
-    (method: 'GET' | 'POST' | 'DELETE') =>
-      run(async (api) => {
-        const answer = await api.call({ method, url: '/calendar-feed' }, calendarFeedSchema);
-        setFeed({ ...answer, revoked: method === 'DELETE' });
-      }),
-    [run],
-  );
-  useEffect(() => void ask('GET'), [ask]);
+  const {
+    run: ask,
+    busy,
+    failure: code,
+  } = useOnlineAction(async (method: 'GET' | 'POST' | 'DELETE') => {
+    const answer = await api.call(
+      { method, url: '/calendar-feed', data: method === 'POST' ? {} : undefined },
+      calendarFeedSchema,
+    );
+    setFeed({ ...answer, revoked: method === 'DELETE' });
+  });
+  const failure = useCalendarWords().failure(code);
+  const load = useEffectEvent(() => ask('GET'));
+  useEffect(() => void load(), []);
 
   return (
     <Sheet title={t('calendar.feed.title')} onDismiss={onDismiss}>
