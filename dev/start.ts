@@ -94,7 +94,8 @@ await runCommand(async () => {
     API: apiUrl,
   };
   void Promise.all([
-    whenServed(`${consoleOrigin}/health`),
+    whenServed(`${localApiUrl}/health`),
+    whenServed(addresses.Console),
     whenServed(addresses.Mail),
     device || whenBundled(phoneUrl),
   ]).then(() => console.log(welcome(addresses, invitationCode)));

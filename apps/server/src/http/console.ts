@@ -9,7 +9,11 @@ const page = { config: anyone, schema: { hide: true } };
 
 /** Serves the console's build. Each of its views has an address, and all of them load the same page. */
 export async function serveConsole(api: Api): Promise<void> {
-  await api.register(staticFiles, { root: path.join(consolePackage, '..', 'dist'), serve: false });
+  await api.register(staticFiles, {
+    root: path.join(consolePackage, '..', 'dist'),
+    serve: false,
+    suppressWarning: true,
+  });
   api.get('/', page, (_request, reply) => reply.redirect('/console/'));
   api.get('/console', page, (_request, reply) => reply.redirect('/console/'));
   api.get('/console/*', page, (_request, reply) => reply.sendFile('index.html'));
