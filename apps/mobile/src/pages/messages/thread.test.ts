@@ -29,9 +29,9 @@ test('a new phone counts as unread only what came after my last reply', () => {
   const messages = {
     booklet: [message(4, 'marc'), message(1, 'marc'), message(2, 'nadia'), message(3, 'lea')],
   };
-  const session = { status: 'signedIn', user: { id: 'lea' } };
+  const session = { status: 'signedIn', user: { id: 'lea', role: 'apprentice' } };
   const unread = (messagesReadUpTo) =>
-    selectUnread({ session, cache: { messages }, notes: { messagesReadUpTo } }, 'booklet').map(
+    selectUnread({ session, cache: { messages, users: [] }, notes: { messagesReadUpTo } }, 'booklet').map(
       ({ sequence }) => sequence,
     );
 
