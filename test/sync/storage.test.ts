@@ -134,6 +134,12 @@ describe('fault 4: the storage fails', () => {
     await phone.sync();
     expect((await onServer()).activity.answers).toEqual({ hardest: 'The oven' });
     expect(selectAlarm(phone.state)).toBeNull();
+
+    // Once there is room again, even a sync that brings nothing puts the booklet back on the disk.
+    phone.fault = undefined;
+    await phone.sync();
+    await phone.launch();
+    expect(phone.shown(activity).answers).toEqual({ hardest: 'The oven' });
   });
 
   test('a queue in the first version of the store is sent, and a newer store is left untouched', async () => {

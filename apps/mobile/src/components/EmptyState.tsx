@@ -35,7 +35,7 @@ export function EmptyState({ icon, tone, title, hint, action }: Props): ReactNod
   );
 }
 
-export function LoadingState({ label }: { label?: string }): ReactNode {
+export function LoadingState({ label, children }: { label?: string; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="status" style={[layout.centered, styles.state]}>
@@ -43,6 +43,7 @@ export function LoadingState({ label }: { label?: string }): ReactNode {
       <Text muted centered style={styles.spaced}>
         {label ?? t('common.loading')}
       </Text>
+      {children && <View style={[styles.spaced, styles.wide]}>{children}</View>}
     </View>
   );
 }
@@ -50,5 +51,6 @@ export function LoadingState({ label }: { label?: string }): ReactNode {
 const styles = StyleSheet.create({
   state: { flexGrow: 1, gap: 6, paddingHorizontal: 20, paddingVertical: 32 },
   spaced: { marginTop: 12 },
+  wide: { alignSelf: 'stretch' },
   action: { minWidth: 180 },
 });

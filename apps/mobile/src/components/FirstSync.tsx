@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useAccount } from '../hooks/useServices';
 import { EmptyState, LoadingState } from './EmptyState';
+import { ProgressBar } from './Progress';
 
 /** Stands in for its children until a whole pull has come, so that "nothing here" is never said too early. */
 export function AfterFirstSync({ children }: { children: ReactNode }): ReactNode {
@@ -27,5 +28,9 @@ function FirstSync(): ReactNode {
     );
   }
   const progress = pullProgress ? ` ${t('common.percent', { percent: Math.round(pullProgress * 100) })}` : '';
-  return <LoadingState label={t('shell.firstSync.loading') + progress} />;
+  return (
+    <LoadingState label={t('shell.firstSync.loading') + progress}>
+      {pullProgress !== null && <ProgressBar share={pullProgress} />}
+    </LoadingState>
+  );
 }

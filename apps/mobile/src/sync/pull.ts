@@ -20,7 +20,8 @@ export async function pull(
       pageSchema,
     );
     more = page.more;
-    if (page.cursor === cache.cursor && !more) return;
+    // With nothing new this writes nothing, unless a full disk has evicted the copy.
+    if (page.cursor === cache.cursor && !more) return cacheStore.save(cache);
     if (page.reset) {
       await notes.set('serverRestored', true);
       // The revisions that the queue began from may be among those lost, and their numbers given out again.

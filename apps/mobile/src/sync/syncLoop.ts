@@ -67,13 +67,14 @@ export class SyncLoop {
     const { store, outbox } = this.workspace;
     if (this.stopping.signal.aborted) return false;
     clearTimeout(this.nextRun);
+    const beganOffline = store.getState().syncStatus.offline;
     store.dispatch(syncStatusChanged({ syncing: true }));
     const lastFailure = await this.exchange().then(() => null, failureCodeOf);
     if (this.stopping.signal.aborted) return false;
 
     const status = store.getState().syncStatus;
-    // The system's "offline" can stick, so a sync that works overrules it.
-    const offline = status.offline && lastFailure === 'no_network';
+    // The system's "offline" can stick, so a sync that begins under it and gets an answer overrules it.
+    const offline = status.offline && (!beganOffline || lastFailure === 'no_network');
     const failed = lastFailure !== null && !offline;
     const failures = lastFailure ? status.failures + Number(failed) : 0;
     store.dispatch(syncStatusChanged({ syncing: false, offline, failures, lastFailure, photoUpload: null }));

@@ -16,7 +16,7 @@ export const shell = catalogue({
     },
     firstSync: {
       loading: 'Getting everything ready to work offline…',
-      failed: 'Nothing has been downloaded yet',
+      failed: 'The download has not finished',
       failedHint: 'Tenon needs a connection this once. It will carry on by itself as soon as it has one.',
     },
     noBooklet: {
@@ -39,7 +39,7 @@ export const shell = catalogue({
     },
     firstSync: {
       loading: 'Tout se prépare pour fonctionner hors ligne…',
-      failed: 'Rien n’a encore été téléchargé',
+      failed: 'Le téléchargement n’est pas terminé',
       failedHint:
         'Tenon a besoin d’une connexion cette première fois. Il reprendra tout seul dès qu’il en aura une.',
     },

@@ -1,7 +1,7 @@
 import CloudChange from 'iconsax-react-nativejs/dist/esm/CloudChange';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
-import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
+import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ export function SyncSummary(): ReactNode {
       )}
       <Button
         variant="dark"
-        icon={RotateLeft}
+        icon={Refresh2}
         label={t('sync.now')}
         busy={syncing}
         onPress={() => sync.nowWithDrafts()}
