@@ -1,0 +1,173 @@
+import { addDays, repeatDueDate } from '@tenon/domain';
+import { afterAll, describe, expect, test } from 'vitest';
+import { createCenter, simpleTemplate } from '../support/center';
+import { activityChange, messageChange } from '../support/changes';
+import { followChanges } from '../support/pulls';
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+const answered = { answers: { hardest: 'The early start' } };
+
+describe('cohorts', () => {
+  test('a change of dates or framework reaches phones, and leaves the other fields', async () => {
+    const { admin, apprentice, cohort, today } = await createCenter(server);
+    const pastry = await admin.post('/admin/frameworks', { title: 'Pastry', blocks: [] });
+    const pull = await followChanges(apprentice);
+
+    await admin.patch(`/admin/cohorts/${cohort.id}`, { endDate: today });
+    expect((await pull()).cohorts).toMatchObject([{ endDate: today, frameworkId: cohort.frameworkId }]);
+    await admin.patch(`/admin/cohorts/${cohort.id}`, { frameworkId: pastry.id });
+    expect((await pull()).frameworks).toMatchObject([{ id: pastry.id }]);
+    expect((await admin.get('/admin/cohorts?sort=apprenticeCount')).items).toMatchObject([{ frameworkTitle: 'Pastry', apprenticeCount: 1 }]);
+  });
+
+  test('a closed one takes no apprentice or activity until it is reopened', async () => {
+    const { admin, tutor, cohort, addPerson, enroll, distribute } = await createCenter(server);
+    const noah = await addPerson('apprentice', 'Noah Garcia');
+    const pull = await followChanges(tutor);
+
+    await admin.patch(`/admin/cohorts/${cohort.id}`, { closed: true });
+    expect((await pull()).cohorts).toMatchObject([{ closed: true }]);
+    expect((await admin.get('/admin/cohorts?closed=false')).total).toBe(0);
+    await expect(enroll(noah)).rejects.toThrow('cohort_closed');
+    await expect(distribute()).rejects.toThrow('cohort_closed');
+
+    await admin.patch(`/admin/cohorts/${cohort.id}`, { closed: false });
+    await enroll(noah);
+    expect(await pull()).toMatchObject({ cohorts: [{ closed: false }], enrollments: [{ apprenticeId: noah.id }] });
+  });
+
+  test('a mistaken enrollment, and then its empty cohort, can be deleted', async () => {
+    const { admin, tutor, cohort, enrollment, distribute } = await createCenter(server);
+    await distribute();
+    const pull = await followChanges(tutor);
+    await expect(admin.delete(`/admin/cohorts/${cohort.id}`)).rejects.toThrow('in_use');
+
+    await admin.delete(`/admin/enrollments/${enrollment.id}`);
+    await admin.delete(`/admin/cohorts/${cohort.id}`);
+    expect((await pull()).removed).toEqual([{ entity: 'enrollment', id: enrollment.id }]);
+    expect((await admin.get('/admin/distributions')).total).toBe(0);
+  });
+
+  test('a booklet with a draft or a message cannot be deleted', async () => {
+    const { admin, apprentice, tutor, enrollment, addPerson, enroll, distribute } = await createCenter(server);
+    const second = await enroll(await addPerson('apprentice', 'Noah Garcia'));
+    await apprentice.push(activityChange((await distribute()).activity, 'save', answered));
+    await tutor.push(messageChange(second, 'Welcome'));
+    for (const { id } of [enrollment, second]) await expect(admin.delete(`/admin/enrollments/${id}`)).rejects.toThrow('in_use');
+  });
+});
+
+describe('distributions', () => {
+  test('repeats keep their day of the month, and stop at the last day', () => {
+    expect(repeatDueDate('2027-01-31', 1, 'months', '2027-04-30')).toEqual(['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']);
+    expect(repeatDueDate('2027-03-19', 2, 'weeks', '2027-04-15')).toEqual(['2027-03-19', '2027-04-02']);
+    expect(repeatDueDate('2027-09-01', 1, 'weeks', '2027-06-30')).toEqual(['2027-09-01']);
+  });
+
+  test('a series gives an activity for each date, and a late joiner 14 days for those past', async () => {
+    const { admin, apprentice, cohort, today, addPerson, enroll } = await createCenter(server);
+    const template = await admin.post('/admin/templates', simpleTemplate);
+    const series = (dueDates) => admin.post('/admin/distributions/series', { cohortId: cohort.id, templateId: template.id, dueDates });
+    const days = (...offsets) => offsets.map((offset) => addDays(today, offset));
+    const dueDatesOf = async (person) => (await person.get('/sync')).activities.map(({ dueDate }) => dueDate).sort();
+
+    await expect(series(days(3, 3))).rejects.toThrow('twice');
+    await series(days(-2, 0, 30));
+    await admin.patch(`/admin/templates/${template.id}`, { title: 'Second version' });
+    const noah = await addPerson('apprentice', 'Noah Garcia');
+    await enroll(noah);
+
+    expect(await dueDatesOf(apprentice)).toEqual(days(-2, 0, 30));
+    expect(await dueDatesOf(noah)).toEqual(days(0, 14, 30));
+    expect((await noah.get('/sync')).templates).toMatchObject([{ version: 1 }]);
+    const [first] = (await admin.get(`/admin/distributions?cohortId=${cohort.id}`)).items;
+    expect(first).toMatchObject({ title: template.title, counts: { todo: 2, late: 1 } });
+  });
+
+  test('moving and withdrawing spare what is validated, and withdrawing loses no answer', async () => {
+    const { admin, apprentice, tutor, today, addPerson, enroll, distribute } = await createCenter(server);
+    const noah = await addPerson('apprentice', 'Noah Garcia');
+    await enroll(noah);
+    const { distribution, activity } = await distribute();
+    const [{ record }] = await apprentice.push(activityChange(activity, 'submit', answered));
+    await tutor.push(activityChange(record, 'validate'));
+    const [open] = (await noah.get('/sync')).activities;
+    const [pullValidated, pullOpen] = await Promise.all([apprentice, noah].map(followChanges));
+    const edit = (change) => admin.patch(`/admin/distributions/${distribution.id}`, change);
+
+    await edit({ dueDate: addDays(today, 20) });
+    expect((await pullOpen()).activities).toMatchObject([{ dueDate: addDays(today, 20) }]);
+    await edit({ withdrawn: true });
+    expect((await pullOpen()).removed).toEqual([{ entity: 'activity', id: open.id }]);
+    expect((await admin.get('/admin/distributions?withdrawn=true')).items).toMatchObject([{ counts: { todo: 0, validated: 1 } }]);
+
+    await noah.push(activityChange(open, 'save', answered));
+    await edit({ withdrawn: false });
+    expect((await pullOpen()).activities).toMatchObject([answered]);
+    const untouched = await pullValidated();
+    expect([untouched.activities, untouched.removed]).toEqual([undefined, undefined]);
+  });
+});
+
+describe('enrollments', () => {
+  test('after an early end nothing is distributed or counted, and resuming catches up', async () => {
+    const { admin, apprentice, enrollment, today, distribute } = await createCenter(server);
+    const path = `/admin/enrollments/${enrollment.id}`;
+    await distribute({}, addDays(today, -5));
+    const pull = await followChanges(apprentice);
+
+    await admin.patch(path, { endedOn: addDays(today, -1) });
+    const missed = await distribute();
+    expect(missed.activity).toBeUndefined();
+    expect((await pull()).enrollments).toMatchObject([{ endedOn: addDays(today, -1), company: enrollment.company }]);
+    expect((await admin.get('/admin/distributions')).items[0].counts).toMatchObject({ todo: 0, late: 0 });
+
+    await admin.patch(path, { endedOn: null });
+    expect((await pull()).activities).toMatchObject([{ templateId: missed.template.id }]);
+  });
+
+  test('a new tutor gets the booklet, and the former one loses it', async () => {
+    const { admin, tutor, enrollment, addPerson, distribute } = await createCenter(server);
+    const { activity } = await distribute();
+    const successor = await addPerson('tutor', 'Inès Moreau');
+    const [pullFormer, pullNew] = await Promise.all([tutor, successor].map(followChanges));
+
+    await admin.patch(`/admin/enrollments/${enrollment.id}`, { tutorIds: [successor.id] });
+    expect((await pullFormer()).removed).toEqual([{ entity: 'enrollment', id: enrollment.id }]);
+    expect((await pullNew()).activities).toMatchObject([{ id: activity.id }]);
+  });
+
+  test('a hand-over covers one cohort or all the open ones, between people of one role', async () => {
+    const { admin, apprentice, tutor, referent, cohort, enrollment, addPerson, enroll } = await createCenter(server);
+    const successor = await addPerson('referent', 'Paul Girard');
+    const [second, closed] = [await admin.post('/admin/cohorts', cohort), await admin.post('/admin/cohorts', cohort)];
+    await enroll(apprentice, { cohortId: second.id, referentIds: [referent.id, successor.id] });
+    await enroll(apprentice, { cohortId: closed.id });
+    await admin.patch(`/admin/cohorts/${closed.id}`, { closed: true });
+    const [pullFormer, pullNew] = await Promise.all([referent, successor].map(followChanges));
+    const handOver = (extra) => admin.post('/admin/enrollments/handover', { fromId: referent.id, toId: successor.id, ...extra });
+
+    for (const { id } of [tutor, referent]) await expect(handOver({ toId: id })).rejects.toThrow('invalid_request');
+    expect(await handOver({ cohortId: cohort.id })).toEqual({ count: 1 });
+    expect((await pullFormer()).removed).toEqual([{ entity: 'enrollment', id: enrollment.id }]);
+    expect(await handOver()).toEqual({ count: 1 });
+    expect((await pullNew()).enrollments.map(({ referentIds }) => referentIds)).toEqual([[successor.id], [successor.id]]);
+    expect((await admin.get(`/admin/enrollments?userId=${referent.id}`)).items).toMatchObject([{ cohortId: closed.id }]);
+  });
+
+  test('the list is searched by apprentice, company or supervisor, and finds who is unpaired', async () => {
+    const { admin, addPerson, enroll } = await createCenter(server);
+    await enroll(await addPerson('apprentice', 'Émile Roux'), { tutorIds: [], company: 'Pains & Cie' });
+    const names = async (query) => (await admin.get(`/admin/enrollments?${query}`)).items.map(({ apprentice }) => apprentice.displayName);
+
+    expect(await names('')).toEqual(['Émile Roux', 'Léa Martin']);
+    expect(await names('sort=company')).toEqual(['Léa Martin', 'Émile Roux']);
+    expect(await names('search=marc')).toEqual(['Léa Martin']);
+    expect(await names('search=pains+emile')).toEqual(['Émile Roux']);
+    expect(await names('only=unpaired')).toEqual(['Émile Roux']);
+    expect(await names('only=ended')).toEqual([]);
+  });
+});

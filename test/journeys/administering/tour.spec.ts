@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '@tenon/domain';
+import { seedSampleCenter } from '../../../dev/sample/center';
+import { expect, test } from '../../support/browser/fixtures';
+import { checkScreen, locales, tourLanguages } from '../../support/browser/screens';
+import { createOrganization, signIn } from '../../support/center';
+import { deskOf } from './desk';
+
+function lookAt(page) {
+  return async (name, sign) => {
+    await expect(sign).toBeVisible();
+    await checkScreen(page, `admin-${name}`);
+  };
+}
+
+for (const language of tourLanguages) {
+  const options = { locale: locales[language] };
+
+  test(`tour: an empty organization (${language})`, async ({ server, openConsole }) => {
+    const page = await openConsole((await createOrganization(server, { language })).admin, options);
+    const { fill, press, says } = deskOf(page, language);
+    const look = lookAt(page);
+
+    await look('checklist', says('setup.title'));
+    await press('setup.steps.template.action');
+    await look('templates-empty', says('templates.empty.title'));
+    await press('templates.starters.title');
+    await look('starters', says('templates.starters.include'));
+    await page.goto('frameworks/new');
+    await press('common.save');
+    await look('framework-new', says('validation.required'));
+    await page.goto('cohorts/new');
+    await look('cohort-new', says('cohorts.form.create'));
+    await page.goto('cohorts/gone');
+    await look('not-found', says('shell.notFound.title'));
+    await page.route('**/admin/frameworks?*', (route) => route.abort());
+    await says('shell.nav.frameworks').click();
+    await look('offline', says('shell.noConnection'));
+
+    await says('shell.nav.settings').click();
+    await fill('settings.fields.supportUrl.label', 'help.example.org');
+    await press('common.save');
+    await look('settings', says('validation.url'));
+    await fill('settings.fields.supportUrl.label', 'https://help.example.org');
+    await press('common.save');
+    await expect(says('common.saved')).toBeVisible();
+  });
+
+  test(`tour: running a center (${language})`, async ({ server, openConsole }) => {
+    const sample = await seedSampleCenter(server.services, { emailDomain: `${randomUUID().slice(0, 6)}.example` });
+    const { apprentice, referent, cohort, today } = sample;
+    const admin = await signIn(server, sample.admin);
+    const page = await openConsole(admin, options);
+    const { t, fill, press, choose, act, says } = deskOf(page, language);
+    const look = lookAt(page);
+    const firstRow = page.locator('tbody tr').first();
+
+    await says('shell.nav.templates').click();
+    await look('templates', says('templates.lastSaved'));
+    const [{ title }] = (await admin.get(`/admin/distributions?cohortId=${cohort.id}`)).items;
+    await act(title, 'templates.versions.title');
+    await look('template-versions', page.locator('main [aria-current]'));
+    await page.getByRole('link', { name: title }).click();
+    await page.getByRole('button', { name: t('templates.question.types.single') }).first().click();
+    await look('template-editor', says('templates.question.addOption'));
+
+    await says('shell.nav.frameworks').click();
+    await look('frameworks', says('frameworks.blocks'));
+    await firstRow.getByRole('link').click();
+    await look('framework-editor', says('frameworks.editor.addSkill'));
+
+    await says('shell.nav.cohorts').click();
+    await look('cohorts', says('cohorts.dates'));
+    await page.getByRole('link', { name: cohort.name }).click();
+    await press('cohorts.tabs.activities');
+    await look('activities', says('distributions.progress'));
+    await act(title, 'distributions.move.action');
+    await fill('distributions.dueDate', today);
+    await press('common.save');
+    await act(title, 'distributions.withdraw.action');
+    await look('withdraw', says('distributions.withdraw.effect.cohort'));
+    await press('distributions.withdraw.action');
+    await act(title, 'distributions.restore.cohort');
+    await press('distributions.distribute');
+    await choose('templates.one', title);
+    await fill('distributions.dueDate', addDays(today, -2));
+    await press('distributions.form.repeat');
+    await says('distributions.form.every.months', { count: 2 }).click();
+    await look('distribute', says('distributions.form.nthDate', { position: 2 }));
+    await press('common.cancel');
+    await press('common.unsaved.discard');
+
+    await press('cohorts.tabs.apprentices');
+    await look('apprentices', says('enrollments.seats.tutor'));
+    await page.getByRole('searchbox').fill(apprentice.displayName);
+    await expect(page).toHaveURL(/search=/);
+    await act(apprentice.displayName, 'enrollments.pairing.action');
+    await look('pairing', says('enrollments.pairing.effect'));
+    await page.keyboard.press('Escape');
+    await act(apprentice.displayName, 'enrollments.earlyEnd.action');
+    await look('early-end', says('enrollments.earlyEnd.effect'));
+    await press('common.save');
+    await expect(says('enrollments.earlyEnd.done')).toBeVisible();
+
+    const successor = 'Marie-Charlotte de La Tour d’Auvergne-Lauraguais';
+    await admin.post('/admin/users', { displayName: successor, email: `${randomUUID()}@example.org`, role: 'referent' });
+    await press('enrollments.handover.action');
+    await choose('enrollments.handover.from', referent.displayName);
+    await choose('enrollments.handover.to', successor);
+    await look('handover', says('enrollments.handover.everywhere'));
+    await press('enrollments.handover.submit');
+    await expect(firstRow).toContainText(successor);
+
+    await press('cohorts.tabs.settings');
+    await press('cohorts.close.action');
+    await expect(says('cohorts.close.question', cohort)).toBeVisible();
+    await press('cohorts.close.action');
+    await look('cohort-closed', says('cohorts.closedNotice'));
+  });
+}
