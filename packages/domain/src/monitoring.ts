@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { supervisorRole } from './activities/rights';
 import { groupOf, isLate, openStates } from './activities/status';
-import type { Day } from './days';
+import { dayMoment, toDay, type Day } from './days';
 import { progressOf, type Progress } from './progress';
 import type { Activity } from './records/activities';
 import type { BookletRole } from './records/people';
@@ -39,6 +39,23 @@ export function sumOfTallies(tallies: Tally[]): Tally {
 export function completionIn(tally: Tally): Progress {
   const assigned = standings.reduce((sum, standing) => sum + tally[standing], 0);
   return progressOf(tally.validated, assigned);
+}
+
+interface MonthTally {
+  month: Day;
+  tally: Tally;
+}
+
+/** Fills the gaps between months, for a time axis. Those of a year or more stay: a mistyped year makes one. */
+export function withQuietMonths(months: MonthTally[]): MonthTally[] {
+  return months.flatMap((busy, index) => {
+    const distance = dayMoment(months[index + 1]?.month ?? busy.month).diff(dayMoment(busy.month), 'months');
+    const quiet = Array.from({ length: distance > 12 ? 0 : distance - 1 }, (_, offset) => ({
+      month: toDay(dayMoment(busy.month).add(offset + 1, 'months')),
+      tally: sumOfTallies([]),
+    }));
+    return [busy, ...quiet];
+  });
 }
 
 /** A summary leaves drafts out: an answer counts once its side has handed in. */

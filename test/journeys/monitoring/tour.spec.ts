@@ -27,6 +27,10 @@ for (const language of tourLanguages) {
     await follow(desk, shell[language].nav.monitoring);
     await rowOf(desk, center.cohort.name).getByRole('link').click();
     await check('cohort', rowOf(desk, 'Léa Martin'));
+    await press(desk, say.cohort.later);
+    await expect(desk.getByRole('columnheader', { name: 'Mid-year satisfaction' })).toBeInViewport({
+      ratio: 1,
+    });
 
     await follow(desk, 'Integration assessment');
     await check('distribution', desk.getByRole('link', { name: like(say.distribution.seeAll) }));

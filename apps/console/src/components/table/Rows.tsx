@@ -24,6 +24,7 @@ export interface RowsProps<Row> {
   rowLink?(row: Row): string;
   /** A `RowMenu` or buttons, at the end of the row. */
   rowActions?(row: Row): ReactNode;
+  scrollerRef?(scroller: HTMLElement | null): void;
 }
 
 export function Rows<Row extends { id: string }>(props: RowsProps<Row>): ReactNode {
@@ -32,7 +33,7 @@ export function Rows<Row extends { id: string }>(props: RowsProps<Row>): ReactNo
   const hasEnd = Boolean(rowLink ?? rowActions);
 
   return (
-    <div className={classes.scroller} role="group" aria-label={label} tabIndex={0}>
+    <div ref={props.scrollerRef} className={classes.scroller} role="group" aria-label={label} tabIndex={0}>
       <Table aria-label={label} highlightOnHover={Boolean(rowLink)} highlightOnHoverColor="gray.0">
         <Table.Thead>
           <Table.Tr>

@@ -9,19 +9,6 @@ export const booklet = defineCatalogue({
     waitingFor: 'Waiting for: {{roles}}',
     compare: 'See the whole cohort’s answers',
     linkedSkills: 'Skills rated in this activity',
-    move: {
-      action: 'Move the due date',
-      label: 'Due date',
-      hint: 'This changes the due date for this apprentice only.',
-      done: 'Due date moved',
-    },
-    withdraw: {
-      action: 'Withdraw',
-      title: 'Withdraw “{{title}}”?',
-      body: 'It will leave this apprentice’s booklet on every phone, and stop counting. Its answers are kept, and you can restore it. The rest of the cohort keeps it.',
-      done: 'Activity withdrawn',
-    },
-    restore: { action: 'Restore', done: 'Activity restored' },
     skills: {
       skill: 'Skill',
       acquired: 'Acquired',
@@ -59,19 +46,6 @@ export const booklet = defineCatalogue({
     waitingFor: 'En attente de : {{roles}}',
     compare: 'Voir les réponses de toute la promotion',
     linkedSkills: 'Compétences évaluées dans cette activité',
-    move: {
-      action: 'Déplacer l’échéance',
-      label: 'Échéance',
-      hint: 'L’échéance ne change que pour cet apprenti.',
-      done: 'Échéance déplacée',
-    },
-    withdraw: {
-      action: 'Retirer',
-      title: 'Retirer « {{title}} » ?',
-      body: 'L’activité disparaîtra du livret de cet apprenti sur tous les téléphones et ne sera plus comptée. Ses réponses sont conservées et vous pourrez la rétablir. Le reste de la promotion la garde.',
-      done: 'Activité retirée',
-    },
-    restore: { action: 'Rétablir', done: 'Activité rétablie' },
     skills: {
       skill: 'Compétence',
       acquired: 'Acquise',

@@ -42,6 +42,8 @@ export const monitoring = defineCatalogue({
       allBars: 'Show all {{count}}',
       fewerBars: 'Show fewer',
       grid: 'Apprentices by activity',
+      earlier: 'Earlier activities',
+      later: 'Later activities',
       search: 'Search apprentices',
       filters: {
         all: 'All {{count, number}}',
@@ -118,6 +120,8 @@ export const monitoring = defineCatalogue({
       allBars: 'Afficher les {{count}}',
       fewerBars: 'Réduire',
       grid: 'Apprentis par activité',
+      earlier: 'Activités précédentes',
+      later: 'Activités suivantes',
       search: 'Rechercher un apprenti',
       filters: {
         all: 'Tous {{count, number}}',

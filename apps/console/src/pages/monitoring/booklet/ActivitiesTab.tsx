@@ -26,7 +26,7 @@ export default function ActivitiesTab(): ReactNode {
     return (
       <Card>
         <CohortGap
-          cohortId={cohort.id}
+          to={`/cohorts/${cohort.id}/activities`}
           icon={DocumentText}
           title={t('monitoring.cohort.noActivities')}
           hint={t('monitoring.cohort.noActivitiesHint')}

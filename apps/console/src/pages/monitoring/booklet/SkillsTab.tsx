@@ -17,7 +17,12 @@ export default function SkillsTab(): ReactNode {
   if (blocks.length === 0) {
     return (
       <Card>
-        <CohortGap cohortId={cohort.id} icon={Award} title={t('none')} hint={t('noneHint')} />
+        <CohortGap
+          to={`/cohorts/${cohort.id}/settings`}
+          icon={Award}
+          title={t('none')}
+          hint={t('noneHint')}
+        />
       </Card>
     );
   }

@@ -29,7 +29,7 @@ export default function CohortReportPage(): ReactNode {
           >
             <Button
               component={Link}
-              to={`/cohorts/${id}`}
+              to={`/cohorts/${id}/activities`}
               variant="default"
               leftSection={<Setting4 size={18} aria-hidden />}
             >

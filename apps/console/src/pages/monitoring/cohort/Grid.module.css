@@ -4,16 +4,15 @@
   isolation: isolate;
 
   & :has(> table) {
-    max-height: max(24rem, 100vh - 11rem);
-    scroll-padding: 4rem 3rem 0 15rem;
+    max-height: max(24rem, 100vh - 9rem);
+    scroll-padding-top: 5rem;
   }
 
-  & th {
+  & thead {
     position: sticky;
     top: 0;
     z-index: 2;
     background: var(--tenon-card);
-    box-shadow: 0 1px var(--tenon-hairline);
     vertical-align: bottom;
   }
 
@@ -21,22 +20,23 @@
     position: sticky;
     z-index: 1;
     background: var(--tenon-card);
+    /* The columns in between fade as they pass under. */
+    box-shadow: 0 0 0.5rem 0.25rem var(--tenon-card);
+    clip-path: inset(1px -1rem);
   }
 
   & tr > :first-child {
     left: 0;
-    min-width: 14rem;
+    min-width: 13.5rem;
   }
 
-  & tr > :last-child {
-    right: 0;
+  @media (width >= 80rem) {
+    & tr > :last-child {
+      right: 0;
+    }
   }
 
-  & tr > th:is(:first-child, :last-child) {
-    z-index: 3;
-  }
-
-  & td a {
+  & td a:not(.end) {
     color: inherit;
     text-decoration: none;
   }
@@ -46,4 +46,15 @@
   width: max-content;
   max-width: 7.5rem;
   white-space: normal;
+}
+
+.end {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.75rem;
+  color: var(--tenon-secondary-text);
+  font-size: var(--mantine-font-size-xs);
+  text-decoration: none;
+  white-space: nowrap;
 }

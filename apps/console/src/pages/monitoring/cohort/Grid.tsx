@@ -1,15 +1,13 @@
-import { ActionIcon } from '@mantine/core';
 import { gridFilters, type CohortReport, type GridRow, type Page } from '@tenon/domain';
-import { ArrowRight2, People } from 'iconsax-reactjs';
-import type { ReactNode } from 'react';
+import { People } from 'iconsax-reactjs';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { FilterChips } from '../../../components/FilterChips';
 import type { QueryResult } from '../../../components/states';
 import { DataTable } from '../../../components/table/DataTable';
 import type { ListState } from '../../../components/table/useListState';
 import { CohortGap } from '../parts/CohortGap';
-import { monitoringPaths } from '../paths';
+import { ColumnArrows } from './ColumnArrows';
 import classes from './Grid.module.css';
 import { useGridColumns } from './useGridColumns';
 
@@ -21,6 +19,7 @@ interface GridProps {
 
 export function Grid({ cohort, list, query }: GridProps): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'monitoring.cohort' });
+  const [scroller, setScroller] = useState<HTMLElement | null>(null);
   const filters = gridFilters
     .filter((filter) => filter !== 'left' || cohort.filters.left > 0)
     .map((filter) => ({
@@ -35,22 +34,21 @@ export function Grid({ cohort, list, query }: GridProps): ReactNode {
         list={list}
         query={query}
         columns={useGridColumns(cohort)}
-        rowActions={({ id }) => (
-          <ActionIcon component={Link} to={monitoringPaths.booklet(id)} tabIndex={-1} aria-hidden>
-            <ArrowRight2 size={16} />
-          </ActionIcon>
-        )}
+        scrollerRef={setScroller}
         searchLabel={t('search')}
         toolbar={
-          <FilterChips
-            options={filters}
-            value={list.params.filter}
-            onChange={(filter) => list.update({ filter })}
-          />
+          <>
+            <FilterChips
+              options={filters}
+              value={list.params.filter}
+              onChange={(filter) => list.update({ filter })}
+            />
+            {scroller && <ColumnArrows scroller={scroller} />}
+          </>
         }
         empty={
           <CohortGap
-            cohortId={cohort.id}
+            to={`/cohorts/${cohort.id}/apprentices`}
             icon={People}
             title={t('noApprentices')}
             hint={t('noApprenticesHint')}

@@ -6,6 +6,7 @@ import {
   type DistributionFigures,
   type GridRow,
 } from '@tenon/domain';
+import { ArrowRight2 } from 'iconsax-reactjs';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { Person } from '../../../components/Person';
@@ -80,9 +81,10 @@ export function useGridColumns({ distributions, today }: CohortReport): Column<G
       header: t('monitoring.cohort.lastSync'),
       sort: 'lastSync',
       cell: (row) => (
-        <Text size="xs" c="dimmed" w="max-content">
+        <Link to={monitoringPaths.booklet(row.id)} className={classes.end} tabIndex={-1}>
           {lastSyncOf(row)}
-        </Text>
+          <ArrowRight2 size={16} aria-hidden />
+        </Link>
       ),
     },
   ];

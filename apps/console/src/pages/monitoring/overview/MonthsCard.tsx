@@ -1,5 +1,5 @@
 import { Box, Skeleton } from '@mantine/core';
-import type { Overview } from '@tenon/domain';
+import { withQuietMonths, type Overview } from '@tenon/domain';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
@@ -12,7 +12,10 @@ const TallyChart = lazy(() => import('./TallyChart'));
 export function MonthsCard({ months }: Pick<Overview, 'months'>): ReactNode {
   const { t, i18n } = useTranslation();
   const names = new Intl.DateTimeFormat(i18n.language, { month: 'short', year: 'numeric', timeZone: 'UTC' });
-  const bars = months.map(({ month, tally }) => ({ ...tally, label: names.format(new Date(month)) }));
+  const bars = withQuietMonths(months).map(({ month, tally }) => ({
+    ...tally,
+    label: names.format(new Date(month)),
+  }));
   return (
     <Card title={t('monitoring.overview.months')} actions={<TallyLegend />} flex="3 1 36rem">
       <Box

@@ -18,6 +18,7 @@ export default function TallyChart({ bars }: { bars: (Tally & { label: string })
       tickLine="none"
       strokeDasharray={0}
       vars={() => ({ root: { '--chart-grid-color': colors.hairline } })}
+      gridProps={{ yAxisId: 'left' }}
       yAxisProps={{ allowDecimals: false, width: 52 }}
       barChartProps={{ accessibilityLayer: false }}
     />

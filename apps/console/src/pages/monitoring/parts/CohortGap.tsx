@@ -6,18 +6,19 @@ import { Link } from 'react-router';
 import { EmptyState } from '../../../components/EmptyState';
 
 interface CohortGapProps {
-  cohortId: string;
+  /** The tab of the cohort's page. */
+  to: string;
   icon: Icon;
   title: string;
   hint: string;
 }
 
 /** An empty view whose remedy is on the cohort's own page. */
-export function CohortGap({ cohortId, ...state }: CohortGapProps): ReactNode {
+export function CohortGap({ to, ...state }: CohortGapProps): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState {...state}>
-      <Button component={Link} to={`/cohorts/${cohortId}`}>
+      <Button component={Link} to={to}>
         {t('monitoring.cohort.open')}
       </Button>
     </EmptyState>
