@@ -7,6 +7,14 @@ import tseslint from 'typescript-eslint';
 const testFiles = ['**/*.test.{ts,tsx}', 'test/**'];
 const folders = (...names) => `^(\\.\\./)+(${names.join('|')})/`;
 
+// The type check and a browser both accept these, so only a phone would show the crash.
+const missingOnPhones = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'crypto' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'] },
+].map((api) => ({ ...api, message: 'Hermes or React Native may lack it.' }));
+
 function forbidImports(files, regex, message) {
   return {
     files,
@@ -36,6 +44,11 @@ export default defineConfig(
     files: ['apps/{mobile,console}/**/*.{ts,tsx}', 'dev/phone/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['apps/mobile/**', 'packages/**'],
+    ignores: testFiles,
+    rules: { 'no-restricted-properties': ['error', ...missingOnPhones] },
   },
   forbidImports(['dev/**', 'bench/**'], folders('test'), 'Only test files import from test/.'),
   forbidImports(

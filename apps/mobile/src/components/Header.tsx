@@ -19,6 +19,7 @@ export interface HeaderProps {
 
 // A header does not scroll, so large text must leave room for the screen under it.
 const largestScale = 1.4;
+const longTitle = 20;
 
 export function Header({
   title,
@@ -38,7 +39,7 @@ export function Header({
               role="heading"
               variant="title"
               size={titleSize}
-              numberOfLines={2}
+              numberOfLines={3}
               maxFontSizeMultiplier={largestScale}
             >
               {title}
@@ -63,7 +64,7 @@ export function BackHeader(props: Omit<HeaderProps, 'leading'>): ReactNode {
   return (
     <Header
       {...props}
-      titleSize={22}
+      titleSize={props.title.length > longTitle ? 18 : 22}
       leading={<IconButton icon={ArrowLeft2} label={t('common.back')} onPress={() => navigation.goBack()} />}
     />
   );

@@ -1,6 +1,8 @@
 import { languages, languageSchema, type Language } from '@tenon/domain';
 import { getLocales } from 'expo-localization';
 import { createInstance, type i18n as I18n } from 'i18next';
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
 import type { KeyValueStore } from '../infrastructure/storage';
 import * as catalogues from './catalogues';
 

@@ -97,7 +97,7 @@ export const form = catalogue({
   fr: {
     gone: 'Cette activité n’est plus disponible',
     goneHint: 'Le centre de formation l’a retirée, ou vous ne suivez plus ce livret.',
-    requiredDone: 'Obligatoires\u00a0: {{done}} sur {{total}}',
+    requiredDone: '{{done}} sur {{total}} requises',
     parts: {
       own: 'Votre partie',
       apprentice: 'Partie de l’apprenti',

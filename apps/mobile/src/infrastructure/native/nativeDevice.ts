@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
+import { z } from 'zod';
 import type { Device } from '../device';
 import { syncInBackground } from './backgroundSync';
 import { DatePicker } from './DatePicker';
@@ -11,9 +12,10 @@ import { secrets } from './secrets';
 import { sharePdf } from './sharePdf';
 import { WebPage } from './WebPage';
 
+const addressSchema = z.url('Set EXPO_PUBLIC_API_URL to the server’s address.');
+
 export const nativeDevice: Device = {
-  // app.config.ts refuses to build without it.
-  apiUrl: process.env.EXPO_PUBLIC_API_URL as string,
+  apiUrl: addressSchema.parse(process.env.EXPO_PUBLIC_API_URL).replace(/\/$/, ''),
   storage: AsyncStorage,
   secrets,
   photoFiles,

@@ -1,6 +1,7 @@
 import { limits } from '@tenon/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { PhotoPicker } from '../device';
 
 const launchers = { camera: ImagePicker.launchCameraAsync, gallery: ImagePicker.launchImageLibraryAsync };
@@ -20,7 +21,12 @@ async function asJpeg({ assets }: ImagePicker.ImagePickerResult): Promise<string
 }
 
 export const photoPicker: PhotoPicker = {
-  mayUseCamera: async () => (await ImagePicker.requestCameraPermissionsAsync()).granted,
+  async mayUseCamera() {
+    if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return false;
+    // Before Android 10, the picker also refuses to open the camera unless it may write to storage.
+    const needsStorage = Platform.OS === 'android' && Platform.Version < 29;
+    return !needsStorage || (await ImagePicker.requestMediaLibraryPermissionsAsync(true)).granted;
+  },
   pick: async (source) => asJpeg(await launchers[source]({ mediaTypes: 'images' })),
   async recover() {
     const result = await ImagePicker.getPendingResultAsync();

@@ -67,9 +67,11 @@ function Tile({ title, caption, onPress, ...ring }: TileProps): ReactNode {
         <Text variant="row" size={14}>
           {title}
         </Text>
-        <Text variant="caption" size={12}>
-          {caption}
-        </Text>
+        {ring.percent !== null && (
+          <Text variant="caption" size={12}>
+            {caption}
+          </Text>
+        )}
       </View>
     </Card>
   );

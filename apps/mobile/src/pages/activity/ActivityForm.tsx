@@ -1,4 +1,4 @@
-import { canReadAnswers, respondents } from '@tenon/domain';
+import { canReadAnswers, respondents, type Respondent } from '@tenon/domain';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,15 +20,9 @@ import { useSubmit } from './useSubmit';
 export function ActivityForm(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const { role, side, template } = useForm();
-  const readActivity = useReadActivity();
+  const { role, template } = useForm();
   const { submit, blocked, scrollRef, contentRef, cards } = useSubmit();
-  // Supervisors read what was handed in before they answer. The order is then kept, so nothing moves as they type.
-  const [sides] = useState(() =>
-    side === 'supervisor' && !readActivity()?.handedIn.includes('apprentice')
-      ? [...respondents].reverse()
-      : respondents,
-  );
+  const sides = useSidesInOrder();
 
   // Leaving sends the draft at once. A failure to store it has been shown already.
   useEffect(() => () => void account.saveDrafts().catch(() => undefined), [account]);
@@ -51,6 +45,20 @@ export function ActivityForm(): ReactNode {
       )}
     </Screen>
   );
+}
+
+/** Supervisors first read what the apprentice wrote, if anything. The order then holds, so nothing moves as they type. */
+function useSidesInOrder(): readonly Respondent[] {
+  const { side, template } = useForm();
+  const readActivity = useReadActivity();
+  const [sides] = useState(() => {
+    const answers = readActivity()?.answers ?? {};
+    const begun = template.questions.some(
+      ({ id, respondent }) => respondent === 'apprentice' && id in answers,
+    );
+    return side === 'supervisor' && !begun ? [...respondents].reverse() : respondents;
+  });
+  return sides;
 }
 
 const styles = StyleSheet.create({ content: { gap: 10 } });

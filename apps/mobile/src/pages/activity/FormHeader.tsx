@@ -9,6 +9,7 @@ import { ProgressBar } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useNameOf } from '../../hooks/usePeople';
 import { layout } from '../../theme/layout';
 import { summaryOf } from '../activities/summaries';
 import { useActivityCaption } from '../activities/useActivityCaption';
@@ -17,7 +18,8 @@ import { useActivity, useForm } from './useActivity';
 export function FormHeader(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { activityId, role, readOnly } = useForm();
+  const { activityId, booklet, role, readOnly } = useForm();
+  const nameOf = useNameOf();
   const summary = useActivity((view) => summaryOf(view, role));
   const { caption, late } = useActivityCaption(summary);
   const ratingPending = useAppSelector(({ outbox }) =>
@@ -36,7 +38,10 @@ export function FormHeader(): ReactNode {
   const settled = readOnly || summary.state === 'validated';
 
   return (
-    <BackHeader title={summary.title} caption={caption}>
+    <BackHeader
+      title={summary.title}
+      caption={role === 'apprentice' ? caption : `${nameOf(booklet.apprentice.id)} · ${caption}`}
+    >
       {(pending || !settled) && (
         <View style={layout.chips}>
           {total === 0 && <Chip label={t(`common.groups.${groupOf(summary)}`)} tone="center" />}

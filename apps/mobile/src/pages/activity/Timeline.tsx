@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { IconSquare } from '../../components/IconSquare';
 import { SectionLabel } from '../../components/labels';
 import { Text } from '../../components/Text';
-import { sameItems } from '../../hooks/useAppSelector';
+import { sameItems, useAppSelector } from '../../hooks/useAppSelector';
 import { useDates } from '../../hooks/useDates';
 import { useNameOf } from '../../hooks/usePeople';
 import type { ActivityView } from '../../redux/booklets';
@@ -46,7 +46,9 @@ export function Timeline(): ReactNode {
   const { dayAndTime } = useDates();
   const nameOf = useNameOf();
   const lines = useActivity(linesOf, sameItems);
-  if (lines.length === 0) return null;
+  // Its last line would call saved what the phone has failed to store.
+  const storageFailing = useAppSelector(({ outbox }) => outbox.storageFailing);
+  if (lines.length === 0 || storageFailing) return null;
   return (
     <>
       <SectionLabel>{t('form.history')}</SectionLabel>

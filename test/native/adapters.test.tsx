@@ -1,0 +1,126 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { File } from 'expo-file-system';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
+import { defineTask } from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
+import { nativeDevice } from '../../apps/mobile/src/infrastructure/native/nativeDevice';
+import { fitCamera, picker } from './support/camera';
+
+const { photoPicker, photoFiles, secrets, WebPage } = nativeDevice;
+const contentOf = (uri) => JSON.parse(new File(uri).textSync());
+
+test('the server’s address comes from the build, without its last slash', () => {
+  expect(nativeDevice.apiUrl).toBe('https://booklet.example.org');
+});
+
+test('tokens are kept where a background sync can read them on a locked phone', async () => {
+  await secrets.setItem('tenon.tokens', 'secret');
+  expect(requireNativeModule('ExpoSecureStore').setValueWithKeyAsync).toHaveBeenCalledWith(
+    'secret',
+    'tenon.tokens',
+    { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY },
+  );
+  expect(await secrets.getItem('tenon.tokens')).toBe('secret');
+  await secrets.removeItem('tenon.tokens');
+  expect(await secrets.getItem('tenon.tokens')).toBeNull();
+});
+
+test.each([
+  [
+    { width: 3024, height: 4032 },
+    { width: 1200, height: 1600 },
+  ],
+  [
+    { width: 8000, height: 2000 },
+    { width: 1600, height: 400 },
+  ],
+  [
+    { width: 640, height: 480 },
+    { width: 640, height: 480 },
+  ],
+])('a photo of %j becomes a JPEG of %j', async (taken, kept) => {
+  fitCamera(taken);
+  expect(contentOf(await photoPicker.pick('camera'))).toEqual({ ...kept, format: 'jpeg' });
+});
+
+test('the gallery asks for no permission, and closing it gives no photo', async () => {
+  fitCamera();
+  picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await photoPicker.pick('gallery')).toBeNull();
+  expect(picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('the camera needs its permission, and on Android 9 that of storage too', async () => {
+  fitCamera({ granted: false });
+  expect(await photoPicker.mayUseCamera()).toBe(false);
+  fitCamera();
+  expect(await photoPicker.mayUseCamera()).toBe(true);
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(28);
+  expect(await photoPicker.mayUseCamera()).toBe(Platform.OS === 'ios');
+});
+
+test.each([null, { code: 'ERR', message: 'The camera failed' }])(
+  'a pending result of %j gives no photo',
+  async (result) => {
+    fitCamera();
+    picker.getPendingResultAsync.mockResolvedValue(result);
+    expect(await photoPicker.recover()).toBeNull();
+  },
+);
+
+test('a photo moves from the cache to the documents, uploads from there, and can be removed twice', async () => {
+  fitCamera();
+  const temporary = await photoPicker.pick('camera');
+  await photoFiles.keep('loaf', temporary);
+
+  const uri = 'file:///mock/document/photos/loaf.jpg';
+  expect(new File(temporary).exists).toBe(false);
+  expect(await photoFiles.uriOf('loaf')).toBe(uri);
+  expect(await photoFiles.formPartOf('loaf')).toEqual({ uri, name: 'loaf.jpg', type: 'image/jpeg' });
+
+  await photoFiles.remove('loaf');
+  await photoFiles.remove('loaf');
+  expect([await photoFiles.uriOf('loaf'), await photoFiles.formPartOf('loaf')]).toEqual([null, null]);
+});
+
+test('the network is reported at once and at each change, until the watch stops', async () => {
+  const reports = [];
+  const stop = nativeDevice.watchNetwork((online) => reports.push(online));
+  await waitFor(() => expect(reports).toEqual([true]));
+  requireNativeModule('ExpoNetwork').emit('onNetworkStateChanged', { isConnected: false });
+  stop();
+  requireNativeModule('ExpoNetwork').emit('onNetworkStateChanged', { isConnected: true });
+  expect(reports).toEqual([true, false]);
+});
+
+test('a PDF is written to a file before the share sheet gets it', async () => {
+  await nativeDevice.sharePdf({ url: 'https://booklet.example.org/record', fileName: 'record.pdf' });
+  const [uri, options] = requireNativeModule('ExpoSharing').shareAsync.mock.lastCall;
+  expect(new File(uri)).toMatchObject({ exists: true, name: 'record.pdf' });
+  expect(options.mimeType).toBe('application/pdf');
+});
+
+test('the background task tells the system whether the sync worked', async () => {
+  nativeDevice.syncInBackground(jest.fn().mockResolvedValueOnce(true).mockResolvedValueOnce(false));
+  const [name, task] = defineTask.mock.lastCall;
+  expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 15 });
+  expect([await task(), await task()]).toEqual([BackgroundTaskResult.Success, BackgroundTaskResult.Failed]);
+});
+
+test('the web view reports a page that loads and one that does not', () => {
+  const [onLoad, onError] = [jest.fn(), jest.fn()];
+  render(<WebPage url="https://help.example.org" title="Support" onLoad={onLoad} onError={onError} />);
+  const view = screen.getByLabelText('Support');
+  const event = {
+    nativeEvent: { url: 'https://help.example.org' },
+    persist() {},
+    isDefaultPrevented: () => false,
+  };
+  expect(view.props.newSource.uri).toBe('https://help.example.org');
+  fireEvent(view, 'loadingFinish', event);
+  expect(onLoad).toHaveBeenCalled();
+  fireEvent(view, 'loadingError', event);
+  expect(onError).toHaveBeenCalled();
+});

@@ -1,0 +1,35 @@
+import { requireNativeModule } from 'expo';
+import { File, Paths } from 'expo-file-system';
+
+export const picker = requireNativeModule('ExponentImagePicker');
+
+/** Gives the phone a camera. The files that come of it hold their own size and format, as JSON. */
+export function fitCamera({ width = 3024, height = 4032, granted = true } = {}) {
+  const shot = { canceled: false, assets: [{ uri: 'file:///cache/IMG_0001.heic', width: 0, height: 0 }] };
+  Object.assign(picker, {
+    requestCameraPermissionsAsync: jest.fn(async () => ({ granted })),
+    requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
+    launchCameraAsync: jest.fn(async () => shot),
+    launchImageLibraryAsync: jest.fn(async () => shot),
+    getPendingResultAsync: jest.fn(async () => shot),
+  });
+  requireNativeModule('ExpoImageManipulator').manipulate = () => bitmap(width, height);
+}
+
+function bitmap(width, height) {
+  return {
+    width,
+    height,
+    release() {},
+    renderAsync: async () => bitmap(width, height),
+    resize(size) {
+      const scale = size.width ? size.width / width : size.height / height;
+      return bitmap(Math.round(width * scale), Math.round(height * scale));
+    },
+    async saveAsync({ format }) {
+      const file = new File(Paths.cache, 'manipulated.jpg');
+      file.write(JSON.stringify({ width, height, format }));
+      return { uri: file.uri };
+    },
+  };
+}
