@@ -1,12 +1,12 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { File } from 'expo-file-system';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { nativeDevice } from '../../apps/mobile/src/infrastructure/native/nativeDevice';
 import { fitCamera, picker } from './support/camera';
+import { native, network } from './support/nativeHalves';
 
 const { photoPicker, photoFiles, secrets, WebPage } = nativeDevice;
 const contentOf = (uri) => JSON.parse(new File(uri).textSync());
@@ -17,11 +17,9 @@ test('the server’s address comes from the build, without its last slash', () =
 
 test('tokens are kept where a background sync can read them on a locked phone', async () => {
   await secrets.setItem('tenon.tokens', 'secret');
-  expect(requireNativeModule('ExpoSecureStore').setValueWithKeyAsync).toHaveBeenCalledWith(
-    'secret',
-    'tenon.tokens',
-    { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY },
-  );
+  expect(native.ExpoSecureStore.setValueWithKeyAsync).toHaveBeenCalledWith('secret', 'tenon.tokens', {
+    keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
   expect(await secrets.getItem('tenon.tokens')).toBe('secret');
   await secrets.removeItem('tenon.tokens');
   expect(await secrets.getItem('tenon.tokens')).toBeNull();
@@ -89,15 +87,15 @@ test('the network is reported at once and at each change, until the watch stops'
   const reports = [];
   const stop = nativeDevice.watchNetwork((online) => reports.push(online));
   await waitFor(() => expect(reports).toEqual([true]));
-  requireNativeModule('ExpoNetwork').emit('onNetworkStateChanged', { isConnected: false });
+  network.set(false);
   stop();
-  requireNativeModule('ExpoNetwork').emit('onNetworkStateChanged', { isConnected: true });
+  network.set(true);
   expect(reports).toEqual([true, false]);
 });
 
 test('a PDF is written to a file before the share sheet gets it', async () => {
   await nativeDevice.sharePdf({ url: 'https://booklet.example.org/record', fileName: 'record.pdf' });
-  const [uri, options] = requireNativeModule('ExpoSharing').shareAsync.mock.lastCall;
+  const [uri, options] = native.ExpoSharing.shareAsync.mock.lastCall;
   expect(new File(uri)).toMatchObject({ exists: true, name: 'record.pdf' });
   expect(options.mimeType).toBe('application/pdf');
 });

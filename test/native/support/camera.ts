@@ -1,19 +1,15 @@
-import { requireNativeModule } from 'expo';
 import { File, Paths } from 'expo-file-system';
+import { native } from './nativeHalves';
 
-export const picker = requireNativeModule('ExponentImagePicker');
+export const picker = native.ExponentImagePicker;
 
 /** Gives the phone a camera. The files that come of it hold their own size and format, as JSON. */
 export function fitCamera({ width = 3024, height = 4032, granted = true } = {}) {
   const shot = { canceled: false, assets: [{ uri: 'file:///cache/IMG_0001.heic', width: 0, height: 0 }] };
-  Object.assign(picker, {
-    requestCameraPermissionsAsync: jest.fn(async () => ({ granted })),
-    requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
-    launchCameraAsync: jest.fn(async () => shot),
-    launchImageLibraryAsync: jest.fn(async () => shot),
-    getPendingResultAsync: jest.fn(async () => shot),
-  });
-  requireNativeModule('ExpoImageManipulator').manipulate = () => bitmap(width, height);
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
+  picker.launchCameraAsync.mockResolvedValue(shot);
+  picker.getPendingResultAsync.mockResolvedValue(shot);
+  native.ExpoImageManipulator.manipulate.mockReturnValue(bitmap(width, height));
 }
 
 function bitmap(width, height) {

@@ -1,4 +1,5 @@
 // Stands in for the Swift and Kotlin that jest-expo leaves empty, with the library's own mock where it has one.
+import { NativeModules } from 'react-native';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://booklet.example.org/';
 
@@ -12,29 +13,50 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(async () => undefined),
 }));
 
-const { requireNativeModule } = jest.requireActual('expo');
-const { NativeModules } = jest.requireActual('react-native');
-
 const keychain = new Map();
-Object.assign(requireNativeModule('ExpoSecureStore'), {
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
-  getValueWithKeyAsync: jest.fn(async (key) => keychain.get(key) ?? null),
-  setValueWithKeyAsync: jest.fn(async (value, key) => keychain.set(key, value)),
-  deleteValueWithKeyAsync: jest.fn(async (key) => keychain.delete(key)),
+const networkListeners = new Set();
+
+export const network = {
+  isConnected: true,
+  set(isConnected) {
+    network.isConnected = isConnected;
+    for (const listener of networkListeners) listener({ isConnected });
+  },
+};
+
+export const native = Object.assign(globalThis.expo.modules, {
+  ExpoSecureStore: {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+    getValueWithKeyAsync: async (key) => keychain.get(key) ?? null,
+    setValueWithKeyAsync: jest.fn(async (value, key) => keychain.set(key, value)),
+    deleteValueWithKeyAsync: async (key) => keychain.delete(key),
+  },
+  ExpoNetwork: {
+    getNetworkStateAsync: async () => ({ isConnected: network.isConnected }),
+    addListener(_, listener) {
+      networkListeners.add(listener);
+      return { remove: () => networkListeners.delete(listener) };
+    },
+  },
+  ExponentImagePicker: {
+    requestCameraPermissionsAsync: jest.fn(),
+    requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
+    launchCameraAsync: jest.fn(),
+    launchImageLibraryAsync: jest.fn(),
+    getPendingResultAsync: jest.fn(),
+  },
+  ExpoImageManipulator: { manipulate: jest.fn() },
+  ExpoSharing: { shareAsync: jest.fn() },
+  ExpoImage: { clearDiskCache: jest.fn() },
 });
-Object.assign(requireNativeModule('ExpoCrypto'), {
-  randomUUID: jest.requireActual('node:crypto').randomUUID,
-});
-Object.assign(requireNativeModule('ExpoNetwork'), {
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-});
+
 Object.assign(NativeModules, {
   RNCDatePicker: { open: jest.fn() },
   RNCTimePicker: {},
@@ -42,6 +64,9 @@ Object.assign(NativeModules, {
   RNCMaterialTimePicker: {},
   RNCWebViewModule: {},
 });
+
+// Node's would turn a file's description into text.
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 
 // The live socket never connects.
 globalThis.WebSocket = class {
