@@ -1,4 +1,4 @@
-import { isLate, type RemindRequest } from '@tenon/domain';
+import type { RemindRequest } from '@tenon/domain';
 import { findOwned } from '../db/owned';
 import type { DayScope } from '../monitoring/scope';
 import { findWaiting, noticesAbout, type AddressedNotice } from './waiting';
@@ -11,8 +11,10 @@ export async function findRequested(
   if (within.cohortId) await findOwned(scope, 'cohorts', within.cohortId);
   if (within.enrollmentId) await findOwned(scope, 'enrollments', within.enrollmentId);
   if (within.distributionId) await findOwned(scope, 'distributions', within.distributionId);
-  const byActivity = (await findWaiting(scope, within))
-    .filter((one) => isLate(one, scope.today) || (about === 'lateOrToValidate' && one.state === 'submitted'))
-    .map((activity) => noticesAbout(scope, activity));
+  const waiting = await findWaiting(scope, {
+    ...within,
+    standings: about === 'late' ? ['late'] : ['late', 'submitted'],
+  });
+  const byActivity = waiting.map((activity) => noticesAbout(scope, activity));
   return { notices: byActivity.flat(), unattended: byActivity.filter(({ length }) => length === 0).length };
 }

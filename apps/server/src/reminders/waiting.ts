@@ -7,11 +7,12 @@ import {
   type RemindedActivity,
   type ReminderNotice,
   type RemindRequest,
+  type Standing,
   type Template,
 } from '@tenon/domain';
 import { sql } from 'kysely';
 import { anyOf } from '../db/columns';
-import { isPresent } from '../monitoring/counting';
+import { isPresent, standingOn } from '../monitoring/counting';
 import type { DayScope } from '../monitoring/scope';
 import { loadTemplates } from '../templates/versions';
 
@@ -27,10 +28,12 @@ export interface AddressedNotice extends ReminderNotice {
   activityId: string;
 }
 
+type Narrowing = Omit<RemindRequest, 'about'> & { activityIds?: string[]; standings?: Standing[] };
+
 /** The activities that may be worth a reminder, by due date. None is in a closed cohort or an ended booklet. */
 export async function findWaiting(
   { db, orgId, today }: DayScope,
-  { activityIds, ...within }: Omit<RemindRequest, 'about'> & { activityIds?: string[] } = {},
+  { activityIds, standings, ...within }: Narrowing,
 ): Promise<WaitingActivity[]> {
   const activities = await db
     .selectFrom('activities')
@@ -46,6 +49,7 @@ export async function findWaiting(
     )
     .where((row) => row.and({ ...within, 'cohorts.orgId': orgId, closed: false, withdrawn: false }))
     .$if(activityIds !== undefined, (query) => query.where('activities.id', '=', anyOf(activityIds!)))
+    .$if(standings !== undefined, (query) => query.where(standingOn(today), '=', anyOf(standings!)))
     .where(isPresent(today))
     .where('state', '<>', 'validated')
     .where((row) => row('state', '<>', 'todo').or('dueDate', '<=', addDays(today, dueSoonDays)))

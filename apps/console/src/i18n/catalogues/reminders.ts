@@ -8,7 +8,7 @@ export const reminders = defineCatalogue({
     title: 'Send a reminder',
     doneTitle: 'Who was reminded',
     intro:
-      'Each person whom a late activity is waiting for gets one e-mail, with titles and due dates but no answers.',
+      'Everyone who is late with their part gets one e-mail. It lists titles and due dates, never answers.',
     alsoValidation: 'Also remind those who have activities to validate',
     willMail_one: '{{count, number}} person will get an e-mail',
     willMail_other: '{{count, number}} people will get an e-mail',
@@ -62,7 +62,7 @@ export const reminders = defineCatalogue({
     title: 'Envoyer un rappel',
     doneTitle: 'Bilan de la relance',
     intro:
-      'Chaque personne dont une activité en retard attend la réponse reçoit un seul e-mail, avec les titres et les échéances, sans aucune réponse.',
+      'Chaque personne en retard reçoit un seul e-mail. Il indique les titres et les échéances, jamais les réponses.',
     alsoValidation: 'Relancer aussi ceux qui ont des activités à valider',
     willMail_one: '{{count, number}} personne recevra un e-mail',
     willMail_other: '{{count, number}} personnes recevront un e-mail',
