@@ -1,4 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
+import { selectAlarm } from '../../apps/mobile/src/redux/attention';
 import { photoUri } from '../support/photo';
 import { startTestServer } from '../support/server';
 import { killBefore, noNetwork, nth, on } from '../support/virtualPhone/faults';
@@ -60,7 +61,9 @@ describe('fault 8: photos', () => {
     const { phone, activity, onServer } = await createScene(server);
     await phone.writes.answer(activity.id, { hardest: 'The oven' });
     await phone.writes.attachPhoto(activity.id, 'photo', 'data:image/jpeg,broken');
-    for (let count = 0; count < 5; count++) await phone.sync();
+    const alarms = [];
+    while (alarms.length < 5 && (await phone.sync())) alarms.push(selectAlarm(phone.state));
+    expect(alarms).toEqual([null, null, null, null, 'refused']);
     expect(phone.queue).toMatchObject([{ rejection: 'photo_missing', attempts: 5 }]);
 
     await phone.writes.attachPhoto(activity.id, 'photo', photo);

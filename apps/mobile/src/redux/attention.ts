@@ -2,7 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { AnswerConflict, Question, TimelineEntry } from '@tenon/domain';
 import type { Notes } from '../sync/notes';
 import { attemptsBeforeAlarm, awaitsUser, type PendingChange } from '../sync/outbox/pendingChange';
-import { selectActivityView } from './booklets';
+import { selectActivityView, selectBooklet } from './booklets';
 import type { AppState } from './store';
 
 /** The unsent changes to one record, oldest first. To the user they are one thing: a form, a rating or a message. */
@@ -79,12 +79,17 @@ export function selectConflictedActivityIds(state: AppState): string[] {
 
 export type Alarm = 'storage' | 'refused' | 'failing' | 'damaged' | 'restored' | 'conflict';
 
+/** Its booklet is gone, so no other screen can flag it while it runs out of attempts. */
+function isStranded(state: AppState, { rejection, subject }: PendingChange): boolean {
+  return rejection !== undefined && !selectBooklet(state, subject.enrollmentId);
+}
+
 /** The gravest thing that the user must be told wherever they are in the app, if any. */
 export function selectAlarm(state: AppState): Alarm | null {
   const { outbox, syncStatus, notes } = state;
   const stuck = outbox.changes.some(({ attempts }) => attempts >= attemptsBeforeAlarm);
   if (outbox.storageFailing) return 'storage';
-  if (outbox.changes.some(awaitsUser)) return 'refused';
+  if (outbox.changes.some((change) => awaitsUser(change) || isStranded(state, change))) return 'refused';
   if (!syncStatus.offline && (stuck || syncStatus.failures >= attemptsBeforeAlarm)) return 'failing';
   if (Object.keys(outbox.damaged).length > 0) return 'damaged';
   if (notes.serverRestored) return 'restored';

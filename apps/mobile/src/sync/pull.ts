@@ -21,7 +21,7 @@ export async function pull(
     );
     more = page.more;
     // With nothing new this writes nothing, unless a full disk has evicted the copy.
-    if (page.cursor === cache.cursor && !more) return cacheStore.save(cache);
+    if (page.cursor === cache.cursor && !more && cache.complete) return cacheStore.save(cache);
     if (page.reset) {
       await notes.set('serverRestored', true);
       // The revisions that the queue began from may be among those lost, and their numbers given out again.

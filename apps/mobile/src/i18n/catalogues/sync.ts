@@ -12,7 +12,7 @@ export const sync = catalogue({
     more_other: 'And {{count}} more',
     summary: {
       synced: 'Everything is synced',
-      syncedHint: 'Your work is saved with your training center.',
+      syncedHint: 'Your training center has all your work.',
       safe_one: '{{count}} change is safe on this phone',
       safe_other: '{{count}} changes are safe on this phone',
       safeHint_one: 'It sends by itself once online.',
@@ -38,7 +38,7 @@ export const sync = catalogue({
       restored: 'The server was restored from a backup',
       restoredHint: 'Check your recent work, and enter again what is missing.',
       conflict: 'Updated by another user—check answers',
-      conflictHint: 'Both answers are kept for you to choose from.',
+      conflictHint: 'Both answers are kept: you choose.',
     },
     checked: 'I have checked',
     conflict: {
@@ -71,7 +71,7 @@ export const sync = catalogue({
     more_other: 'Et {{count}} autres',
     summary: {
       synced: 'Tout est synchronisé',
-      syncedHint: 'Votre travail est enregistré auprès de votre centre de formation.',
+      syncedHint: 'Votre centre a reçu tout votre travail.',
       safe_one: '{{count}} modification est en sécurité sur ce téléphone',
       safe_other: '{{count}} modifications sont en sécurité sur ce téléphone',
       safeHint_one: 'Elle partira toute seule au retour du réseau.',
@@ -90,7 +90,7 @@ export const sync = catalogue({
       storageHint: 'Libérez de l’espace sur ce téléphone, ou retrouvez du réseau avant de fermer Tenon.',
       refused: 'Une modification a été refusée',
       refusedHint: 'Elle reste sur ce téléphone. Voir pourquoi.',
-      failing: 'La synchronisation n’aboutit pas',
+      failing: 'La synchronisation échoue',
       failingHint: 'Votre travail est en sécurité sur ce téléphone.',
       damaged: 'Une modification enregistrée est endommagée',
       damagedHint: 'Copiez ce qui vous est utile, puis saisissez-le de nouveau.',
@@ -110,8 +110,8 @@ export const sync = catalogue({
       undo: 'Annuler',
     },
     signOut: {
-      title: 'Une partie de votre travail n’est pas synchronisée',
-      message: 'Si vous vous déconnectez maintenant, ceci sera définitivement effacé du téléphone\u00a0:',
+      title: 'Tout n’est pas synchronisé',
+      message: 'La déconnexion effacera définitivement ceci\u00a0:',
       messageDraft: 'Un message commencé',
       syncFirst: 'Synchroniser, puis se déconnecter',
       anyway: 'Se déconnecter quand même',

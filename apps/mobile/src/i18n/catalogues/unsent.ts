@@ -48,7 +48,7 @@ export const unsent = catalogue({
       submit: 'Envoi',
       validate: 'Validation',
       reopen: 'Demande de corrections',
-      rating: 'Évaluation de compétence',
+      rating: 'Évaluation',
       message: 'Message',
     },
     withPhotos_one: '{{kind}} avec {{count}} photo',

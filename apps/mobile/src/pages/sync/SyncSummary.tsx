@@ -61,6 +61,9 @@ function useHeading(): Heading {
   const { t } = useTranslation();
   const { all, refused } = useAppSelector(selectUnsent);
   const storageFailing = useAppSelector(({ outbox }) => outbox.storageFailing);
+  const workMayBeMissing = useAppSelector(
+    ({ outbox, notes }) => notes.serverRestored || Object.keys(outbox.damaged).length > 0,
+  );
   const { offline, lastFailure } = useAppSelector(({ syncStatus }) => syncStatus);
   const trouble =
     lastFailure && !offline && t(`sync.summary.${lastFailure === 'bad_reply' ? 'wifiHint' : 'failingHint'}`);
@@ -87,8 +90,8 @@ function useHeading(): Heading {
       caption: trouble || outlook(),
     };
   }
-  if (offline || trouble) {
-    const caption = trouble || t('sync.summary.offlineHint');
+  if (offline || trouble || workMayBeMissing) {
+    const caption = trouble || t(offline ? 'sync.summary.offlineHint' : 'sync.summary.refusedHint');
     return { icon: CloudCross, tone: 'other', title: t('sync.summary.nothingToSend'), caption };
   }
   return {

@@ -1,4 +1,4 @@
-import Award from 'iconsax-react-nativejs/dist/esm/Award';
+import MedalStar from 'iconsax-react-nativejs/dist/esm/MedalStar';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
 import Messages2 from 'iconsax-react-nativejs/dist/esm/Messages2';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ const excerptLength = 60;
 
 const marks = {
   activity: { icon: DocumentText, tone: 'other' },
-  rating: { icon: Award, tone: 'done' },
+  rating: { icon: MedalStar, tone: 'done' },
   message: { icon: Messages2, tone: 'other' },
 } as const;
 
