@@ -48,6 +48,8 @@ const signedInPages = [
 
   page('users', () => import('./pages/users/UsersPage')),
   page('users/:userId', () => import('./pages/users/person/PersonPage')),
+  page('users/import', () => import('./pages/imports/roster/RosterImportPage')),
+  page('frameworks/import', () => import('./pages/imports/framework/FrameworkImportPage')),
 
   page('deletion-requests', () => import('./pages/deletion/DeletionRequestsPage')),
 

@@ -12,6 +12,7 @@ import { DataTable, type Column } from '../../components/table/DataTable';
 import { useListState } from '../../components/table/useListState';
 import { Titled } from '../../components/Titled';
 import { useFormat } from '../../i18n/useFormat';
+import { ImportButton } from '../imports/ImportButton';
 import { FrameworkMenu } from './FrameworkMenu';
 
 export default function FrameworksPage(): ReactNode {
@@ -33,11 +34,20 @@ export default function FrameworksPage(): ReactNode {
       ),
     },
     { header: t('frameworks.blocks'), cell: ({ blockCount }) => format.number(blockCount) },
-    { header: t('frameworks.skills'), sort: 'skillCount', cell: ({ skillCount }) => format.number(skillCount) },
-    { header: t('shell.nav.cohorts'), sort: 'cohortCount', cell: ({ cohortCount }) => format.number(cohortCount) },
+    {
+      header: t('frameworks.skills'),
+      sort: 'skillCount',
+      cell: ({ skillCount }) => format.number(skillCount),
+    },
+    {
+      header: t('shell.nav.cohorts'),
+      sort: 'cohortCount',
+      cell: ({ cohortCount }) => format.number(cohortCount),
+    },
   ];
   const addButtons = (
     <>
+      <ImportButton kind="framework" />
       <Button component={Link} to="new" leftSection={<Add size={20} aria-hidden />}>
         {t('frameworks.new')}
       </Button>

@@ -4,6 +4,7 @@ import { Add } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageHeader } from '../../components/PageHeader';
+import { ImportButton } from '../imports/ImportButton';
 import { FailedInvitations } from './FailedInvitations';
 import { InviteDialog } from './InviteDialog';
 import { UsersTable } from './UsersTable';
@@ -14,6 +15,7 @@ export default function UsersPage(): ReactNode {
   return (
     <>
       <PageHeader title={t('shell.nav.users')} subtitle={t('users.subtitle')}>
+        <ImportButton kind="roster" />
         <Button leftSection={<Add size={18} aria-hidden />} onClick={invitation.open}>
           {t('users.invite')}
         </Button>

@@ -8,6 +8,7 @@ import { FilterChips } from '../../../components/FilterChips';
 import { DataTable } from '../../../components/table/DataTable';
 import { useListState } from '../../../components/table/useListState';
 import { CohortActions, useCohort } from '../cohortTab';
+import { ImportButton } from '../../imports/ImportButton';
 import { EnrollDialog } from './EnrollDialog';
 import { EnrollmentMenu } from './EnrollmentMenu';
 import { HandoverDialog } from './HandoverDialog';
@@ -24,6 +25,7 @@ export default function ApprenticesTab(): ReactNode {
 
   const addButtons = !cohort.closed && (
     <>
+      <ImportButton kind="roster" into={cohort.id} />
       <Button leftSection={<Add size={20} aria-hidden />} onClick={() => setDialog('enroll')}>
         {t('enrollments.add')}
       </Button>
@@ -52,7 +54,13 @@ export default function ApprenticesTab(): ReactNode {
               ]}
             />
             {!cohort.closed && (
-              <Button variant="subtle" size="xs" ml="auto" leftSection={<ArrowSwapHorizontal size={16} aria-hidden />} onClick={() => setDialog('handover')}>
+              <Button
+                variant="subtle"
+                size="xs"
+                ml="auto"
+                leftSection={<ArrowSwapHorizontal size={16} aria-hidden />}
+                onClick={() => setDialog('handover')}
+              >
                 {t('enrollments.handover.action')}
               </Button>
             )}

@@ -8,6 +8,7 @@ import { EditorForm } from '../../../components/forms/EditorForm';
 import { SaveButton } from '../../../components/forms/SaveButton';
 import { Notice } from '../../../components/Notice';
 import { PageHeader } from '../../../components/PageHeader';
+import { ImportButton } from '../../imports/ImportButton';
 import { useFrameworkExport } from '../useFrameworkExport';
 import { BlockCard } from './BlockCard';
 import { BlockList } from './BlockList';
@@ -35,6 +36,7 @@ export function FrameworkEditor({ framework }: { framework?: AdminFramework }): 
     >
       {framework && !editor.dirty && (
         <>
+          <ImportButton kind="framework" into={framework.id} />
           <Button variant="default" leftSection={<ExportCurve size={18} aria-hidden />} onClick={() => exportFramework(framework)}>
             {t('frameworks.export')}
           </Button>

@@ -1,0 +1,73 @@
+import { defineCatalogue } from '../defineCatalogue';
+
+export const frameworkImport = defineCatalogue({
+  en: {
+    button: 'Import a file',
+    title: 'Import a framework',
+    subtitle: 'Nothing is saved until you confirm',
+    modelName: 'framework.csv',
+    advice: {
+      first: 'One skill per row, with a Block column and a Skill column.',
+      second: 'A block can be named on each row, on its first row only, or as a heading above its skills.',
+      third: 'In an existing framework, a skill whose label is the same keeps its ratings.',
+    },
+    where: 'Where it goes',
+    destination: 'Import into',
+    create: 'A new framework',
+    name: 'Title',
+    archive_one: 'Remove the skill that is not in the file',
+    archive_other: 'Remove the {{count, number}} skills that are not in the file',
+    archiveHint: 'Removed skills no longer count in progress. Their ratings are kept.',
+    absent: 'Skills that are not in the file',
+    blocks_one: '{{count, number}} block',
+    blocks_other: '{{count, number}} blocks',
+    skills_zero: 'no skills',
+    skills_one: '{{count, number}} skill',
+    skills_other: '{{count, number}} skills',
+    summary: 'The file holds {{blocks}} and {{skills}}.',
+    noSkill: 'No skills yet',
+    submit: 'Import the framework',
+    tooMany: 'A framework holds at most {{limit, number}} skills.',
+    done: {
+      title: '“{{title}}” is imported',
+      hint: 'Apprentices see a framework once it is chosen in their cohort’s settings.',
+      open: 'Open the framework',
+    },
+  },
+  fr: {
+    button: 'Importer un fichier',
+    title: 'Importer un référentiel',
+    subtitle: 'Rien n’est enregistré avant votre confirmation',
+    modelName: 'referentiel.csv',
+    advice: {
+      first: 'Une compétence par ligne, avec une colonne Bloc et une colonne Compétence.',
+      second:
+        'Le bloc peut figurer sur chaque ligne, sur sa première ligne seulement, ou en titre au-dessus de ses compétences.',
+      third:
+        'Dans un référentiel existant, une compétence dont le libellé est le même garde ses évaluations.',
+    },
+    where: 'Destination',
+    destination: 'Importer dans',
+    create: 'Un nouveau référentiel',
+    name: 'Titre',
+    archive_one: 'Retirer la compétence absente du fichier',
+    archive_other: 'Retirer les {{count, number}} compétences absentes du fichier',
+    archiveHint:
+      'Les compétences retirées ne comptent plus dans la progression. Leurs évaluations sont conservées.',
+    absent: 'Compétences absentes du fichier',
+    blocks_one: '{{count, number}} bloc',
+    blocks_other: '{{count, number}} blocs',
+    skills_zero: 'aucune compétence',
+    skills_one: '{{count, number}} compétence',
+    skills_other: '{{count, number}} compétences',
+    summary: 'Le fichier contient {{blocks}} et {{skills}}.',
+    noSkill: 'Pas encore de compétence',
+    submit: 'Importer le référentiel',
+    tooMany: 'Un référentiel contient au plus {{limit, number}} compétences.',
+    done: {
+      title: '« {{title}} » est importé',
+      hint: 'Les apprentis voient un référentiel dès qu’il est choisi dans les paramètres de leur promotion.',
+      open: 'Ouvrir le référentiel',
+    },
+  },
+});

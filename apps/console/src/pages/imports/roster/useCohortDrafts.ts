@@ -1,0 +1,101 @@
+import type { FormErrors } from '@mantine/form';
+import {
+  cohortInputSchema,
+  foldText,
+  type RosterChoices,
+  type RosterImport,
+  type RosterPreview,
+  type RosterRow,
+} from '@tenon/domain';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { zodErrors } from '../../../components/forms/zodErrors';
+import type { ImportFile } from '../useImportFile';
+
+interface CohortDraft {
+  /** `new`, `none` or a cohort's id. Null until the admin has chosen. */
+  destination: string | null;
+  name: string;
+  startDate: string | null;
+  endDate: string | null;
+  frameworkId: string | null;
+}
+
+/** The apprentices of a cohort that doesn't exist, or with an empty name, those for whom the file names none. */
+export interface CohortGroup {
+  name: string;
+  apprentices: number;
+  draft: CohortDraft;
+  errors: FormErrors;
+  edit(changes: Partial<CohortDraft>): void;
+}
+
+export interface CohortDrafts {
+  groups: CohortGroup[];
+  /** The rows that have something to save, each with the cohort that the admin gave it. */
+  rows: RosterRow[];
+  /** Null while a group has errors. */
+  cohorts: RosterImport['cohorts'] | null;
+}
+
+function withGroups({ rows, missingCohorts }: RosterPreview): { row: RosterRow; group?: string }[] {
+  const names = new Map(missingCohorts.map(({ name }) => [foldText(name), name]));
+  return rows.map((row) =>
+    row.role === 'apprentice' && !row.cohortId ? { row, group: names.get(foldText(row.cohort)) } : { row },
+  );
+}
+
+/** What the admin decides for the apprentices that the file doesn't put in an existing cohort. */
+export function useCohortDrafts({
+  read,
+  choices,
+  choose,
+}: ImportFile<RosterPreview, RosterChoices>): CohortDrafts {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(new Map<string, Partial<CohortDraft>>());
+  const rows = useMemo(() => (read ? withGroups(read.preview) : []), [read]);
+  const validate = zodErrors(cohortInputSchema, { endDate: t('cohorts.form.endBeforeStart') });
+  const wouldLosePairings = read?.preview.problems.some(({ code }) => code === 'no_cohort');
+
+  const groups = (read?.preview.missingCohorts ?? []).map(({ name, apprentices }): CohortGroup => {
+    const existingId = name
+      ? choices.aliases?.find((alias) => alias.name === name)?.cohortId
+      : choices.cohortId;
+    const usual = name ? 'new' : wouldLosePairings ? null : 'none';
+    const blank = { destination: usual, name, startDate: null, endDate: null, frameworkId: null };
+    const draft = { ...blank, ...typed.get(name), ...(existingId && { destination: existingId }) };
+
+    // An existing cohort changes who is new to it, so the server compares again.
+    function edit({ destination, ...fields }: Partial<CohortDraft>): void {
+      const cohortId = destination && !['new', 'none'].includes(destination) ? destination : undefined;
+      const changes = destination && !cohortId ? { destination } : fields;
+      setTyped((all) => new Map(all).set(name, { ...all.get(name), ...changes }));
+      if (!destination || cohortId === existingId) return;
+      const others = choices.aliases?.filter((alias) => alias.name !== name) ?? [];
+      choose(name ? { aliases: cohortId ? [...others, { name, cohortId }] : others } : { cohortId });
+    }
+
+    const unchosen = draft.destination ? {} : { destination: t('rosterImport.cohorts.choose') };
+    return {
+      name,
+      apprentices,
+      draft,
+      edit,
+      errors: draft.destination === 'new' ? validate(draft) : unchosen,
+    };
+  });
+
+  const created = new Map(
+    groups.filter(({ draft }) => draft.destination === 'new').map(({ name, draft }) => [name, draft]),
+  );
+  const isValid = groups.every(({ errors }) => Object.keys(errors).length === 0);
+  return {
+    groups,
+    rows: rows.flatMap(({ row, group }) => {
+      const draft = group === undefined ? undefined : created.get(group);
+      if (draft) return { ...row, cohort: draft.name };
+      return row.status === 'unchanged' ? [] : row;
+    }),
+    cohorts: isValid ? [...created.values()].map((draft) => cohortInputSchema.parse(draft)) : null,
+  };
+}
