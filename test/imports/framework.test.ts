@@ -47,6 +47,20 @@ describe.concurrent('a framework gives the same skills', () => {
         'Bread;C1.2;Shape',
         'Shop;C2.1;Serve',
       ),
+      'as a numbered outline': csv(
+        'N°;Intitulé',
+        '1;Bread',
+        '1.1;Weigh, mix',
+        '1.2;Shape',
+        '2;Shop',
+        '2.1;Serve',
+      ),
+      'with a wordy header': csv(
+        'Bloc;Niveau;Compétences à acquérir',
+        'Bread;Base;Weigh, mix',
+        ';Expert;Shape',
+        'Shop;Base;Serve',
+      ),
       'with sub-skills': csv('Compétence;Sous-compétence', 'Bread;Weigh, mix', ';Shape', 'Shop;Serve'),
       'with a column for each skill': csv('Unit;Skill 1;Skill 2', 'Bread;Weigh, mix;Shape', 'Shop;Serve;'),
       'with bulleted lists': csv(

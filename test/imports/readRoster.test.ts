@@ -41,6 +41,11 @@ describe.concurrent('a list gives the same people', () => {
         header.toUpperCase().replaceAll(',', ' , '),
         ' Hélène , "Noël", HELENE@Example.org , PATISSERIE,François\u00a0 Lefèvre,mailto:francois@example.org,',
       ),
+      'with the same column name twice': csv(
+        'Exported by:,,office@example.org',
+        header.replace(' du tuteur', ''),
+        line,
+      ),
       'with a two-row header': csv(
         'Responsable légal;;Apprenti;;;Maître d’apprentissage;',
         'Nom;Courriel;Nom;Courriel;Groupe;Nom;Courriel',

@@ -65,7 +65,7 @@ export function PreviewTable<Row extends { line: number; status: ImportStatus }>
       columns={[
         {
           header: t('imports.preview.line'),
-          width: '4rem',
+          width: '3rem',
           cell: ({ line }) => (
             <Text size="sm" c="dimmed">
               {line}
@@ -73,7 +73,7 @@ export function PreviewTable<Row extends { line: number; status: ImportStatus }>
           ),
         },
         ...columns,
-        { header: t('imports.preview.status'), width: '9rem', cell: statusCell },
+        { header: t('imports.preview.status'), width: '8rem', cell: statusCell },
       ]}
       empty={
         <EmptyState

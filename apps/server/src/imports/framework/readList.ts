@@ -1,8 +1,8 @@
 import type { FrameworkField, FrameworkLine } from '@tenon/domain';
-import { oneLine } from '../table/cells';
+import { oneLine, wordsOf } from '../table/cells';
 import { eachLine } from '../table/eachLine';
 import type { Table } from '../table/readTable';
-import { isBlockHeading } from './vocabulary';
+import { isBlockHeading } from './words';
 
 export type ListedSkill = FrameworkLine & { line: number };
 
@@ -31,12 +31,21 @@ function inCodeOrder(rows: ListedSkill[], codes: Map<string, string>): ListedSki
   });
 }
 
+/** In a numbered list, "BC01" is a block, and so is "2" if there is a "2.1". */
+function outlineHeadings({ lines, fields }: Table<FrameworkField>): (code: string) => boolean {
+  const parentOf = (code = ''): string => wordsOf(code).split(' ').slice(0, -1).join(' ');
+  const parents = new Set(lines.map(({ cells }) => parentOf(cells[fields.indexOf('id')])));
+  return (code) =>
+    code !== '' && (isBlockHeading(code) || parents.has(wordsOf(code))) && !isBlockHeading(parentOf(code));
+}
+
 /** Reads a list in which a block is named on its skills' lines, on the first of them, or on a line above them. */
 export async function readList(table: Table<FrameworkField>): Promise<ListedSkill[]> {
   const { fields } = table;
   const blockField = (['block', 'blockCode'] as const).find((field) => fields.includes(field));
   const rows: ListedSkill[] = [];
   const codes = new Map<string, string>();
+  const isOutlineHeading = outlineHeadings(table);
   let block = '';
 
   await eachLine(table, ({ line, cells, texts, get, report }) => {
@@ -45,7 +54,8 @@ export async function readList(table: Table<FrameworkField>): Promise<ListedSkil
     const code = get('blockCode');
     // A new code with no title is a new block, and not more of the one above.
     if (!named && code !== codes.get(block)) named = code;
-    if (!blockField && skills.length === 1 && isBlockHeading(skills[0]!)) [named, skills] = [skills[0]!, []];
+    if (!blockField && skills.length === 1 && (isBlockHeading(skills[0]!) || isOutlineHeading(get('id'))))
+      [named, skills] = [skills[0]!, []];
     else if (!blockField && skills.length === 0 && texts().length === 1 && /\p{L}{3}/u.test(texts()[0]!)) {
       named = texts()[0]!;
     }

@@ -1,62 +1,12 @@
 import { importProblem, type FrameworkField } from '@tenon/domain';
-import { anyWord, bestOf, columnName, mostly, parseHeader, wordsOf } from '../table/cells';
+import { bestOf, columnName, mostly, wordsOf } from '../table/cells';
 import type { Column, Mapping, Vocabulary } from '../table/sheet';
-
-const headerWords = {
-  isFramework: anyWord('is framework|est (un |le )?referentiel( de competences)?'),
-  parent: anyWord('parente?'),
-  block: anyWord('block?s?|work ?process(es)?|job functions?'),
-  family: anyWord(
-    'domaine?s?|unite?s?|ue|modules?|categor(y|ies?)|themes?|thematique|sections?|areas?|groupe?s?',
-    'famille|family|poles?|dut(y|ies)|activit(y|ies|es?)( types?)?|ccp',
-  ),
-  ability: anyWord(
-    '(sous|sub) ?(skills?|competenc(es?|y|ies))',
-    'savoirs? faire|capacites?|taches?|tasks?|objecti(f|ve)s?|(learning )?outcomes?|abilit(y|ies)',
-  ),
-  skill: anyWord('skills?|competenc(es?|y|ies)'),
-  code: anyWord('codes?|numero|num|number|no|n|id(number)?|identifiant|identification|ref|reference'),
-  description: anyWord('description|descriptif|details?'),
-  label: anyWord(
-    'titles?|titres?|libelles?|intitules?|labels?|(short ?)?names?|noms?( abrege| court)?|enonce',
-  ),
-  filler: anyWord(
-    '\\d+|s|de|du|des|d|l|la|le|of|the|liste?|required|obligatoire',
-    '(professionnelle|visee|attestee|associee|evaluee)s?',
-  ),
-};
-
-/** `text` is a title or a description that doesn't say of what. Of two columns, the surer one is read. */
-interface Meaning {
-  field: FrameworkField | 'text';
-  sureness: number;
-}
-
-/** "Bloc 2 : Vendre" or "BC01 – Bake": a block's heading, wherever it stands. */
-export function isBlockHeading(text: string): boolean {
-  return /^(block?|bc|unite?|module|domaine?|pole|ccp)( de competences)?( no?)? (\d+|[ivx]+)\b/.test(
-    wordsOf(text),
-  );
-}
-
-function meaningOf(header: string): Meaning | undefined {
-  const { has, unknown } = parseHeader(header, headerWords);
-  if (unknown) return undefined;
-  const ofBlock = has.has('block') || has.has('family');
-  const sureness = (exact: boolean): number => (exact ? 4 : 2) + (has.has('description') ? 0 : 1);
-  if (has.has('isFramework')) return { field: 'isFramework', sureness: 1 };
-  if (has.has('parent')) return { field: 'parentId', sureness: 1 };
-  if (has.has('code')) return { field: ofBlock ? 'blockCode' : 'id', sureness: 1 };
-  if (ofBlock) return { field: 'block', sureness: sureness(has.has('block')) };
-  if (has.has('skill') || has.has('ability')) return { field: 'skill', sureness: sureness(has.has('skill')) };
-  if (has.has('label') || has.has('description'))
-    return { field: 'text', sureness: has.has('label') ? 1 : 0 };
-  return undefined;
-}
+import { isBlockHeading, looseMeaningOf, meaningOf, type Meaning } from './words';
 
 function rate(cells: string[]): number {
-  if (cells.some((cell) => isBlockHeading(cell) || /mail\b|courriel/i.test(cell))) return 0;
   const fields = new Set(cells.flatMap((cell) => meaningOf(cell)?.field ?? []));
+  const listsPeople = !fields.has('skill') && cells.some((cell) => /mail\b|courriel/i.test(cell));
+  if (listsPeople || cells.some(isBlockHeading)) return 0;
   return (
     fields.size + (fields.has('block') ? 4 : 0) + (fields.has('skill') ? 5 : 0) + (fields.size > 1 ? 5 : 0)
   );
@@ -105,12 +55,16 @@ function choose(guesses: Guess[]): Partial<Record<FrameworkField, Guess>> {
 /** With no header, one column is the skills, and two are blocks and skills. */
 function chooseByPosition(guesses: Guess[]): Partial<Record<FrameworkField, Guess>> {
   const filled = guesses.filter(({ values }) => values[0]);
-  const isRoster = filled.some((guess) => mostly(guess, (value) => /\w@\w/.test(value)));
+  const isRoster = filled.some(({ values }) => values.some((value) => /^\S+@\S+$/.test(value)));
   return filled.length > 2 || isRoster ? {} : { skill: filled.at(-1), block: filled.at(-2) };
 }
 
 function map(columns: Column[]): Mapping<FrameworkField> {
   const guesses = columns.map((column): Guess => ({ ...column, ...meaningOf(column.header) }));
+  for (const guess of guesses.filter((one) => !one.field && holdsText(one))) {
+    const loose = looseMeaningOf(guess.header);
+    if (guesses.every(({ field }) => field !== loose?.field)) Object.assign(guess, loose);
+  }
   const chosen = columns.some(({ header }) => header) ? choose(guesses) : chooseByPosition(guesses);
   const withoutNumber = (guess?: Guess): string => wordsOf(guess?.header.replace(/\d/g, '') ?? '');
   const fields = guesses.map((guess) => {

@@ -17,6 +17,16 @@ function rate(cells: string[]): number {
   return new Set(meanings.map(({ field }) => field)).size + (hasAddress ? 10 : 0);
 }
 
+/** In "Name, E-mail, Tutor, E-mail", the second "E-mail" is the tutor's. */
+function seatRepeatedNames(guesses: Guess[]): void {
+  guesses.forEach((guess, index) => {
+    const seat = guesses[index - 1]?.seat ?? 'self';
+    const isRepeat =
+      guess.seat === 'self' && guesses.findIndex(({ header }) => header === guess.header) < index;
+    if (isRepeat && seat !== 'self') Object.assign(guess, meaningOf(`${seat} ${guess.header}`));
+  });
+}
+
 /** "Nom" beside "Prénom" is the last name, and a "Tutor" column of addresses holds the tutor's address. */
 function settleDoubts(guesses: Guess[]): void {
   for (const guess of [1, 0].flatMap((level) => guesses.filter(({ sureness }) => sureness === level))) {
@@ -84,6 +94,7 @@ function map(columns: Column[]): Mapping<RosterField> {
     name: columnName(column.header, index),
     ...meaningOf(column.header),
   }));
+  seatRepeatedNames(guesses);
   settleDoubts(guesses);
   const problems = [...keepOneColumnEach(guesses), ...guessFromValues(guesses)];
   return { fields: guesses.map(({ field }) => field ?? null), problems };

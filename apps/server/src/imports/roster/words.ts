@@ -16,7 +16,7 @@ const roleWords = {
   ),
   apprentice: anyWord(
     'apprentices?|learners?|students?|trainees?',
-    '(apprenti|apprenant|alternant|etudiant)e?s?|eleves?|stagiaires?',
+    '(apprenti|apprenant|alternant|etudiant)e?s?|eleves?|stagiaires?|jeunes?',
   ),
 };
 const genderEndings = 'e|s|t?rice|se';
@@ -35,6 +35,7 @@ const headerWords = {
   ),
   firstName: anyWord('(first|given|fore) ?names?|first|prenoms?'),
   lastName: anyWord('(last|family|sur) ?name|last|nom (de famille|d usage|usage|usuel)'),
+  birthName: anyWord('nom (de naissance|patronymique)|birth name'),
   anyName: anyWord('names?|noms?|libelle'),
   cohort: anyWord('cohorte?s?|promo(tion)?s?'),
   group: anyWord('class(es?)?|groupe?s?|division|intake|session|formation|program(me)?'),
@@ -43,7 +44,7 @@ const headerWords = {
   language: anyWord('lang|language|langue|locale'),
   address: anyWord('address|adresse|contact'),
   filler: anyWord(
-    `\\d+|${genderEndings}|de|du|des|d|l|la|le|of|the|value|user|utilisateur`,
+    `\\d+|${genderEndings}|de|du|des|d|l|la|le|of|the|your|votre|value|user|utilisateur`,
     'primary|principale?|work|pro|professionnel(le)?|perso|personal|personnel(le)?|accueil|host',
     'required|obligatoire|optional|facultatif',
   ),
@@ -98,9 +99,10 @@ export function meaningOf(header: string): Meaning | undefined {
     if (seat !== 'self' || has.has('address')) return undefined;
     return fact === 'group' ? means('cohort', 1) : means(fact, 2);
   }
-  const { email, name } = personFields[seat];
+  const { email, name, lastName } = personFields[seat];
   if (part) return means(personFields[seat][part], 2);
   if (has.has('anyName')) return means(name, 1);
+  if (has.has('birthName')) return means(lastName, 0);
   if (has.has('address')) return means(email, 0);
   return has.has('apprentice') || seat !== 'self' ? means(name, 0) : undefined;
 }

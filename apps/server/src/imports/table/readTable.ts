@@ -54,6 +54,14 @@ function chosenMapping<Field extends ImportField>(
   return { fields, problems: [] };
 }
 
+/** Sorting a sheet can leave its header in the middle. A detail such as "Exported by:" stands apart from the table. */
+function peopleAbove(above: Line[], headerLine: number, fields: (ImportField | null)[]): ImportProblem[] {
+  return above
+    .filter(({ number }, index) => headerLine - number === above.length - index)
+    .filter(({ cells }) => cells[fields.indexOf('email')]?.includes('@') && !cells[0]?.trim().endsWith(':'))
+    .map(({ number }) => importProblem('above_header', number, { other: headerLine }));
+}
+
 /** Finds the table in a CSV or XLSX file: its sheet, its header and what its columns hold. The admin's choices win. */
 export async function readTable<Field extends ImportField>(
   content: Buffer,
@@ -90,13 +98,8 @@ export async function readTable<Field extends ImportField>(
     notes.push(importProblem('no_header', lines[0].number));
   }
 
-  // Sorting a sheet can leave its header in the middle.
   const above = sheet.lines.filter(({ number }) => number < header.line);
-  const emailColumn = fields.findIndex((field) => field === 'email');
-  for (const { number, cells } of above) {
-    if (cells[emailColumn]?.includes('@'))
-      notes.push(importProblem('above_header', number, { other: header.line }));
-  }
+  notes.push(...peopleAbove(above, header.line, fields));
 
   const [title = '', beside] = above[0]?.cells.filter(Boolean) ?? [];
   return {

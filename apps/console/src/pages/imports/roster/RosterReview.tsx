@@ -1,6 +1,6 @@
 import { Button, Stack } from '@mantine/core';
 import type { RosterPreview } from '@tenon/domain';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
@@ -24,22 +24,25 @@ interface RosterReviewProps {
 export function RosterReview({ preview, drafts, reading, onBack, onImport }: RosterReviewProps): ReactNode {
   const { t } = useTranslation();
   const { groups, rows, cohorts } = drafts;
+  // Typing a cohort's name must not wait for the table.
+  const shownRows = useDeferredValue(rows);
   const [showErrors, setShowErrors] = useState(false);
   // The cohorts' own card asks about these two.
   const problems = preview.problems.filter(({ code }) => code !== 'unknown_cohort' && code !== 'no_cohort');
   const invited = rows.filter(({ status }) => status === 'new');
   const admins = invited.filter(({ role }) => role === 'admin').map(({ displayName }) => displayName);
-  const upToDate = rows.length === 0 && preview.rows.length > 0;
+  const toSave = rows.filter(({ status }) => status !== 'unchanged');
+  const upToDate = toSave.length === 0 && rows.length > 0;
 
   function submit(): void {
-    if (cohorts) return onImport({ rows, cohorts });
+    if (cohorts) return onImport({ rows: toSave, cohorts });
     flushSync(() => setShowErrors(true));
     document.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
   }
 
   return (
     <>
-      <PreviewFigures rows={preview.rows} problems={problems} />
+      <PreviewFigures rows={rows} problems={problems} />
       {admins.length > 0 && (
         <Notice tone="pending">
           {t('rosterImport.admins', { count: admins.length, names: admins.join(', ') })}
@@ -55,7 +58,7 @@ export function RosterReview({ preview, drafts, reading, onBack, onImport }: Ros
         </Card>
       )}
       <Problems problems={problems} hint={t('imports.problems.hint')} />
-      <RosterTable rows={preview.rows} />
+      <RosterTable rows={shownRows} />
       <ActionBar
         onBack={onBack}
         summary={
@@ -64,8 +67,8 @@ export function RosterReview({ preview, drafts, reading, onBack, onImport }: Ros
             : t('rosterImport.invitations', { count: invited.length })
         }
       >
-        <Button loading={reading} disabled={rows.length === 0} onClick={submit}>
-          {t('rosterImport.submit', { count: rows.length })}
+        <Button loading={reading} disabled={toSave.length === 0} onClick={submit}>
+          {t('rosterImport.submit', { count: toSave.length })}
         </Button>
       </ActionBar>
     </>

@@ -34,6 +34,7 @@ export const RosterTable = memo(function RosterTable({ rows }: { rows: RosterRow
       columns={[
         {
           header: t('rosterImport.person'),
+          width: '34%',
           cell: (row) => <Person name={row.displayName} detail={row.email} />,
         },
         { header: t('imports.fields.role'), cell: ({ role }) => t(`terms.role.${role}`) },

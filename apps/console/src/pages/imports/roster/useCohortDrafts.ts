@@ -7,7 +7,7 @@ import {
   type RosterPreview,
   type RosterRow,
 } from '@tenon/domain';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { zodErrors } from '../../../components/forms/zodErrors';
 import type { ImportFile } from '../useImportFile';
@@ -32,17 +32,24 @@ export interface CohortGroup {
 
 export interface CohortDrafts {
   groups: CohortGroup[];
-  /** The rows that have something to save, each with the cohort that the admin gave it. */
+  /** The preview's rows, each with the cohort that the admin gave it. */
   rows: RosterRow[];
   /** Null while a group has errors. */
   cohorts: RosterImport['cohorts'] | null;
 }
 
-function withGroups({ rows, missingCohorts }: RosterPreview): { row: RosterRow; group?: string }[] {
-  const names = new Map(missingCohorts.map(({ name }) => [foldText(name), name]));
-  return rows.map((row) =>
-    row.role === 'apprentice' && !row.cohortId ? { row, group: names.get(foldText(row.cohort)) } : { row },
-  );
+/** Puts apprentices in the cohorts to be created, given as pairs of the file's name and the admin's. */
+function inNewCohorts(rows: RosterRow[], names: [string, string][]): RosterRow[] {
+  const newNames = new Map(names.map(([inFile, typed]) => [foldText(inFile), typed]));
+  const spellings = new Set(rows.map(({ cohort }) => cohort));
+  const bySpelling = new Map([...spellings].map((spelling) => [spelling, newNames.get(foldText(spelling))]));
+  return rows.map((row) => {
+    const cohort = bySpelling.get(row.cohort);
+    if (cohort === undefined || row.role !== 'apprentice' || row.cohortId) return row;
+    return row.status === 'new'
+      ? { ...row, cohort }
+      : { ...row, cohort, status: 'changed', changes: [...row.changes, 'cohort'] };
+  });
 }
 
 /** What the admin decides for the apprentices that the file doesn't put in an existing cohort. */
@@ -53,7 +60,6 @@ export function useCohortDrafts({
 }: ImportFile<RosterPreview, RosterChoices>): CohortDrafts {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(new Map<string, Partial<CohortDraft>>());
-  const rows = useMemo(() => (read ? withGroups(read.preview) : []), [read]);
   const validate = zodErrors(cohortInputSchema, { endDate: t('cohorts.form.endBeforeStart') });
   const wouldLosePairings = read?.preview.problems.some(({ code }) => code === 'no_cohort');
 
@@ -85,17 +91,14 @@ export function useCohortDrafts({
     };
   });
 
-  const created = new Map(
-    groups.filter(({ draft }) => draft.destination === 'new').map(({ name, draft }) => [name, draft]),
-  );
+  const created = groups.filter(({ draft }) => draft.destination === 'new');
   const isValid = groups.every(({ errors }) => Object.keys(errors).length === 0);
   return {
     groups,
-    rows: rows.flatMap(({ row, group }) => {
-      const draft = group === undefined ? undefined : created.get(group);
-      if (draft) return { ...row, cohort: draft.name };
-      return row.status === 'unchanged' ? [] : row;
-    }),
-    cohorts: isValid ? [...created.values()].map((draft) => cohortInputSchema.parse(draft)) : null,
+    rows: inNewCohorts(
+      read?.preview.rows ?? [],
+      created.map(({ name, draft }) => [name, draft.name.trim()]),
+    ),
+    cohorts: isValid ? created.map(({ draft }) => cohortInputSchema.parse(draft)) : null,
   };
 }

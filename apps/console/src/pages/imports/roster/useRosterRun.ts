@@ -22,7 +22,7 @@ function asPreviewed({ rows, cohorts }: Roster, isFirst: boolean): RosterResult 
   const invited = rows.filter(({ status }) => status === 'new').length;
   const created = new Set(cohorts.map(({ name }) => name));
   const joins = ({ cohort, cohortId, status, changes }: RosterRow): boolean =>
-    cohortId ? status === 'new' || changes.includes('cohort') : created.has(cohort.trim());
+    cohortId ? status === 'new' || changes.includes('cohort') : created.has(cohort);
   return {
     invited,
     changed: rows.length - invited,
