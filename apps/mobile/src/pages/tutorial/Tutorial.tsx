@@ -3,13 +3,21 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { Carousel, Pagination, type CarouselRef } from 'react-native-reanimated-carousel';
+import {
+  Carousel,
+  Pagination,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { layout } from '../../theme/layout';
 import { topics, TutorialCard } from './TutorialCard';
+
+/** Leaves upward swipes to a card whose large text needs scrolling. */
+const sidewaysOnly = (pan: CarouselPanGesture): unknown => pan.activeOffsetX([-10, 10]);
 
 export function Tutorial({ onEnd }: { onEnd(): void }): ReactNode {
   const { t } = useTranslation();
@@ -38,8 +46,7 @@ export function Tutorial({ onEnd }: { onEnd(): void }): ReactNode {
         loop={false}
         progress={progress}
         style={layout.fill}
-        // Leaves upward swipes to a card whose large text needs scrolling.
-        onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10])}
+        onConfigurePanGesture={sidewaysOnly}
         onSnapToItem={setCurrent}
         renderItem={({ item, index }) => <TutorialCard topic={item} shown={index === current} />}
       />

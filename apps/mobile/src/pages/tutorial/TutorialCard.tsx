@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1, paddingHorizontal: sizes.gutter },
   card: { flexGrow: 1, padding: 8 },
   picture: { flexGrow: 1, minHeight: 180, borderRadius: radii.card },
-  words: { minHeight: 180, gap: 8, padding: 12 },
+  words: { minHeight: 156, gap: 8, padding: 12 },
 });
