@@ -162,6 +162,7 @@ describe('an admin', () => {
   test('corrects an address, which shuts out whoever read the wrong one', async () => {
     const mistyped = await invite(server, admin);
     const stranger = await redeem(mistyped);
+    const calendar = await httpClient(server.url, stranger.accessToken).post('/calendar-feed');
     const email = newAddress();
     expect((await edit(mistyped, { email: center.tutor.email })).error).toBe('already_exists');
     expect(await edit(mistyped, { email })).toMatchObject({ email, status: 'invited', invitation: 'queued' });
@@ -170,6 +171,7 @@ describe('an admin', () => {
     expect((await auth('login', { email, password: newPassword })).error).toBe('invalid_credentials');
     expect((await redeem({ email, code: mistyped.code })).error).toBe('invalid_credentials');
     expect(await redeem(await nextCode({ email }, 1))).toHaveProperty('accessToken');
+    expect((await httpClient(server.url).send('GET', calendar.url)).status).toBe(404);
   });
 
   test('disables someone at their next request, and enables them again', async () => {

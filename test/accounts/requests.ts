@@ -3,10 +3,17 @@ import { multipart } from '../support/http';
 /** Which kind of record a field or a path segment names, where its name does not say. */
 const synonyms = {
   from: 'referent',
-  to: 'referent',
+  to: 'colleague',
   support: 'organization',
   before: 'highlight',
   after: 'highlight',
+};
+
+/** Values that the description leaves open, and that a route would otherwise refuse before looking at any id. */
+const fixedValues = {
+  entity: 'activity',
+  payload: { action: 'save', answers: { hardest: 'Shaping' } },
+  region: 'FR',
 };
 
 function nounOf(name) {
@@ -27,6 +34,7 @@ function exampleOf(schema, name, source) {
     enum: choices,
     minimum = 0,
   } = (schema.anyOf ?? schema.oneOf)?.[0] ?? schema;
+  if (name in fixedValues) return fixedValues[name];
   if (choices) return choices[0];
   if (format === 'uuid') return source.idOf(nounOf(name));
   if (type === 'array') return [exampleOf(items, name, source)];

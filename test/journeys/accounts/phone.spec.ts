@@ -106,6 +106,8 @@ test('a forgotten password is reset, then changed, and a forced sign-out says wh
   expect((await center.apprentice.send('GET', '/me')).status).toBe(401);
 
   await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Tutorial' }).click();
+  await press(page, 'Skip');
   await page.getByRole('button', { name: 'Password and devices' }).click();
   const auth = visitor(server);
   const otherDevice = await auth('login', { email, password: newPassword });

@@ -8,6 +8,7 @@ import { store } from './store';
 const { sessionChanged } = sessionSlice.actions;
 
 function endSession(reason?: SessionEnd): void {
+  client.abandonCalls();
   holdSession(null);
   store.dispatch(sessionChanged({ status: 'signedOut', reason }));
   store.dispatch(api.util.resetApiState());

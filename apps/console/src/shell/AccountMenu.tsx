@@ -22,7 +22,7 @@ export function AccountMenu({
   const { t, i18n } = useTranslation();
   const [changingPassword, passwordDialog] = useDisclosure();
   return (
-    <Menu position="top-start" width="target">
+    <Menu position="top-start">
       <Menu.Target>
         <UnstyledButton className={classes.item} p={8}>
           <PersonAvatar name={user.displayName} />

@@ -40,7 +40,6 @@ export async function erasePerson(services: Services, write: SyncedWrite, userId
   await refuseLastAdmin(write, user);
   await updateUser(write, userId, erasedUser);
   await eraseSignInData(services, db, user);
-  await db.deleteFrom('calendarFeeds').where('userId', '=', userId).execute();
   await db.deleteFrom('reminders').where('userId', '=', userId).execute();
   await db
     .updateTable('deletionRequests')

@@ -24,7 +24,7 @@ export const fr: typeof en = {
       leave: 'Retour à la connexion',
     },
     reset: {
-      title: 'Consultez vos e-mails',
+      title: 'Votre code',
       lead: 'Saisissez le code reçu. Il est valable une heure.',
       submit: 'Continuer',
       leave: 'Retour à la connexion',

@@ -1,5 +1,5 @@
 import { Anchor, Checkbox, Text } from '@mantine/core';
-import { useSet } from '@mantine/hooks';
+import { useMediaQuery, useSet } from '@mantine/hooks';
 import type { AdminUser } from '@tenon/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +20,7 @@ export function UsersTable(): ReactNode {
   const list = useListState({ sort: 'displayName', filters: userFilters });
   const query = useUsersQuery(list.params);
   const shown = query.data?.items ?? [];
+  const wide = useMediaQuery('(min-width: 80em)', true);
   const selection = useSet<string>();
   const [edited, setEdited] = useState<AdminUser>();
 
@@ -61,11 +62,12 @@ export function UsersTable(): ReactNode {
       sort: 'role',
       cell: ({ role }) => <Text size="sm">{t(`terms.role.${role}`)}</Text>,
     },
-    { header: t('users.fields.pairedWith'), width: '22%', cell: (user) => <PairedWith user={user} /> },
+    { header: t('users.fields.pairedWith'), width: '20%', cell: (user) => <PairedWith user={user} /> },
     { header: t('users.fields.status'), cell: (user) => <Standing user={user} /> },
     {
       header: t('users.fields.lastSyncAt'),
       sort: 'lastSyncAt',
+      width: '8.5rem',
       cell: (user) => (
         <Text size="xs" c="dimmed">
           <LastSync user={user} />
@@ -80,7 +82,7 @@ export function UsersTable(): ReactNode {
         label={t('shell.nav.users')}
         list={list}
         query={query}
-        columns={columns}
+        columns={columns.filter(({ sort }) => wide || sort !== 'lastSyncAt')}
         searchLabel={t('common.people.search')}
         toolbar={<UserFilters list={list} />}
         empty={null}

@@ -14,7 +14,11 @@ export function PairedWith({ user: { role, pairedWith } }: { user: AdminUser }):
         {role === 'admin' ? '—' : t('users.unpaired')}
       </Text>
     );
-  return <Text size="xs">{count > 0 ? t('users.andOthers', { names, count }) : names}</Text>;
+  return (
+    <Text size="xs" lineClamp={3} style={{ overflowWrap: 'anywhere' }}>
+      {count > 0 ? t('users.andOthers', { names, count }) : names}
+    </Text>
+  );
 }
 
 export function LastSync({ user: { role, lastSyncAt } }: { user: AdminUser }): ReactNode {

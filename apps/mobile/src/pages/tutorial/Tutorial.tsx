@@ -44,6 +44,9 @@ export function Tutorial({ onEnd }: { onEnd(): void }): ReactNode {
         ref={carousel}
         data={topics}
         loop={false}
+        // By default only a flick turns the card, and a slow drag springs back however far it went.
+        snapMode="nearest"
+        snapMomentum={0.12}
         progress={progress}
         style={layout.fill}
         onConfigurePanGesture={sidewaysOnly}
