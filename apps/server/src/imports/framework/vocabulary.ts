@@ -49,7 +49,7 @@ function choose(guesses: Guess[]): Partial<Record<FrameworkField, Guess>> {
   if (block && !skill && unnamed && !another && variety(block) < variety(unnamed)) {
     skill = unnamed;
   }
-  return { block, blockCode, skill };
+  return { block, blockCode, skill, id: (block ?? blockCode) ? undefined : id };
 }
 
 /** With no header, one column is the skills, and two are blocks and skills. */
