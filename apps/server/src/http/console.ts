@@ -12,7 +12,6 @@ export async function serveConsole(api: Api): Promise<void> {
   await api.register(staticFiles, {
     root: path.join(consolePackage, '..', 'dist'),
     serve: false,
-    suppressWarning: true,
   });
   api.get('/', page, (_request, reply) => reply.redirect('/console/'));
   api.get('/console', page, (_request, reply) => reply.redirect('/console/'));
