@@ -64,6 +64,36 @@ test('acceptance 12: a deletion request is pending in the console, which rejects
   await expect(field(phone, 'E-mail')).toBeVisible();
 });
 
+test('Profile serves an apprentice with no training, then one with a second', async ({
+  center,
+  openPhone,
+}) => {
+  const { admin, addPerson, enroll } = center;
+  const newcomer = await addPerson('apprentice', 'Hugo Petit');
+  const phone = await openPhone(newcomer);
+  await openTab(phone, 'Profile');
+  await expect(shown(phone, 'Apprentice · Riverside Training Center')).toBeVisible();
+  await expect(row(phone, 'My tutor and referent')).toBeHidden();
+
+  const past = await admin.post('/admin/cohorts', {
+    name: 'Pastry',
+    startDate: '2023-09-01',
+    endDate: '2024-08-31',
+  });
+  await enroll(newcomer, { cohortId: past.id });
+  await enroll(newcomer, { tutorIds: [] });
+  await expect(shown(phone, 'Apprentice · Bakery, first year')).toBeVisible();
+  await expect(row(phone, 'Apprenticeship record')).toContainText('Pastry');
+  await row(phone, 'My tutor and referent').click();
+  await expect(shown(phone, 'No tutor yet')).toBeVisible();
+  await button(phone, 'Close').click();
+
+  await row(phone, 'Switch training').click();
+  await choice(phone, 'Pastry').click();
+  await openTab(phone, 'Skills');
+  await expect(shown(phone, 'No skills yet')).toBeVisible();
+});
+
 test('offline, Support says so, and a change of language waits to reach the account', async ({
   center,
   openPhone,

@@ -68,7 +68,7 @@ for (const language of tourLanguages) {
 
   test(`tour: skills, messages and profile (${language})`, async ({ center, openPhone }) => {
     const { common, shell, skills, messages, profile, support, record, deletion } = wordsOf(catalogues);
-    const phone = await openPhone(center.apprentice, { locale });
+    let phone = await openPhone(center.apprentice, { locale });
     const press = (name) => button(phone, name).click();
     async function check(name, text) {
       await expect(shown(phone, text).last()).toBeVisible();
@@ -134,6 +134,16 @@ for (const language of tourLanguages) {
     await openTab(phone, shell.tabs.Skills);
     await row(phone, 'Weigh and mix').click();
     await check('skills-closed', skills.readOnly);
+
+    const { id } = await center.apprentice.post('/deletion-requests');
+    await center.admin.post(`/admin/deletion-requests/${id}/execute`);
+    phone = await openPhone(center.tutor, { locale });
+    await row(phone, common.deletedUser).click();
+    await row(phone, shell.messages).click();
+    await check('messages-erased', `${common.deletedUser} · ${common.roles.apprentice}`);
+    await press(common.back);
+    await openTab(phone, shell.tabs.Profile);
+    await check('profile-tutor', profile.team);
   });
 
   test(`tour: deletion requests (${language})`, async ({ center, openConsole }) => {

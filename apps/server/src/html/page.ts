@@ -19,7 +19,7 @@ const styles: Markup = {
     :focus-visible { outline: 2px solid ${colors.accentBright}; outline-offset: 2px }
     details { font-size: 15px }
     details + details { border-top: 1px solid ${colors.hairline} }
-    details p { margin: 0 0 14px }
+    details p { margin: 0; padding-bottom: 14px }
     summary { display: flex; align-items: center; gap: 16px; padding: 14px 0; font-weight: 600; cursor: pointer }
     summary::-webkit-details-marker { display: none }
     summary::after { content: ''; margin: 0 4px 0 auto; padding: 3px; rotate: 45deg;

@@ -21,7 +21,7 @@ const en = {
     },
     {
       question: 'I have forgotten my password.',
-      answer: 'On the sign-in screen, ask for a new password. You will receive a code by e-mail.',
+      answer: 'On the sign-in screen, tap “Forgot your password?”. You will receive a code by e-mail.',
     },
     {
       question: 'Who reads my answers?',
@@ -75,7 +75,8 @@ const fr: typeof en = {
     },
     {
       question: 'J’ai oublié mon mot de passe.',
-      answer: 'Sur l’écran de connexion, demandez un nouveau mot de passe. Vous recevrez un code par e-mail.',
+      answer:
+        'Sur l’écran de connexion, touchez «\u00a0Mot de passe oublié\u00a0?\u00a0». Vous recevrez un code par e-mail.',
     },
     {
       question: 'Qui lit mes réponses\u00a0?',

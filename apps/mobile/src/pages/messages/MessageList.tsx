@@ -3,7 +3,7 @@ import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import Messages2 from 'iconsax-react-nativejs/dist/esm/Messages2';
 import { useMemo, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -35,9 +35,9 @@ export function MessageList({ booklet, ref, onShowLatest }: Props): ReactNode {
   if (lines.length === 0) {
     const hint = isReadOnly(booklet) ? undefined : t('messages.none.hint');
     return (
-      <View style={styles.empty}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
         <EmptyState icon={Messages2} title={t('messages.none.title')} hint={hint} />
-      </View>
+      </ScrollView>
     );
   }
   return (
@@ -79,7 +79,7 @@ export function MessageList({ booklet, ref, onShowLatest }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  empty: { flex: 1, overflow: 'hidden' },
+  empty: { flexGrow: 1, paddingHorizontal: sizes.gutter },
   content: { paddingHorizontal: sizes.tabInset, paddingVertical: 12 },
   latest: { position: 'absolute', right: sizes.gutter, bottom: 12 },
 });

@@ -60,7 +60,7 @@ function SkillList({ booklet }: { booklet: Booklet }): ReactNode {
         contentContainerStyle={[scrollProps.contentContainerStyle, { gap: 0 }]}
         data={lines}
         renderItem={renderLine}
-        initialNumToRender={8}
+        initialNumToRender={6}
         maxToRenderPerBatch={4}
         windowSize={7}
         ListHeaderComponent={

@@ -19,7 +19,7 @@ export function SupportScreen(): ReactNode {
   const organization = useAppSelector(({ cache }) => cache.organization);
   const offline = useAppSelector(({ syncStatus }) => syncStatus.offline);
   const [page, setPage] = useState<'awaited' | 'shown' | 'failed'>('awaited');
-  const reachable = page === 'shown' || (page === 'awaited' && !offline);
+  const reachable = organization !== null && (page === 'shown' || (page === 'awaited' && !offline));
   const phone = organization?.contactPhone;
 
   function retry(): void {
@@ -28,8 +28,11 @@ export function SupportScreen(): ReactNode {
   }
 
   return (
-    <Screen scroll={false} header={<BackHeader title={t('support.title')} caption={organization?.name} />}>
-      {organization && reachable ? (
+    <Screen
+      scroll={!reachable}
+      header={<BackHeader title={t('support.title')} caption={organization?.name} />}
+    >
+      {reachable ? (
         <>
           <WebPage
             url={supportAddress(organization, language)}

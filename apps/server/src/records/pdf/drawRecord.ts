@@ -12,7 +12,7 @@ function drawFooters(sheet: Sheet, title: string, say: Wording): void {
   for (let index = 0; index < count; index++) {
     sheet.pdf.switchToPage(index);
     sheet.rule(page.bottom + 14);
-    sheet.write({ text: title, style: 'note', width: 410 }, page.bottom + 22);
+    sheet.write({ text: title, style: 'note', width: 410, maxLines: 1 }, page.bottom + 22);
     sheet.write({ text: say.page(index + 1, count), style: 'note', align: 'right' }, page.bottom + 22);
   }
 }

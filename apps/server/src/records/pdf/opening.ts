@@ -48,12 +48,14 @@ export function drawFacts(sheet: Sheet, { training, frameworkTitle }: RecordCont
   ].filter(({ text }) => text);
 
   while (facts.length > 0) {
-    const ends = facts.splice(0, 3).map(({ label, text }, index) => {
-      const column = { x: page.left + index * 170, width: 159 };
-      const top = sheet.write({ ...column, text: label, style: 'label' }, sheet.y) + 1;
-      return sheet.write({ ...column, text, style: 'strong' }, top);
+    const cells = facts.splice(0, 3).map(({ label, text }, index) => {
+      const column = { x: page.left + index * 170, width: 159, maxLines: 40 };
+      return sheet.stack({ ...column, text: label, style: 'label' }, { ...column, text, style: 'strong' });
     });
-    sheet.y = Math.max(...ends) + 12;
+    const height = Math.max(...cells.map((cell) => cell.height));
+    sheet.makeRoom(height);
+    cells.forEach((cell) => cell.draw(sheet.y));
+    sheet.y += height + 12;
   }
 }
 

@@ -9,20 +9,13 @@ import {
 } from '@tenon/domain';
 import type { RecordContents, RecordedActivity } from '../contents';
 import { drawLevel, drawTick } from './marks';
-import { page, type Sheet, type Text } from './sheet';
-import { columns, drawTable, openingHeight, type Row, type Table } from './table';
+import { page, type Piece, type Sheet, type Text } from './sheet';
+import { columns, drawTable, openingHeight, type Table } from './table';
 import type { Wording } from './wording';
 
 type Column = (typeof columns)[number];
 
-function stacked(sheet: Sheet, ...lines: Text[]): Row {
-  return {
-    height: lines.reduce((height, line) => height + sheet.heightOf(line), 0),
-    draw: (y) => lines.reduce((top, line) => sheet.write(line, top), y),
-  };
-}
-
-function sideBySide(sheet: Sheet, ticked: boolean, cells: Row[]): Row {
+function sideBySide(sheet: Sheet, ticked: boolean, cells: Piece[]): Piece {
   return {
     height: Math.max(...cells.map(({ height }) => height)),
     draw(y) {
@@ -32,12 +25,11 @@ function sideBySide(sheet: Sheet, ticked: boolean, cells: Row[]): Row {
   };
 }
 
-function ratingCell(sheet: Sheet, say: Wording, column: Column, rating?: Rating): Row {
-  if (!rating) return stacked(sheet, { ...column, text: '—', style: 'body', color: colors.secondaryText });
+function ratingCell(sheet: Sheet, say: Wording, column: Column, rating?: Rating): Piece {
+  if (!rating) return sheet.stack({ ...column, text: '—', style: 'body', color: colors.secondaryText });
   const { level, raterId, raterRole, ratedAt } = rating;
   const notes = [...(raterRole === 'apprentice' ? [] : [say.nameOf(raterId)]), say.dayOf(ratedAt)];
-  const lines = stacked(
-    sheet,
+  const lines = sheet.stack(
     { ...column, text: String(level), style: 'strong' },
     ...notes.map((text): Text => ({ ...column, text, style: 'note' })),
   );
@@ -50,15 +42,15 @@ function ratingCell(sheet: Sheet, say: Wording, column: Column, rating?: Rating)
   };
 }
 
-function skillRow(sheet: Sheet, say: Wording, { label }: Skill, latest?: LatestRatings): Row {
+function skillRow(sheet: Sheet, say: Wording, { label }: Skill, latest?: LatestRatings): Piece {
   return sideBySide(sheet, isAcquired(latest), [
-    stacked(sheet, { ...columns[0], text: label, style: 'body' }),
+    sheet.stack({ ...columns[0], text: label, style: 'body' }),
     ...bookletRoles.map((role, index) => ratingCell(sheet, say, columns[index + 1]!, latest?.[role])),
   ]);
 }
 
-function blockBanner(sheet: Sheet, title: string, share: string): Row {
-  const heading: Text = { text: title, style: 'strong', x: columns[0].x, width: 360 };
+function blockBanner(sheet: Sheet, title: string, share: string): Piece {
+  const heading: Text = { text: title, style: 'strong', x: columns[0].x, width: 360, maxLines: 7 };
   const height = sheet.heightOf(heading) + 15;
   return {
     height: height + 7,
@@ -70,10 +62,10 @@ function blockBanner(sheet: Sheet, title: string, share: string): Row {
   };
 }
 
-function activityRow(sheet: Sheet, say: Wording, activity: RecordedActivity): Row {
+function activityRow(sheet: Sheet, say: Wording, activity: RecordedActivity): Piece {
   const { title, place, validatedBy, validatedAt } = activity;
   const texts = [title, say.places[place], say.nameOf(validatedBy!), say.dayOf(validatedAt!)];
-  const cells = texts.map((text, index) => stacked(sheet, { ...columns[index], text, style: 'body' }));
+  const cells = texts.map((text, index) => sheet.stack({ ...columns[index], text, style: 'body' }));
   return sideBySide(sheet, true, cells);
 }
 

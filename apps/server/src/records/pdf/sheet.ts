@@ -4,6 +4,8 @@ import { fontFaces, fontFile, type FontFace } from '../../html/fonts';
 /** An A4 page, in points. */
 export const page = { width: 595.28, height: 841.89, left: 48, top: 52, bottom: 776, inner: 499.28 } as const;
 
+const lineGap = 1.5;
+
 const styles = {
   name: { face: '700Bold', size: 28, color: colors.text },
   figure: { face: '700Bold', size: 17, color: colors.text },
@@ -23,6 +25,13 @@ export interface Text {
   width?: number;
   color?: string;
   align?: 'center' | 'right';
+  maxLines?: number;
+}
+
+/** Something measured before it is drawn, so that a page never breaks inside it. */
+export interface Piece {
+  height: number;
+  draw(y: number): void;
 }
 
 /** A document being filled from top to bottom. `y` is where the next part goes. */
@@ -35,7 +44,8 @@ export class Sheet {
   }
 
   heightOf(text: Text): number {
-    return this.pdf.heightOfString(...this.prepare(text));
+    const [line, { height, ...options }] = this.prepare(text);
+    return Math.min(height, this.pdf.heightOfString(line, options));
   }
 
   /** Returns where the text ends. */
@@ -64,9 +74,18 @@ export class Sheet {
     this.pdf.rect(page.left, y, page.inner, 0.6).fill(colors.hairline);
   }
 
-  private prepare({ text, style, width = page.inner, align }: Text): [string, PDFKit.Mixins.TextOptions] {
+  /** Texts, one under the other. */
+  stack(...texts: Text[]): Piece {
+    return {
+      height: texts.reduce((height, text) => height + this.heightOf(text), 0),
+      draw: (y) => texts.reduce((top, text) => this.write(text, top), y),
+    };
+  }
+
+  private prepare({ text, style, width = page.inner, align, maxLines = Infinity }: Text) {
     const { face, size } = styles[style];
-    this.pdf.font(face, size);
-    return [text.normalize().replace(/[\t\n\r ]+/g, ' '), { width, align, lineGap: 1.5 }];
+    const height = maxLines * (this.pdf.font(face, size).currentLineHeight(true) + lineGap);
+    const options = { width, height, align, lineGap, ellipsis: true };
+    return [text.normalize().replace(/[\t\n\r ]+/g, ' '), options] as const;
   }
 }

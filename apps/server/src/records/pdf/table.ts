@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { page, type Sheet } from './sheet';
+import { page, type Piece, type Sheet } from './sheet';
 
 /** Skills and activities share one grid: a wide column beside room for a tick, then three narrow ones. */
 export const columns = [
@@ -12,16 +12,11 @@ export const columns = [
 const padding = 7;
 const titlesHeight = 17;
 
-export interface Row {
-  height: number;
-  draw(y: number): void;
-}
-
 export interface Table {
   /** Shown above the column titles, on every page that the table runs over. */
-  banner?: Row;
+  banner?: Piece;
   titles: string[];
-  rows: Row[];
+  rows: Piece[];
 }
 
 /** The least room in which a table may begin. */
