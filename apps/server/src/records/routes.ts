@@ -1,4 +1,5 @@
 import { idParamsSchema, issuedRecordSchema, recordRequestSchema } from '@tenon/domain';
+import { Mutex } from 'async-mutex';
 import { apprentices } from '../auth/access';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
@@ -7,6 +8,9 @@ import { drawRecord } from './pdf/drawRecord';
 import { readOwnRecord, storeRecord } from './store';
 
 export function recordRoutes(api: Api, services: Services): void {
+  // One at a time, so that memory stays level when a whole cohort asks on its last day.
+  const press = new Mutex();
+
   api.post(
     '/record',
     {
@@ -20,7 +24,8 @@ export function recordRoutes(api: Api, services: Services): void {
     async ({ caller, body }) => {
       const contents = await readRecordContents(services, caller, body?.enrollmentId);
       const language = body?.language ?? contents.people.get(caller.userId)!.language;
-      const record = await storeRecord(services, contents, await drawRecord(contents, language));
+      const pdf = await press.runExclusive(() => drawRecord(contents, language));
+      const record = await storeRecord(services, contents, pdf);
       return { ...record, url: `${services.settings.PUBLIC_URL}/record/${record.id}` };
     },
   );

@@ -2,7 +2,7 @@ import type { Skill } from '@tenon/domain';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { FieldError } from '../../components/FieldError';
@@ -11,7 +11,6 @@ import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
 import { isReadOnly } from '../../hooks/useBooklet';
 import type { Booklet } from '../../redux/booklets';
-import { layout } from '../../theme/layout';
 import { RatingFields } from './RatingFields';
 import { RatingHistory } from './RatingHistory';
 import { useRatingForm } from './useRatingForm';
@@ -35,6 +34,7 @@ export function RatingSheet({ booklet, first, listed, onClose }: Props): ReactNo
   const next = round[position];
   const block = booklet.framework?.blocks.find(({ id }) => id === skill.blockId)?.title ?? '';
   const readOnly = isReadOnly(booklet);
+  const share = { flexGrow: 1, flexBasis: 125 * useWindowDimensions().fontScale };
 
   async function saveAndClose(): Promise<void> {
     if (!(await form.save())) return;
@@ -56,11 +56,9 @@ export function RatingSheet({ booklet, first, listed, onClose }: Props): ReactNo
           label={t('skills.save')}
           variant={next ? 'soft' : 'primary'}
           onPress={saveAndClose}
-          style={layout.fill}
+          style={share}
         />
-        {next && (
-          <Button label={t('skills.saveAndNext')} onPress={() => saveAndOpen(next)} style={layout.fill} />
-        )}
+        {next && <Button label={t('skills.saveAndNext')} onPress={() => saveAndOpen(next)} style={share} />}
       </View>
     </>
   );
@@ -93,5 +91,5 @@ export function RatingSheet({ booklet, first, listed, onClose }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 8 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

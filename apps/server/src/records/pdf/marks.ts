@@ -3,14 +3,21 @@ import { skillLevels } from '@tenon/domain';
 
 type Pdf = PDFKit.PDFDocument;
 
-/** A level as four steps. The empty ones are outlines, so it reads in black and white too. */
+const topLevel = Math.max(...skillLevels);
+const stepWidth = 12;
+
+/** A level as four steps. Those not reached are thinner, so it reads in black and white too. */
 export function drawLevel(pdf: Pdf, x: number, y: number, level: number, acquired: boolean): void {
-  const ink = acquired ? tones.done.ink : colors.accentBright;
-  for (const step of skillLevels.slice(1)) {
-    pdf.roundedRect(x + (step - 1) * 12, y, 9.5, 4.5, 2.25).lineWidth(0.6);
-    if (step <= level) pdf.fillAndStroke(ink, ink);
-    else pdf.stroke(fills.other);
+  // Steps are the dashes of one line. As shapes of their own, they would be most of a long record's cost.
+  function drawSteps(from: number, to: number, thickness: number, ink: string): void {
+    if (from === to) return;
+    pdf.moveTo(x + 2.5 + from * stepWidth, y + 2.25).lineTo(x + to * stepWidth, y + 2.25);
+    pdf.lineWidth(thickness).stroke(ink);
   }
+  pdf.lineCap('round').dash(5, { space: stepWidth - 5 });
+  drawSteps(0, level, 5, acquired ? tones.done.ink : colors.accentBright);
+  drawSteps(level, topLevel, 2, fills.other);
+  pdf.undash();
 }
 
 export function drawTick(pdf: Pdf, x: number, y: number): void {
