@@ -36,6 +36,8 @@ export function importRoutes(api: Api, services: Services): void {
         consumes,
         response: { 200: rosterPreviewSchema },
       },
+      // Checking tens of thousands of rows again, all at once, would hold up other requests.
+      serializerCompiler: () => JSON.stringify,
     },
     async (request) => {
       const { content, fields } = await readUpload(request, rosterChoicesSchema, limits.importBytes);

@@ -1,24 +1,22 @@
 import { fork } from 'node:child_process';
+import { extname } from 'node:path';
 import { limits } from '@tenon/domain';
 import { Semaphore } from 'async-mutex';
-import { refuseFile, type FileFailure } from '../table/refusals';
-import { mostLines, type Sheet } from '../table/sheet';
+import { refuseFile } from '../table/refusals';
+import { mostLines } from '../table/sheet';
+import type { OpenedFile, OpenReply, OpenRequest } from './protocol';
 
-export interface OpenRequest {
-  content: Buffer;
-  encoding?: string;
-  maxBytes: number;
-  maxRows: number;
-}
+// Run from source, the openers are TypeScript. In a build, they are bundles beside the server's.
+const extension = extname(import.meta.url);
+const loader = extension === '.ts' ? ['--import', 'tsx'] : [];
 
-type OpenedFile = { text: string } | { sheets: Sheet[] };
-export type OpenReply = OpenedFile | { failure: FileFailure };
-
+const zipSignature = 'PK\x03\x04';
 const turns = new Semaphore(2);
 
 function askOpener(request: OpenRequest): Promise<OpenReply> {
-  const opener = fork(new URL('./openerProcess.js', import.meta.url), {
-    execArgv: ['--max-old-space-size=160'],
+  const name = request.content.toString('latin1', 0, 4) === zipSignature ? 'workbookOpener' : 'textOpener';
+  const opener = fork(new URL(name + extension, import.meta.url), {
+    execArgv: [...loader, '--max-old-space-size=160'],
     timeout: 20_000,
     serialization: 'advanced',
     stdio: 'ignore',

@@ -1,5 +1,6 @@
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
+import { serveOneFile, type OpenReply, type OpenRequest } from './protocol';
 
 // With every look-alike code page allowed, a short French list is now and then taken for Czech.
 const includeEncodings = [
@@ -7,11 +8,9 @@ const includeEncodings = [
   ...['windows-1252', 'mac-roman', 'windows-1251', 'cp932', 'cp949', 'gb18030'],
 ];
 
-/**
- * @param {import('./openFile').OpenRequest} request
- * @returns {Promise<import('./openFile').OpenReply>}
- */
-export async function openText({ content, encoding, maxBytes }) {
+async function openText({ content, encoding, maxBytes }: OpenRequest): Promise<OpenReply> {
   const name = encoding ?? chardet.detect(content, { includeEncodings, maxBytes }).encoding;
   return name ? { text: iconv.decode(content, name) } : { failure: 'format' };
 }
+
+serveOneFile(openText);

@@ -1,12 +1,12 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
+import { serveOneFile, type OpenReply, type OpenRequest } from './protocol';
 
 /**
  * The library gives an empty cell for a formula that failed or was never worked out.
  * As text, such a cell can be reported with its line.
- * @param {string} xml
  */
-function showFormulaErrors(xml) {
+function showFormulaErrors(xml: string): string {
   const withoutResult = /<c [^<>]*?\b(r="\w+")[^<>]*><f\b[^<>]*>[^<]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
   return xml
     .replace(withoutResult, (cell, place) =>
@@ -15,12 +15,8 @@ function showFormulaErrors(xml) {
     .replace(/(<c [^<>]*)\bt="e"/g, '$1t="str"');
 }
 
-/**
- * Repeats a cell that is merged over several rows on each of them, as the eye reads it.
- * @param {unknown[][]} rows
- * @param {string} xml
- */
-function fillMergedCells(rows, xml) {
+/** Repeats a cell that is merged over several rows on each of them, as the eye reads it. */
+function fillMergedCells(rows: unknown[][], xml: string): void {
   for (const [, letters = '', top, bottom] of xml.matchAll(/mergeCell ref="([A-Z]+)(\d+):[A-Z]+(\d+)"/g)) {
     const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0) - 1;
     const [first, ...below] = rows.slice(Number(top) - 1, Number(bottom));
@@ -28,11 +24,8 @@ function fillMergedCells(rows, xml) {
   }
 }
 
-/**
- * The XML of each sheet, in the workbook's order.
- * @param {Map<string, string>} parts
- */
-function sheetParts(parts) {
+/** The XML of each sheet, in the workbook's order. */
+function sheetParts(parts: Map<string, string>): string[] {
   const relations = parts.get('xl/_rels/workbook.xml.rels')?.split('<') ?? [];
   const sheets = parts.get('xl/workbook.xml')?.matchAll(/<(?:\w+:)?sheet [^<>]*:id="([^"]*)"/g) ?? [];
   return [...sheets].map(([, id]) => {
@@ -41,16 +34,11 @@ function sheetParts(parts) {
   });
 }
 
-/** @param {unknown} cell */
-function textOf(cell) {
+function textOf(cell: unknown): string {
   return cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '') : String(cell ?? '');
 }
 
-/**
- * @param {import('./openFile').OpenRequest} request
- * @returns {Promise<import('./openFile').OpenReply>}
- */
-export async function openWorkbook({ content, maxBytes, maxRows }) {
+async function openWorkbook({ content, maxBytes, maxRows }: OpenRequest): Promise<OpenReply> {
   let unpacked = 0;
   const files = unzipSync(content, {
     filter: ({ name, size, originalSize }) =>
@@ -75,3 +63,5 @@ export async function openWorkbook({ content, maxBytes, maxRows }) {
   const cells = sheets.flatMap(({ lines }) => lines).reduce((sum, line) => sum + line.cells.length, 0);
   return cells > maxBytes ? { failure: 'size' } : { sheets };
 }
+
+serveOneFile(openWorkbook);
