@@ -6,8 +6,8 @@ import { createDatabase, dropDatabase } from '../../dev/database';
 import { freePort } from '../../dev/ports';
 import { startInbox } from './inbox';
 
-/** The real server, on a database and an SMTP inbox of its own. Set `clock.now` to a Date to stop its time. */
-export async function startTestServer(overrides = {}) {
+/** What a server needs around it: an empty database, an SMTP inbox, and the settings that name them. */
+export async function prepareSite(overrides = {}) {
   const database = `tenon_test_${randomBytes(6).toString('hex')}`;
   const [inbox, port] = await Promise.all([startInbox(), freePort()]);
   const url = `http://127.0.0.1:${port}`;
@@ -20,6 +20,21 @@ export async function startTestServer(overrides = {}) {
     PORT: String(port),
     ...overrides,
   };
+  return {
+    url,
+    database,
+    environment,
+    inbox,
+    clear: () => Promise.all([inbox.stop(), dropDatabase(database)]),
+  };
+}
+
+/** The real server, in this process. Set `clock.now` to a Date to stop its time. */
+export async function startTestServer(overrides) {
+  return startServerOn(await prepareSite(overrides));
+}
+
+export async function startServerOn({ url, database, environment, inbox, clear }) {
   const clock = { now: undefined };
   const start = () =>
     startServer(readSettings(environment), createLog('error'), () => clock.now ?? new Date());
@@ -41,7 +56,7 @@ export async function startTestServer(overrides = {}) {
     },
     async stop() {
       await running.stop();
-      await Promise.all([inbox.stop(), dropDatabase(database)]);
+      await clear();
     },
   };
 }
