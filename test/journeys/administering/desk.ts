@@ -3,15 +3,25 @@ import * as catalogues from '../../../apps/console/src/i18n/catalogues';
 
 /** Drives the console by the keys of its catalogues, and so in either language. It acts in the topmost dialog. */
 export function deskOf(page, language = 'en') {
-  const translation = Object.fromEntries(Object.entries(catalogues).map(([name, words]) => [name, words[language]]));
+  const translation = Object.fromEntries(
+    Object.entries(catalogues).map(([name, words]) => [name, words[language]]),
+  );
   const i18n = createInstance();
-  i18n.init({ lng: language, resources: { [language]: { translation } }, interpolation: { escapeValue: false } });
+  i18n.init({
+    lng: language,
+    resources: { [language]: { translation } },
+    interpolation: { escapeValue: false },
+  });
   const { t } = i18n;
 
   const front = page.locator('main, .mantine-Modal-content').last();
   const find = (role, key, values) => front.getByRole(role, { name: t(key, values), exact: true }).first();
   const field = (key, values) => find('textbox', key, values);
-  const press = (key, values) => find('button', key, values).or(find('link', key, values)).first().click();
+  const press = (key, values) =>
+    find('button', key, values)
+      .or(find('link', key, values))
+      .first()
+      .click();
 
   return {
     t,

@@ -3,7 +3,10 @@ import { expect, test } from '../../support/browser/fixtures';
 import { simpleTemplate } from '../../support/center';
 import { deskOf } from './desk';
 
-test('a template is built with every type of question, and reordered by keyboard', async ({ center, openConsole }) => {
+test('a template is built with every type of question, and reordered by keyboard', async ({
+  center,
+  openConsole,
+}) => {
   const page = await openConsole(center.admin);
   const { t, field, fill, press, choose, says } = deskOf(page);
   await page.getByRole('link', { name: 'Templates', exact: true }).click();
@@ -15,7 +18,8 @@ test('a template is built with every type of question, and reordered by keyboard
   for (const type of questionTypes) {
     await fill('templates.question.label', `About ${type}`);
     await choose('templates.question.type', t(`templates.question.types.${type}`));
-    if (takesOptions(type)) await field('templates.question.option', { position: 1 }).pressSequentially('Yes\nNo\n');
+    if (takesOptions(type))
+      await field('templates.question.option', { position: 1 }).pressSequentially('Yes\nNo\n');
     if (type !== 'photo') await press('templates.question.add');
   }
   await page.getByRole('checkbox', { name: 'Required' }).check();
@@ -49,7 +53,10 @@ test('a template is built with every type of question, and reordered by keyboard
   });
 });
 
-test('edits outlive a wrong turn, a lost connection and another admin’s save', async ({ center, openConsole }) => {
+test('edits outlive a wrong turn, a lost connection and another admin’s save', async ({
+  center,
+  openConsole,
+}) => {
   const { admin } = center;
   const { id } = await admin.post('/admin/templates', simpleTemplate);
   const renameElsewhere = async (title) => {
@@ -68,6 +75,9 @@ test('edits outlive a wrong turn, a lost connection and another admin’s save',
 
   await title.fill('Mine');
   await page.getByRole('link', { name: 'Cohorts' }).click();
+  await press('common.unsaved.stay');
+  await page.getByRole('button', { name: admin.displayName }).click();
+  await says('shell.signOut').click();
   await press('common.unsaved.stay');
   await page.route('**/admin/**', (route) => route.abort());
   await press('common.save');
@@ -89,9 +99,17 @@ test('edits outlive a wrong turn, a lost connection and another admin’s save',
   await expect(page).toHaveURL(/cohorts$/);
 });
 
-test('a framework at the limit is searched, corrected, rearranged and exported', async ({ center, openConsole }) => {
-  const skills = Array.from({ length: limits.skillsPerFramework }, (_, index) => ({ label: `Gesture ${index + 1}` }));
-  const framework = await center.admin.post('/admin/frameworks', { title: 'Every gesture', blocks: [{ title: 'Long', skills }, { title: 'Short' }] });
+test('a framework at the limit is searched, corrected, rearranged and exported', async ({
+  center,
+  openConsole,
+}) => {
+  const skills = Array.from({ length: limits.skillsPerFramework }, (_, index) => ({
+    label: `Gesture ${index + 1}`,
+  }));
+  const framework = await center.admin.post('/admin/frameworks', {
+    title: 'Every gesture',
+    blocks: [{ title: 'Long', skills }, { title: 'Short' }],
+  });
   const page = await openConsole(center.admin);
   const { field, press, choose, says } = deskOf(page);
   const skill = (position) => field('frameworks.editor.skill', { position });

@@ -47,7 +47,9 @@ for (const language of tourLanguages) {
   });
 
   test(`tour: running a center (${language})`, async ({ server, openConsole }) => {
-    const sample = await seedSampleCenter(server.services, { emailDomain: `${randomUUID().slice(0, 6)}.example` });
+    const sample = await seedSampleCenter(server.services, {
+      emailDomain: `${randomUUID().slice(0, 6)}.example`,
+    });
     const { apprentice, referent, cohort, today } = sample;
     const admin = await signIn(server, sample.admin);
     const page = await openConsole(admin, options);
@@ -61,8 +63,14 @@ for (const language of tourLanguages) {
     await act(title, 'templates.versions.title');
     await look('template-versions', page.locator('main [aria-current]'));
     await page.getByRole('link', { name: title }).click();
-    await page.getByRole('button', { name: t('templates.question.types.single') }).first().click();
+    await page
+      .getByRole('button', { name: t('templates.question.types.single') })
+      .first()
+      .click();
     await look('template-editor', says('templates.question.addOption'));
+    await press('templates.skills.link');
+    await look('skill-picker', page.getByRole('dialog').getByRole('checkbox').first());
+    await page.keyboard.press('Escape');
 
     await says('shell.nav.frameworks').click();
     await look('frameworks', says('frameworks.blocks'));
@@ -75,6 +83,9 @@ for (const language of tourLanguages) {
     await press('cohorts.tabs.activities');
     await look('activities', says('distributions.progress'));
     await act(title, 'distributions.move.action');
+    await fill('distributions.dueDate', '31/02/2027');
+    await press('common.save');
+    await expect(says('validation.required')).toBeVisible();
     await fill('distributions.dueDate', today);
     await press('common.save');
     await act(title, 'distributions.withdraw.action');
@@ -88,7 +99,7 @@ for (const language of tourLanguages) {
     await says('distributions.form.every.months', { count: 2 }).click();
     await look('distribute', says('distributions.form.nthDate', { position: 2 }));
     await press('common.cancel');
-    await press('common.unsaved.discard');
+    await says('common.unsaved.discard').click();
 
     await press('cohorts.tabs.apprentices');
     await look('apprentices', says('enrollments.seats.tutor'));
@@ -97,13 +108,18 @@ for (const language of tourLanguages) {
     await act(apprentice.displayName, 'enrollments.pairing.action');
     await look('pairing', says('enrollments.pairing.effect'));
     await page.keyboard.press('Escape');
+    await expect(firstRow.getByRole('button')).toBeFocused();
     await act(apprentice.displayName, 'enrollments.earlyEnd.action');
     await look('early-end', says('enrollments.earlyEnd.effect'));
     await press('common.save');
     await expect(says('enrollments.earlyEnd.done')).toBeVisible();
 
     const successor = 'Marie-Charlotte de La Tour d’Auvergne-Lauraguais';
-    await admin.post('/admin/users', { displayName: successor, email: `${randomUUID()}@example.org`, role: 'referent' });
+    await admin.post('/admin/users', {
+      displayName: successor,
+      email: `${randomUUID()}@example.org`,
+      role: 'referent',
+    });
     await press('enrollments.handover.action');
     await choose('enrollments.handover.from', referent.displayName);
     await choose('enrollments.handover.to', successor);

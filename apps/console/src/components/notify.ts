@@ -1,8 +1,10 @@
 import { notifications } from '@mantine/notifications';
 import { describeFailure, type FailureWords } from '../api/failures';
 
+/** It replaces earlier messages, and lets clicks through to what it covers. */
 export function notifyDone(message: string): void {
-  notifications.show({ message, color: 'done', role: 'status' });
+  notifications.clean();
+  notifications.show({ message, color: 'done', role: 'status', withCloseButton: false });
 }
 
 export function notifyFailure(error: unknown, words?: FailureWords): void {

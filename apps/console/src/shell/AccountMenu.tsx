@@ -4,6 +4,7 @@ import { languages, type User } from '@tenon/domain';
 import { Devices, Lock, LogoutCurve, TickCircle } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { mayLeave } from '../components/forms/UnsavedGuard';
 import { notifyFailure } from '../components/notify';
 import { PersonAvatar } from '../components/Person';
 import { chooseLanguage } from '../i18n/setup';
@@ -11,6 +12,10 @@ import { ChangePasswordDialog } from '../pages/auth/ChangePasswordDialog';
 import { signOutOtherDevices } from '../pages/auth/signOutOtherDevices';
 import { signOut } from '../redux/signIn';
 import classes from './Shell.module.css';
+
+async function leave(): Promise<void> {
+  if (await mayLeave()) await signOut().catch(notifyFailure);
+}
 
 export function AccountMenu({
   user,
@@ -56,10 +61,7 @@ export function AccountMenu({
         <Menu.Item leftSection={<Devices size={18} aria-hidden />} onClick={signOutOtherDevices}>
           {t('signIn.security.signOutOthers')}
         </Menu.Item>
-        <Menu.Item
-          leftSection={<LogoutCurve size={18} aria-hidden />}
-          onClick={() => signOut().catch(notifyFailure)}
-        >
+        <Menu.Item leftSection={<LogoutCurve size={18} aria-hidden />} onClick={leave}>
           {t('shell.signOut')}
         </Menu.Item>
       </Menu.Dropdown>

@@ -1,5 +1,5 @@
 import { Box, Stack } from '@mantine/core';
-import { Award, Calendar, Chart, DocumentText, People, Setting2, Trash } from 'iconsax-reactjs';
+import { Award, Calendar, ChartSquare, DocumentText, People, Setting2, Trash } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation } from 'react-router';
@@ -8,7 +8,7 @@ import { PendingDeletions } from '../pages/deletion/PendingDeletions';
 import classes from './Shell.module.css';
 
 const sections = [
-  { name: 'monitoring', path: '', icon: Chart },
+  { name: 'monitoring', path: '', icon: ChartSquare },
   { name: 'cohorts', path: 'cohorts', icon: Calendar },
   { name: 'templates', path: 'templates', icon: DocumentText },
   { name: 'frameworks', path: 'frameworks', icon: Award },

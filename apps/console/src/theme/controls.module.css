@@ -19,6 +19,8 @@
 
   &[data-error] {
     --input-bd: var(--tenon-late-ink);
+    --input-color: var(--tenon-text);
+    --input-placeholder-color: var(--tenon-secondary-text);
   }
 }
 
@@ -80,4 +82,28 @@
   &[data-weekend]:not([data-selected], [data-disabled]) {
     color: var(--tenon-secondary-text);
   }
+}
+
+.pill {
+  background: var(--tenon-card);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+}
+
+.notifications {
+  pointer-events: none;
+}
+
+.notification {
+  border: 1px solid var(--notification-color);
+  background: var(--tenon-done-ground);
+
+  &[role='alert'] {
+    background: var(--tenon-late-ground);
+    pointer-events: auto;
+  }
+}
+
+.notificationText {
+  font-weight: 500;
 }

@@ -80,6 +80,9 @@ export const theme: MantineThemeOverride = createTheme({
       defaultProps: { ...dialog, centered: true, radius: radii.sheet },
       classNames: { title: classes.dialogTitle },
     },
+    Notification: { classNames: { root: classes.notification, description: classes.notificationText } },
+    Notifications: { classNames: { root: classes.notifications } },
+    Pill: { classNames: { root: classes.pill } },
     Progress: { defaultProps: { color: colors.accentBright, radius: 'xl' } },
     SegmentedControl: {
       defaultProps: { withItemsBorders: false },

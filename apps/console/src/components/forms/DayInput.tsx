@@ -3,22 +3,35 @@ import type { Day } from '@tenon/domain';
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
 import { Calendar } from 'iconsax-reactjs';
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode, SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 dayjs.extend(customParseFormat);
 
 const shownFormat = 'D MMM YYYY';
-const typedFormats = [shownFormat, 'D MMMM YYYY', 'DD/MM/YYYY', 'D/M/YYYY', 'D/MM/YYYY', 'YYYY-MM-DD'];
+const typedFormats = [shownFormat, 'D MMMM YYYY', 'D/M/YYYY', 'D/M/YY', 'D.M.YYYY', 'YYYY-M-D'];
 
 function parseDay(text: string, language: string): Day | null {
-  const parsed = dayjs(text.trim(), typedFormats, language, true);
+  const unpadded = text.trim().replace(/\b0/g, '');
+  const parsed = dayjs(unpadded, typedFormats, language, true);
   return parsed.isValid() ? parsed.format('YYYY-MM-DD') : null;
 }
 
 /** A day, typed (day first) or picked. Its value is a `Day`, or null when it is empty. */
 export function DayInput({ value, ...props }: DateInputProps): ReactNode {
   const { t, i18n } = useTranslation();
+
+  // Mantine would go back to the previous day in silence, and the form would save that.
+  function dropUnreadable({ currentTarget }: SyntheticEvent<HTMLInputElement>): void {
+    if (value && !parseDay(currentTarget.value, i18n.language)) props.onChange?.(null);
+  }
+
+  function onKeyDown(event: KeyboardEvent<HTMLInputElement>): void {
+    if (event.key === 'Enter') dropUnreadable(event);
+    // Escape closes the calendar before the dialog that holds it.
+    if (event.key === 'Escape' && document.querySelector('[data-dates-dropdown]')) event.stopPropagation();
+  }
+
   return (
     <DateInput
       value={value || null}
@@ -31,6 +44,8 @@ export function DayInput({ value, ...props }: DateInputProps): ReactNode {
       popoverProps={{ shadow: 'md' }}
       hideOutsideDates
       highlightToday
+      onBlurCapture={dropUnreadable}
+      onKeyDown={onKeyDown}
       {...props}
     />
   );

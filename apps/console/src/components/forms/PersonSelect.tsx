@@ -5,7 +5,7 @@ import {
   type MultiSelectProps,
   type SelectProps,
 } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
+import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
 import type { Page, Role, User } from '@tenon/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,9 +25,10 @@ interface PeopleProps {
   role: Role;
   /** The people already chosen, whom the search may not bring. */
   known?: Pick<User, 'id' | 'displayName'>[];
+  withDisabledAccounts?: boolean;
 }
 
-function usePeopleSearch({ role, known = [] }: PeopleProps, chosenIds: string[]) {
+function usePeopleSearch({ role, known = [], withDisabledAccounts }: PeopleProps, chosenIds: string[]) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [picked, setPicked] = useState<User[]>([]);
@@ -39,7 +40,9 @@ function usePeopleSearch({ role, known = [] }: PeopleProps, chosenIds: string[])
   );
   const { data, error, isFetching } = usePeopleMatchingQuery({ role, search });
   const found = new Map(
-    data?.items.filter(({ status }) => status !== 'disabled').map((user) => [user.id, user]),
+    data?.items
+      .filter(({ status }) => withDisabledAccounts || status !== 'disabled')
+      .map((user) => [user.id, user]),
   );
   const names = new Map([...chosen, ...found.values()].map(({ id, displayName }) => [id, displayName]));
 
@@ -61,8 +64,18 @@ function usePeopleSearch({ role, known = [] }: PeopleProps, chosenIds: string[])
 }
 
 /** Chooses one person of a role, searched on the server. Its value is their id. */
-export function PersonSelect({ role, known, ...props }: PeopleProps & Omit<SelectProps, 'role'>): ReactNode {
-  return <Select {...usePeopleSearch({ role, known }, props.value ? [props.value] : [])} {...props} />;
+export function PersonSelect({
+  role,
+  known,
+  withDisabledAccounts,
+  ...props
+}: PeopleProps & Omit<SelectProps, 'role'>): ReactNode {
+  return (
+    <Select
+      {...usePeopleSearch({ role, known, withDisabledAccounts }, props.value ? [props.value] : [])}
+      {...props}
+    />
+  );
 }
 
 /** The same for several people. */
@@ -70,8 +83,22 @@ export function PeopleSelect({
   role,
   known,
   ...props
-}: PeopleProps & Omit<MultiSelectProps, 'role'>): ReactNode {
+}: Pick<PeopleProps, 'role' | 'known'> & Omit<MultiSelectProps, 'role'>): ReactNode {
+  const search = usePeopleSearch({ role, known }, props.value ?? []);
+  // One person is the usual case, so the list closes after each.
+  const [opened, dropdown] = useDisclosure();
   return (
-    <MultiSelect hidePickedOptions {...usePeopleSearch({ role, known }, props.value ?? [])} {...props} />
+    <MultiSelect
+      {...search}
+      hidePickedOptions
+      dropdownOpened={opened}
+      onDropdownOpen={dropdown.open}
+      onDropdownClose={dropdown.close}
+      onOptionSubmit={(id) => {
+        search.onOptionSubmit(id);
+        dropdown.close();
+      }}
+      {...props}
+    />
   );
 }

@@ -3,6 +3,13 @@ import { useEffect, type ReactNode } from 'react';
 import { useBlocker } from 'react-router';
 import { confirmDiscard } from '../confirm';
 
+let guardsMounted = 0;
+
+/** For the ways of leaving that the router does not see, such as signing out. */
+export async function mayLeave(): Promise<boolean> {
+  return guardsMounted === 0 || confirmDiscard();
+}
+
 /** While this is mounted, leaving the page asks first. */
 export function UnsavedGuard(): ReactNode {
   const blocker = useBlocker(
@@ -13,5 +20,9 @@ export function UnsavedGuard(): ReactNode {
     if (blocker.state !== 'blocked') return;
     void confirmDiscard().then((discard) => (discard ? blocker.proceed() : blocker.reset()));
   }, [blocker]);
+  useEffect(() => {
+    guardsMounted += 1;
+    return () => void (guardsMounted -= 1);
+  }, []);
   return null;
 }

@@ -1,4 +1,5 @@
 import { useForm, type UseFormReturnType } from '@mantine/form';
+import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent, useState, type FormEvent } from 'react';
 import { flushSync } from 'react-dom';
 import type { z } from 'zod';
@@ -46,17 +47,19 @@ export function useEditor<Values extends object, Input, Saved>(
   const form: UseFormReturnType<Values> = useForm<Values>({
     initialValues: values,
     validate,
-    // A change can mend another field than its own: a list, or the end date that follows a start date.
+    // An error stays until it is mended, which another field can do: a start date mends the end date.
+    clearInputErrorOnChange: false,
     onValuesChange(changed) {
-      const shown = Object.keys(form.errors);
-      const remaining = shown.length > 0 ? validate(changed) : {};
-      for (const path of shown) if (!remaining[path]) form.clearFieldError(path);
+      if (Object.keys(form.errors).length === 0) return;
+      const remaining = Object.entries(validate(changed)).filter(([path]) => path in form.errors);
+      form.setErrors(Object.fromEntries(remaining));
     },
   });
   const [baseRev, setBaseRev] = useState(rev);
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
-  const dirty = JSON.stringify(form.values) !== JSON.stringify(form.getInitialValues());
+  // Mantine's own answer goes by the fields last edited, and can miss a change to a list.
+  const dirty = !isEqual(form.values, form.getInitialValues());
 
   const followRecord = useEffectEvent(() => {
     // Just after a save, the record on screen is older than the form.

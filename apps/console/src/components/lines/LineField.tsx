@@ -3,13 +3,13 @@ import { ArrowSwapHorizontal, Trash } from 'iconsax-reactjs';
 import { memo, type ClipboardEvent, type KeyboardEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../IconButton';
-import { splitPasted } from './lines';
+import { SortableItem } from '../sortable/SortableList';
+import { lineFieldId, splitPasted, type Line } from './lines';
 
 interface LineFieldProps {
-  id: string;
+  line: Line;
   index: number;
   name: string;
-  text: string;
   error: ReactNode;
   onWrite(index: number, text: string): void;
   onInsertAfter(index: number, texts: string[]): void;
@@ -18,7 +18,7 @@ interface LineFieldProps {
 }
 
 export const LineField = memo(function LineField(props: LineFieldProps): ReactNode {
-  const { id, index, name, text, error, onWrite, onInsertAfter, onRemove, onSendAway } = props;
+  const { line, index, name, error, onWrite, onInsertAfter, onRemove, onSendAway } = props;
   const { t } = useTranslation();
 
   function addOnEnter(event: KeyboardEvent): void {
@@ -35,21 +35,28 @@ export const LineField = memo(function LineField(props: LineFieldProps): ReactNo
   }
 
   return (
-    <>
+    <SortableItem id={line.key} name={name}>
       <Textarea
-        id={id}
+        id={lineFieldId(line)}
         aria-label={name}
         placeholder={name}
         autosize
         flex={1}
-        value={text}
+        value={line.label}
         error={error}
         onChange={({ target }) => onWrite(index, target.value)}
         onKeyDown={addOnEnter}
         onPaste={spreadList}
       />
-      {onSendAway && <IconButton icon={ArrowSwapHorizontal} label={t('common.move', { name })} mt={4} onClick={() => onSendAway(index)} />}
+      {onSendAway && (
+        <IconButton
+          icon={ArrowSwapHorizontal}
+          label={t('common.move', { name })}
+          mt={4}
+          onClick={() => onSendAway(index)}
+        />
+      )}
       <IconButton icon={Trash} label={t('common.remove', { name })} mt={4} onClick={() => onRemove(index)} />
-    </>
+    </SortableItem>
   );
 });

@@ -4,7 +4,7 @@ import { useCallbackRef } from '@mantine/hooks';
 import { Add } from 'iconsax-reactjs';
 import { useEffect, useState, type ReactNode } from 'react';
 import { PageButtons } from '../PageButtons';
-import { SortableItem, SortableList } from '../sortable/SortableList';
+import { SortableList } from '../sortable/SortableList';
 import { LineField } from './LineField';
 import { lineFieldId, newLine, type Line } from './lines';
 
@@ -46,35 +46,42 @@ export function LineList(props: LineListProps): ReactNode {
     const start = index + 1 - replaced;
     changeAndFocus(lines.toSpliced(start, replaced, ...labels.map(newLine)), start + labels.length - 1);
   });
-  const write = useCallbackRef((index: number, text: string) => onChange(lines.with(index, { ...lines[index]!, label: text })));
-  const remove = useCallbackRef((index: number) => changeAndFocus(lines.toSpliced(index, 1), Math.min(index, lines.length - 2)));
+  const write = useCallbackRef((index: number, text: string) =>
+    onChange(lines.with(index, { ...lines[index]!, label: text })),
+  );
+  const remove = useCallbackRef((index: number) =>
+    changeAndFocus(lines.toSpliced(index, 1), Math.min(index, lines.length - 2)),
+  );
   const sendAway = useCallbackRef(props.onSendAway);
 
   return (
     <Stack gap="xs">
-      <SortableList label={label} ids={lines.map(({ key }) => key)} onMove={({ from, to }) => onChange(arrayMove(lines, from, to))}>
-        {lines.slice(first, first + pageSize).map((line, offset) => {
-          const index = first + offset;
-          const name = nameOf(index + 1);
-          return (
-            <SortableItem key={line.key} id={line.key} name={name}>
-              <LineField
-                id={lineFieldId(line)}
-                index={index}
-                name={name}
-                text={line.label}
-                error={errorOf(index)}
-                onWrite={write}
-                onInsertAfter={insertAfter}
-                onRemove={remove}
-                onSendAway={props.onSendAway && sendAway}
-              />
-            </SortableItem>
-          );
-        })}
+      <SortableList
+        label={label}
+        ids={lines.map(({ key }) => key)}
+        onMove={({ from, to }) => onChange(arrayMove(lines, from, to))}
+      >
+        {lines.slice(first, first + pageSize).map((line, offset) => (
+          <LineField
+            key={line.key}
+            line={line}
+            index={first + offset}
+            name={nameOf(first + offset + 1)}
+            error={errorOf(first + offset)}
+            onWrite={write}
+            onInsertAfter={insertAfter}
+            onRemove={remove}
+            onSendAway={props.onSendAway && sendAway}
+          />
+        ))}
       </SortableList>
       <Group justify="space-between" pl={lines.length > 0 ? 32 : 0}>
-        <Button variant="light" size="xs" leftSection={<Add size={18} aria-hidden />} onClick={() => insertAfter(lines.length - 1, [''])}>
+        <Button
+          variant="light"
+          size="xs"
+          leftSection={<Add size={18} aria-hidden />}
+          onClick={() => insertAfter(lines.length - 1, [''])}
+        >
           {addLabel}
         </Button>
         <PageButtons total={pageOf(lines.length - 1)} value={page} onChange={setPage} />

@@ -8,9 +8,14 @@ import {
   type Announcements,
   type UniqueIdentifier,
 } from '@dnd-kit/core';
-import { SortableContext, sortableKeyboardCoordinates, useSortable, verticalListSortingStrategy } from '@dnd-kit/sortable';
+import {
+  SortableContext,
+  sortableKeyboardCoordinates,
+  useSortable,
+  verticalListSortingStrategy,
+} from '@dnd-kit/sortable';
 import { HamburgerMenu } from 'iconsax-reactjs';
-import type { ComponentProps, ReactNode } from 'react';
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import classes from './sortable.module.css';
 
@@ -27,10 +32,14 @@ const keyboard = { coordinateGetter: sortableKeyboardCoordinates, scrollBehavior
 export function SortableList({ label, ids, onMove, children }: SortableListProps): ReactNode {
   const { t } = useTranslation();
   const sensors = useSensors(useSensor(PointerSensor), useSensor(KeyboardSensor, keyboard));
+  // A new array, even of the same ids, would redraw every item.
+  const order = JSON.stringify(ids);
+  const items = useMemo(() => JSON.parse(order) as string[], [order]);
   const indexOf = ({ id }: { id: UniqueIdentifier }) => ids.indexOf(String(id));
   const announcements: Announcements = {
     onDragStart: () => t('common.sortable.pickedUp'),
-    onDragOver: ({ active, over }) => t('common.sortable.over', { position: indexOf(over ?? active) + 1, total: ids.length }),
+    onDragOver: ({ active, over }) =>
+      t('common.sortable.over', { position: indexOf(over ?? active) + 1, total: ids.length }),
     onDragEnd: ({ active, over }) => t('common.sortable.dropped', { position: indexOf(over ?? active) + 1 }),
     onDragCancel: () => t('common.sortable.cancelled'),
   };
@@ -42,7 +51,7 @@ export function SortableList({ label, ids, onMove, children }: SortableListProps
       accessibility={{ announcements, screenReaderInstructions: { draggable: t('common.sortable.how') } }}
       onDragEnd={({ active, over }) => over && onMove({ from: indexOf(active), to: indexOf(over) })}
     >
-      <SortableContext items={ids} strategy={verticalListSortingStrategy}>
+      <SortableContext items={items} strategy={verticalListSortingStrategy}>
         <ol aria-label={label} className={classes.list}>
           {children}
         </ol>

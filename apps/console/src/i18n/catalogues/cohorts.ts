@@ -11,13 +11,21 @@ export const cohorts = defineCatalogue({
     noFramework: 'No framework',
     filters: { open: 'Open', closed: 'Closed' },
     phase: { upcoming: 'Upcoming', running: 'Running', ended: 'Ended', closed: 'Closed' },
-    empty: { title: 'No cohorts yet', hint: 'Create one for each class or intake, then add its apprentices and activities.' },
-    tabs: { calendar: 'Calendar', activities: 'Activities', apprentices: 'Apprentices', settings: 'Settings' },
+    empty: {
+      title: 'No cohorts yet',
+      hint: 'Create one for each class or intake, then add its apprentices and activities.',
+    },
+    tabs: {
+      calendar: 'Calendar',
+      activities: 'Activities',
+      apprentices: 'Apprentices',
+      settings: 'Settings',
+    },
     closedNotice: 'This cohort is closed, so it is read-only. You can reopen it in its settings.',
     form: {
       title: 'Name, dates and framework',
       name: 'Name',
-      nameExample: 'Bakery, first year',
+      nameExample: 'For example: Bakery, first year',
       startDate: 'Start date',
       endDate: 'End date',
       endBeforeStart: 'The end cannot come before the start.',
@@ -28,21 +36,24 @@ export const cohorts = defineCatalogue({
       title: 'End of the training',
       action: 'Close cohort',
       question: 'Close {{name}}?',
-      effect: 'Its booklets become read-only, and each apprentice can download their apprenticeship record. Changes still waiting on a phone are accepted. You can reopen it at any time.',
+      effect:
+        'Its booklets become read-only, and each apprentice can download their apprenticeship record. Changes still waiting on a phone are accepted. You can reopen it at any time.',
       done: 'Cohort closed',
     },
     reopen: {
       title: 'This cohort is closed',
       action: 'Reopen cohort',
       question: 'Reopen {{name}}?',
-      effect: 'Once it is reopened, its booklets can be filled in again, and apprenticeship records are available only after the end date.',
+      effect:
+        'Once it is reopened, its booklets can be filled in again, and apprenticeship records are available only after the end date.',
       done: 'Cohort reopened',
     },
     delete: {
       title: 'Created by mistake?',
       action: 'Delete cohort',
       question: 'Delete {{name}}?',
-      effect: 'This cohort has no apprentices. Deleting it also removes its calendar and its planned activities, and cannot be undone.',
+      effect:
+        'This cohort has no apprentices. Deleting it also removes its calendar and its planned activities, and cannot be undone.',
       done: 'Cohort deleted',
     },
   },
@@ -56,38 +67,51 @@ export const cohorts = defineCatalogue({
     noFramework: 'Aucun référentiel',
     filters: { open: 'Ouvertes', closed: 'Clôturées' },
     phase: { upcoming: 'À venir', running: 'En cours', ended: 'Terminée', closed: 'Clôturée' },
-    empty: { title: 'Aucune promotion pour l’instant', hint: 'Créez-en une par classe ou par rentrée, puis ajoutez ses apprentis et ses activités.' },
-    tabs: { calendar: 'Calendrier', activities: 'Activités', apprentices: 'Apprentis', settings: 'Paramètres' },
-    closedNotice: 'Cette promotion est clôturée, donc en lecture seule. Vous pouvez la rouvrir dans ses paramètres.',
+    empty: {
+      title: 'Aucune promotion pour l’instant',
+      hint: 'Créez-en une par classe ou par rentrée, puis ajoutez ses apprentis et ses activités.',
+    },
+    tabs: {
+      calendar: 'Calendrier',
+      activities: 'Activités',
+      apprentices: 'Apprentis',
+      settings: 'Paramètres',
+    },
+    closedNotice:
+      'Cette promotion est clôturée, donc en lecture seule. Vous pouvez la rouvrir dans ses paramètres.',
     form: {
       title: 'Nom, dates et référentiel',
       name: 'Nom',
-      nameExample: 'CAP Boulanger, 1re année',
+      nameExample: 'Par exemple : CAP Boulanger, 1re année',
       startDate: 'Date de début',
       endDate: 'Date de fin',
       endBeforeStart: 'La fin ne peut pas précéder le début.',
-      frameworkHint: 'La progression ne compte que ce référentiel. Les évaluations sont conservées si vous en changez.',
+      frameworkHint:
+        'La progression ne compte que ce référentiel. Les évaluations sont conservées si vous en changez.',
       create: 'Créer la promotion',
     },
     close: {
       title: 'Fin de la formation',
       action: 'Clôturer la promotion',
       question: 'Clôturer {{name}} ?',
-      effect: 'Ses livrets passent en lecture seule et chaque apprenti peut télécharger son attestation. Les modifications encore en attente sur un téléphone sont acceptées. Vous pouvez la rouvrir à tout moment.',
+      effect:
+        'Ses livrets passent en lecture seule et chaque apprenti peut télécharger son attestation. Les modifications encore en attente sur un téléphone sont acceptées. Vous pouvez la rouvrir à tout moment.',
       done: 'Promotion clôturée',
     },
     reopen: {
       title: 'Cette promotion est clôturée',
       action: 'Rouvrir la promotion',
       question: 'Rouvrir {{name}} ?',
-      effect: 'Une fois la promotion rouverte, ses livrets peuvent de nouveau être remplis et les attestations ne sont disponibles qu’après la date de fin.',
+      effect:
+        'Une fois la promotion rouverte, ses livrets peuvent de nouveau être remplis et les attestations ne sont disponibles qu’après la date de fin.',
       done: 'Promotion rouverte',
     },
     delete: {
       title: 'Créée par erreur ?',
       action: 'Supprimer la promotion',
       question: 'Supprimer {{name}} ?',
-      effect: 'Cette promotion n’a aucun apprenti. Sa suppression, définitive, emporte aussi son calendrier et ses activités prévues.',
+      effect:
+        'Cette promotion n’a aucun apprenti. Sa suppression, définitive, emporte aussi son calendrier et ses activités prévues.',
       done: 'Promotion supprimée',
     },
   },

@@ -11,7 +11,10 @@ export const frameworks = defineCatalogue({
     skillCount_one: '{{count, number}} skill',
     skillCount_other: '{{count, number}} skills',
     export: 'Export to CSV',
-    empty: { title: 'No frameworks yet', hint: 'List the skills of a diploma or a trade, so that apprentices and tutors can rate them.' },
+    empty: {
+      title: 'No frameworks yet',
+      hint: 'List the skills of a diploma or a trade, so that apprentices and tutors can rate them.',
+    },
     delete: {
       question: 'Delete {{title}}?',
       effect: 'Its blocks and skills are deleted with it. This cannot be undone.',
@@ -20,18 +23,24 @@ export const frameworks = defineCatalogue({
     },
     editor: {
       title: 'Framework title',
-      titleExample: 'Baker, level 3',
+      titleExample: 'For example: Baker, level 3',
       find: 'Find a skill',
       block: 'Block {{position}}',
       blockTitle: 'Block title',
-      blockExample: 'Bread making',
+      blockExample: 'For example: Bread making',
       addBlock: 'Add a block',
       skill: 'Skill {{position}}',
       addSkill: 'Add a skill',
       typingHint: 'Press Enter for the next one, or paste a whole list.',
       tooMany: 'A framework holds at most {{limit, number}} skills. Remove some, or split it in two.',
       saved: 'Framework saved',
-      move: { title: 'Move a skill', effect: 'It keeps its ratings.', block: 'To block', position: 'Position', action: 'Move' },
+      move: {
+        title: 'Move a skill',
+        effect: 'It keeps its ratings.',
+        block: 'To block',
+        position: 'Position',
+        action: 'Move',
+      },
       removeBlock: {
         action: 'Remove this block',
         question: 'Remove {{title}}?',
@@ -41,7 +50,8 @@ export const frameworks = defineCatalogue({
       removal: {
         question_one: 'Take 1 skill out of the framework?',
         question_other: 'Take {{count, number}} skills out of the framework?',
-        effect: 'What you take out is archived: it leaves the Skills tab and stops counting in progress, and its ratings are kept.',
+        effect:
+          'What you take out is archived: it leaves the Skills tab and stops counting in progress, and its ratings are kept.',
         action: 'Save and archive',
       },
     },
@@ -56,7 +66,10 @@ export const frameworks = defineCatalogue({
     skillCount_one: '{{count, number}} compétence',
     skillCount_other: '{{count, number}} compétences',
     export: 'Exporter en CSV',
-    empty: { title: 'Aucun référentiel pour l’instant', hint: 'Listez les compétences d’un diplôme ou d’un métier pour qu’apprentis et tuteurs puissent les évaluer.' },
+    empty: {
+      title: 'Aucun référentiel pour l’instant',
+      hint: 'Listez les compétences d’un diplôme ou d’un métier pour qu’apprentis et tuteurs puissent les évaluer.',
+    },
     delete: {
       question: 'Supprimer {{title}} ?',
       effect: 'Ses blocs et ses compétences sont supprimés avec lui. Cette action est définitive.',
@@ -65,18 +78,25 @@ export const frameworks = defineCatalogue({
     },
     editor: {
       title: 'Titre du référentiel',
-      titleExample: 'CAP Boulanger',
+      titleExample: 'Par exemple : CAP Boulanger',
       find: 'Trouver une compétence',
       block: 'Bloc {{position}}',
       blockTitle: 'Titre du bloc',
-      blockExample: 'Panification',
+      blockExample: 'Par exemple : Panification',
       addBlock: 'Ajouter un bloc',
       skill: 'Compétence {{position}}',
       addSkill: 'Ajouter une compétence',
       typingHint: 'Entrée passe à la suivante. Vous pouvez aussi coller une liste.',
-      tooMany: 'Un référentiel compte au plus {{limit, number}} compétences. Retirez-en ou scindez-le en deux.',
+      tooMany:
+        'Un référentiel compte au plus {{limit, number}} compétences. Retirez-en ou scindez-le en deux.',
       saved: 'Référentiel enregistré',
-      move: { title: 'Déplacer une compétence', effect: 'Elle conserve ses évaluations.', block: 'Vers le bloc', position: 'Position', action: 'Déplacer' },
+      move: {
+        title: 'Déplacer une compétence',
+        effect: 'Elle conserve ses évaluations.',
+        block: 'Vers le bloc',
+        position: 'Position',
+        action: 'Déplacer',
+      },
       removeBlock: {
         action: 'Retirer ce bloc',
         question: 'Retirer {{title}} ?',
@@ -86,7 +106,8 @@ export const frameworks = defineCatalogue({
       removal: {
         question_one: 'Retirer 1 compétence du référentiel ?',
         question_other: 'Retirer {{count, number}} compétences du référentiel ?',
-        effect: 'Une compétence retirée est archivée : elle quitte l’onglet Compétences et ne compte plus dans la progression. Ses évaluations sont conservées.',
+        effect:
+          'Une compétence retirée est archivée : elle quitte l’onglet Compétences et ne compte plus dans la progression. Ses évaluations sont conservées.',
         action: 'Enregistrer et archiver',
       },
     },

@@ -18,7 +18,10 @@ export const templates = defineCatalogue({
     duplicate: 'Duplicate',
     copyOf: '{{title}} (copy)',
     filters: { current: 'In use', archived: 'Archived' },
-    empty: { title: 'No templates yet', hint: 'Start from ready-made integration, follow-up and satisfaction forms, or write your own.' },
+    empty: {
+      title: 'No templates yet',
+      hint: 'Start from ready-made integration, follow-up and satisfaction forms, or write your own.',
+    },
     readers: {
       all: 'Read by the apprentice, their tutors and referents, and administrators.',
       notTutors: 'Read by the apprentice, their referents and administrators. Tutors never see the answers.',
@@ -26,7 +29,8 @@ export const templates = defineCatalogue({
     archive: {
       action: 'Archive',
       question: 'Archive {{title}}?',
-      effect: 'It can no longer be distributed. Activities already made from it do not change, and you can restore it.',
+      effect:
+        'It can no longer be distributed. Activities already made from it do not change, and you can restore it.',
       done: 'Template archived',
       undo: 'Restore',
       undone: 'Template restored',
@@ -42,7 +46,7 @@ export const templates = defineCatalogue({
     },
     editor: {
       title: 'Title',
-      titleExample: 'Mid-year review',
+      titleExample: 'For example: Mid-year review',
       kind: 'Kind',
       preview: 'Preview',
       validatedBy: { company: 'A tutor or a referent validates it.', center: 'A referent validates it.' },
@@ -67,7 +71,14 @@ export const templates = defineCatalogue({
       duplicate: 'Duplicate this question',
       remove: 'Remove this question',
       faulty: 'To fix',
-      types: { text: 'Text', single: 'Single choice', multi: 'Multiple choice', scale: 'Scale from 1 to 5', date: 'Date', photo: 'Photo' },
+      types: {
+        text: 'Text',
+        single: 'Single choice',
+        multi: 'Multiple choice',
+        scale: 'Scale from 1 to 5',
+        date: 'Date',
+        photo: 'Photo',
+      },
     },
     skills: {
       title: 'Skills to rate',
@@ -85,7 +96,11 @@ export const templates = defineCatalogue({
       subtitle: 'Ready to distribute, and yours to edit',
       language: 'Language of the templates',
       include: 'Add this template',
-      when: { integration: 'After three or four weeks.', followUp: 'Every month or two.', satisfaction: 'At mid-year and at the end.' },
+      when: {
+        integration: 'After three or four weeks.',
+        followUp: 'Every month or two.',
+        satisfaction: 'At mid-year and at the end.',
+      },
       add_one: 'Add {{count}} template',
       add_other: 'Add {{count}} templates',
       done_one: 'Template added',
@@ -109,15 +124,20 @@ export const templates = defineCatalogue({
     duplicate: 'Dupliquer',
     copyOf: '{{title}} (copie)',
     filters: { current: 'En service', archived: 'Archivés' },
-    empty: { title: 'Aucun modèle pour l’instant', hint: 'Partez des formulaires d’intégration, de suivi et de satisfaction prêts à l’emploi, ou rédigez les vôtres.' },
+    empty: {
+      title: 'Aucun modèle pour l’instant',
+      hint: 'Partez des formulaires d’intégration, de suivi et de satisfaction prêts à l’emploi, ou rédigez les vôtres.',
+    },
     readers: {
       all: 'Lu par l’apprenti, ses tuteurs, ses référents et les administrateurs.',
-      notTutors: 'Lu par l’apprenti, ses référents et les administrateurs. Les tuteurs ne voient jamais les réponses.',
+      notTutors:
+        'Lu par l’apprenti, ses référents et les administrateurs. Les tuteurs ne voient jamais les réponses.',
     },
     archive: {
       action: 'Archiver',
       question: 'Archiver {{title}} ?',
-      effect: 'Il ne pourra plus être distribué. Les activités déjà créées ne changent pas et vous pourrez le restaurer.',
+      effect:
+        'Il ne pourra plus être distribué. Les activités déjà créées ne changent pas et vous pourrez le restaurer.',
       done: 'Modèle archivé',
       undo: 'Restaurer',
       undone: 'Modèle restauré',
@@ -133,10 +153,13 @@ export const templates = defineCatalogue({
     },
     editor: {
       title: 'Titre',
-      titleExample: 'Bilan de mi-parcours',
+      titleExample: 'Par exemple : Bilan de mi-parcours',
       kind: 'Type',
       preview: 'Aperçu',
-      validatedBy: { company: 'Validation par un tuteur ou un référent.', center: 'Validation par un référent.' },
+      validatedBy: {
+        company: 'Validation par un tuteur ou un référent.',
+        center: 'Validation par un référent.',
+      },
       versionNote: 'Enregistrer crée une nouvelle version. Les activités existantes gardent la leur.',
       saved: 'Modèle enregistré',
       savedVersion: 'Version {{version}} enregistrée. Les activités existantes gardent leur version.',
@@ -158,7 +181,14 @@ export const templates = defineCatalogue({
       duplicate: 'Dupliquer cette question',
       remove: 'Retirer cette question',
       faulty: 'À corriger',
-      types: { text: 'Texte', single: 'Choix unique', multi: 'Choix multiple', scale: 'Échelle de 1 à 5', date: 'Date', photo: 'Photo' },
+      types: {
+        text: 'Texte',
+        single: 'Choix unique',
+        multi: 'Choix multiple',
+        scale: 'Échelle de 1 à 5',
+        date: 'Date',
+        photo: 'Photo',
+      },
     },
     skills: {
       title: 'Compétences à évaluer',
@@ -176,7 +206,11 @@ export const templates = defineCatalogue({
       subtitle: 'Prêts à distribuer, et modifiables à volonté',
       language: 'Langue des modèles',
       include: 'Ajouter ce modèle',
-      when: { integration: 'Après trois ou quatre semaines.', followUp: 'Tous les mois ou tous les deux mois.', satisfaction: 'À mi-parcours et en fin d’année.' },
+      when: {
+        integration: 'Après trois ou quatre semaines.',
+        followUp: 'Tous les mois ou tous les deux mois.',
+        satisfaction: 'À mi-parcours et en fin d’année.',
+      },
       add_one: 'Ajouter {{count}} modèle',
       add_other: 'Ajouter {{count}} modèles',
       done_one: 'Modèle ajouté',

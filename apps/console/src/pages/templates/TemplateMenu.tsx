@@ -1,4 +1,4 @@
-import { Menu } from '@mantine/core';
+import { Menu, type ActionIconProps } from '@mantine/core';
 import type { AdminTemplate } from '@tenon/domain';
 import { Archive, Clock, Copy } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
@@ -9,7 +9,11 @@ import { confirm } from '../../components/confirm';
 import { notifyOutcome } from '../../components/notify';
 import { RowMenu } from '../../components/RowMenu';
 
-export function TemplateMenu({ template }: { template: Pick<AdminTemplate, 'id' | 'title' | 'archived'> }): ReactNode {
+interface TemplateMenuProps extends ActionIconProps {
+  template: Pick<AdminTemplate, 'id' | 'title' | 'archived'>;
+}
+
+export function TemplateMenu({ template, ...button }: TemplateMenuProps): ReactNode {
   const { t } = useTranslation();
   const [edit] = useEditTemplateMutation();
   const { id, title, archived } = template;
@@ -22,11 +26,19 @@ export function TemplateMenu({ template }: { template: Pick<AdminTemplate, 'id' 
   const restore = () => notifyOutcome(edit({ id, archived: false }), words.undone);
 
   return (
-    <RowMenu name={title}>
-      <Menu.Item component={Link} to={`/templates/new?from=${id}`} leftSection={<Copy size={18} aria-hidden />}>
+    <RowMenu name={title} {...button}>
+      <Menu.Item
+        component={Link}
+        to={`/templates/new?from=${id}`}
+        leftSection={<Copy size={18} aria-hidden />}
+      >
         {t('templates.duplicate')}
       </Menu.Item>
-      <Menu.Item component={Link} to={`/templates/${id}/versions`} leftSection={<Clock size={18} aria-hidden />}>
+      <Menu.Item
+        component={Link}
+        to={`/templates/${id}/versions`}
+        leftSection={<Clock size={18} aria-hidden />}
+      >
         {t('templates.versions.title')}
       </Menu.Item>
       <Menu.Item leftSection={<Archive size={18} aria-hidden />} onClick={archived ? restore : archive}>

@@ -1,10 +1,9 @@
-import { Button, Menu } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { DistributionRow } from '@tenon/domain';
-import { Chart, Send2, TaskSquare } from 'iconsax-reactjs';
+import { Send2, TaskSquare } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { useDistributionsQuery, useEditDistributionMutation } from '../../../api/distributions';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterChips } from '../../../components/FilterChips';
@@ -63,17 +62,10 @@ export default function ActivitiesTab(): ReactNode {
         list={list}
         query={query}
         columns={columns}
-        rowActions={(row) => (
-          <AssignmentMenu scope="cohort" assignment={row} edit={edit} editable={!cohort.closed}>
-            <Menu.Item
-              component={Link}
-              to={monitoringPaths.distribution(row.id)}
-              leftSection={<Chart size={18} aria-hidden />}
-            >
-              {t('distributions.answers')}
-            </Menu.Item>
-          </AssignmentMenu>
-        )}
+        rowLink={({ id }) => monitoringPaths.distribution(id)}
+        rowActions={
+          cohort.closed ? undefined : (row) => <AssignmentMenu scope="cohort" assignment={row} edit={edit} />
+        }
         toolbar={
           <FilterChips
             value={list.params.withdrawn}

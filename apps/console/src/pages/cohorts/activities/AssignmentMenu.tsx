@@ -9,13 +9,13 @@ import { RowMenu } from '../../../components/RowMenu';
 import { MoveDueDateDialog, type AssignmentProps } from './MoveDueDateDialog';
 
 interface AssignmentMenuProps extends AssignmentProps {
-  editable: boolean;
+  editable?: boolean;
   /** Other items, shown first. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Moves, withdraws or restores an activity, for a cohort or for one apprentice. */
-export function AssignmentMenu({ editable, children, ...props }: AssignmentMenuProps): ReactNode {
+export function AssignmentMenu({ editable = true, children, ...props }: AssignmentMenuProps): ReactNode {
   const { scope, assignment, edit } = props;
   const { t } = useTranslation();
   const [moving, dialog] = useDisclosure();

@@ -7,6 +7,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { FilterChips } from '../../../components/FilterChips';
 import { DataTable } from '../../../components/table/DataTable';
 import { useListState } from '../../../components/table/useListState';
+import { monitoringPaths } from '../../monitoring/paths';
 import { CohortActions, useCohort } from '../cohortTab';
 import { ImportButton } from '../../imports/ImportButton';
 import { EnrollDialog } from './EnrollDialog';
@@ -41,6 +42,7 @@ export default function ApprenticesTab(): ReactNode {
         list={list}
         query={query}
         columns={columns}
+        rowLink={({ id }) => monitoringPaths.booklet(id)}
         rowActions={cohort.closed ? undefined : (enrollment) => <EnrollmentMenu enrollment={enrollment} />}
         toolbar={
           <>

@@ -31,7 +31,12 @@ export function HandoverDialog({ cohortId, onClose }: { cohortId: string; onClos
   const { form } = editor;
 
   return (
-    <FormDialog title={t('enrollments.handover.action')} submitLabel={t('enrollments.handover.submit')} editor={editor} onClose={onClose}>
+    <FormDialog
+      title={t('enrollments.handover.action')}
+      submitLabel={t('enrollments.handover.submit')}
+      editor={editor}
+      onClose={onClose}
+    >
       <SegmentedControl
         aria-label={t('enrollments.handover.between')}
         value={role}
@@ -41,11 +46,27 @@ export function HandoverDialog({ cohortId, onClose }: { cohortId: string; onClos
           form.setValues(nobody);
         }}
       />
-      <PersonSelect role={role} label={t('enrollments.handover.from')} {...form.getInputProps('fromId')} />
+      <PersonSelect
+        role={role}
+        withDisabledAccounts
+        label={t('enrollments.handover.from')}
+        {...form.getInputProps('fromId')}
+      />
       <OrInvite role={role} onInvited={(id) => form.setFieldValue('toId', id)}>
-        {(invited) => <PersonSelect role={role} label={t('enrollments.handover.to')} known={invited} {...form.getInputProps('toId')} />}
+        {(invited) => (
+          <PersonSelect
+            role={role}
+            label={t('enrollments.handover.to')}
+            known={invited}
+            {...form.getInputProps('toId')}
+          />
+        )}
       </OrInvite>
-      <Checkbox label={t('enrollments.handover.everywhere')} checked={everywhere} onChange={() => setEverywhere(!everywhere)} />
+      <Checkbox
+        label={t('enrollments.handover.everywhere')}
+        checked={everywhere}
+        onChange={() => setEverywhere(!everywhere)}
+      />
       <Text size="xs" c="dimmed">
         {t('enrollments.pairing.effect')}
       </Text>

@@ -7,7 +7,8 @@ import { Card } from '../../../components/Card';
 import { confirm } from '../../../components/confirm';
 import { IconButton } from '../../../components/IconButton';
 import { LineList } from '../../../components/lines/LineList';
-import { moveSkill, type FrameworkDraft, type Spot } from './draft';
+import type { Line } from '../../../components/lines/lines';
+import { countSkills, moveSkill, type FrameworkDraft, type Spot } from './draft';
 import { MoveSkillDialog } from './MoveSkillDialog';
 
 interface BlockCardProps {
@@ -20,12 +21,13 @@ export function BlockCard({ form, spot, onShow }: BlockCardProps): ReactNode {
   const { t } = useTranslation();
   const [moving, setMoving] = useState<Required<Spot> | null>(null);
   const { blocks } = form.values;
-  const { title, skills } = blocks[spot.block]!;
+  const block = blocks[spot.block]!;
+  const { title, skills } = block;
   const path = `blocks.${spot.block}`;
   const name = t('frameworks.editor.block', { position: spot.block + 1 });
 
   async function remove(): Promise<void> {
-    const count = skills.filter(({ label }) => label).length;
+    const count = countSkills([block]);
     const question = {
       title: t('frameworks.editor.removeBlock.question', { title: title || name }),
       body: t('frameworks.editor.removeBlock.effect', { count }),
@@ -35,13 +37,22 @@ export function BlockCard({ form, spot, onShow }: BlockCardProps): ReactNode {
     if (count === 0 || (await confirm(question))) form.removeListItem('blocks', spot.block);
   }
 
+  // `setFieldValue` would copy the whole framework at each keystroke.
+  function setSkills(changed: Line[]): void {
+    form.setValues({ blocks: blocks.with(spot.block, { ...block, skills: changed }) });
+  }
+
   function move(to: Required<Spot>): void {
     form.setValues({ blocks: moveSkill(blocks, moving!, to) });
     onShow(to);
   }
 
   return (
-    <Card title={name} icon={Award} actions={<IconButton icon={Trash} label={t('frameworks.editor.removeBlock.action')} onClick={remove} />}>
+    <Card
+      title={name}
+      icon={Award}
+      actions={<IconButton icon={Trash} label={t('frameworks.editor.removeBlock.action')} onClick={remove} />}
+    >
       <Stack>
         <TextInput
           label={t('frameworks.editor.blockTitle')}
@@ -65,12 +76,14 @@ export function BlockCard({ form, spot, onShow }: BlockCardProps): ReactNode {
             lines={skills}
             startAt={spot.skill}
             errorOf={(skill) => form.errors[`${path}.skills.${skill}.label`]}
-            onChange={(lines) => form.setFieldValue(`${path}.skills`, lines)}
+            onChange={setSkills}
             onSendAway={(skill) => setMoving({ block: spot.block, skill })}
           />
         </div>
       </Stack>
-      {moving && <MoveSkillDialog blocks={blocks} from={moving} onMove={move} onClose={() => setMoving(null)} />}
+      {moving && (
+        <MoveSkillDialog blocks={blocks} from={moving} onMove={move} onClose={() => setMoving(null)} />
+      )}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { Button, Grid, Stack, TextInput } from '@mantine/core';
 import type { AdminFramework } from '@tenon/domain';
 import { ExportCurve } from 'iconsax-reactjs';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { EditorForm } from '../../../components/forms/EditorForm';
@@ -12,7 +12,7 @@ import { ImportButton } from '../../imports/ImportButton';
 import { useFrameworkExport } from '../useFrameworkExport';
 import { BlockCard } from './BlockCard';
 import { BlockList } from './BlockList';
-import type { Spot } from './draft';
+import { countSkills, type Spot } from './draft';
 import { SkillFinder } from './SkillFinder';
 import { useFrameworkEditor } from './useFrameworkEditor';
 
@@ -21,18 +21,17 @@ export function FrameworkEditor({ framework }: { framework?: AdminFramework }): 
   const exportFramework = useFrameworkExport();
   // Each visit mounts the block's card afresh, on the skill that was asked for.
   const [shown, setShown] = useState<Spot & { visit: number }>({ block: 0, visit: 0 });
-  const show = (spot: Spot) => setShown({ ...spot, visit: shown.visit + 1 });
+  const show = useCallback((spot: Spot) => setShown(({ visit }) => ({ ...spot, visit: visit + 1 })), []);
   const editor = useFrameworkEditor(framework, show);
   const { form } = editor;
   const { blocks } = form.values;
   const block = Math.min(shown.block, blocks.length - 1);
-  const skillCount = blocks.flatMap(({ skills }) => skills).filter(({ label }) => label).length;
 
   const header = (
     <PageHeader
       title={framework?.title ?? t('frameworks.new')}
       parents={[{ label: t('shell.nav.frameworks'), to: '/frameworks' }]}
-      subtitle={t('frameworks.skillCount', { count: skillCount })}
+      subtitle={t('frameworks.skillCount', { count: countSkills(blocks) })}
     >
       {framework && !editor.dirty && (
         <>
@@ -52,7 +51,12 @@ export function FrameworkEditor({ framework }: { framework?: AdminFramework }): 
         <Grid.Col span={{ base: 12, md: 5, xl: 4 }}>
           <Stack>
             <Card>
-              <TextInput label={t('frameworks.editor.title')} placeholder={t('frameworks.editor.titleExample')} autoFocus={!framework} {...form.getInputProps('title')} />
+              <TextInput
+                label={t('frameworks.editor.title')}
+                placeholder={t('frameworks.editor.titleExample')}
+                autoFocus={!framework}
+                {...form.getInputProps('title')}
+              />
             </Card>
             <BlockList form={form} current={block} onShow={show}>
               <SkillFinder blocks={blocks} onFound={show} />

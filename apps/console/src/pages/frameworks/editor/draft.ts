@@ -54,6 +54,10 @@ export function moveSkill(blocks: BlockDraft[], from: Required<Spot>, to: Requir
   });
 }
 
+export function countSkills(blocks: BlockDraft[]): number {
+  return blocks.flatMap(({ skills }) => skills).filter(({ label }) => label).length;
+}
+
 export function countRemovedSkills(loaded: FrameworkDraft, input: FrameworkInput): number {
   const kept = new Set(input.blocks.flatMap(({ skills }) => skills.map(({ id }) => id)));
   return loaded.blocks.flatMap(({ skills }) => skills).filter(({ id }) => id && !kept.has(id)).length;

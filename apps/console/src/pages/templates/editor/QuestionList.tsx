@@ -6,11 +6,10 @@ import type { ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
-import { SortableItem, SortableList } from '../../../components/sortable/SortableList';
+import { SortableList } from '../../../components/sortable/SortableList';
 import { newQuestion, type QuestionDraft, type TemplateDraft } from './draft';
-import classes from './editor.module.css';
 import { QuestionFields } from './QuestionFields';
-import { QuestionSummary } from './QuestionSummary';
+import { QuestionItem } from './QuestionItem';
 
 interface QuestionListProps {
   form: UseFormReturnType<TemplateDraft>;
@@ -36,29 +35,43 @@ export function QuestionList({ form, openId, onOpen }: QuestionListProps): React
   return (
     <Card title={t('templates.question.all')}>
       <Stack gap="sm">
-        <SortableList label={t('templates.question.all')} ids={questions.map(({ id }) => id)} onMove={(move) => form.reorderListItem('questions', move)}>
+        <SortableList
+          label={t('templates.question.all')}
+          ids={questions.map(({ id }) => id)}
+          onMove={(move) => form.reorderListItem('questions', move)}
+        >
           {questions.map((question, index) => (
-            <SortableItem key={question.id} id={question.id} name={t('templates.question.nth', { position: index + 1 })} className={classes.question}>
-              <div className={classes.body}>
-                <QuestionSummary
-                  id={question.id}
-                  label={question.label}
-                  type={question.type}
-                  required={question.required}
-                  role={respondentRole(question.respondent, form.values)}
-                  open={question.id === openId}
-                  faulty={faulty.has(index)}
-                  onOpen={onOpen}
+            <QuestionItem
+              key={question.id}
+              position={index + 1}
+              id={question.id}
+              label={question.label}
+              type={question.type}
+              required={question.required}
+              role={respondentRole(question.respondent, form.values)}
+              open={question.id === openId}
+              faulty={faulty.has(index)}
+              onOpen={onOpen}
+            >
+              {question.id === openId && (
+                <QuestionFields
+                  form={form}
+                  index={index}
+                  onDuplicate={full ? undefined : () => insert(newQuestion(question), index + 1)}
                 />
-                {question.id === openId && (
-                  <QuestionFields form={form} index={index} onDuplicate={full ? undefined : () => insert(newQuestion(question), index + 1)} />
-                )}
-              </div>
-            </SortableItem>
+              )}
+            </QuestionItem>
           ))}
         </SortableList>
-        <Button variant="default" leftSection={<Add size={20} aria-hidden />} disabled={full} onClick={() => insert(newQuestion(), questions.length)}>
-          {full ? t('templates.question.full', { limit: limits.questionsPerTemplate }) : t('templates.question.add')}
+        <Button
+          variant="default"
+          leftSection={<Add size={20} aria-hidden />}
+          disabled={full}
+          onClick={() => insert(newQuestion(), questions.length)}
+        >
+          {full
+            ? t('templates.question.full', { limit: limits.questionsPerTemplate })
+            : t('templates.question.add')}
         </Button>
       </Stack>
     </Card>

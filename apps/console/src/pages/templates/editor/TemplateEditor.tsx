@@ -1,4 +1,5 @@
 import { Grid, Stack } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
 import type { AdminTemplate } from '@tenon/domain';
 import { Archive } from 'iconsax-reactjs';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
@@ -28,7 +29,13 @@ const DraftPreview = memo(function DraftPreview({ draft }: { draft: TemplateDraf
   );
 });
 
-export function TemplateEditor({ template, draft }: { template?: AdminTemplate; draft: TemplateDraft }): ReactNode {
+export function TemplateEditor({
+  template,
+  draft,
+}: {
+  template?: AdminTemplate;
+  draft: TemplateDraft;
+}): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const [create] = useCreateTemplateMutation();
@@ -40,22 +47,34 @@ export function TemplateEditor({ template, draft }: { template?: AdminTemplate; 
     rev: template?.rev,
     rules: { options: t('templates.question.optionsRule') },
     reveal: (path) => setOpenId(editor.form.values.questions[Number(path.split('.')[1])]?.id ?? openId),
-    save: (input, baseRev) => (template ? edit({ ...input, id: template.id, baseRev }) : create(input)).unwrap(),
+    save: (input, baseRev) =>
+      (template ? edit({ ...input, id: template.id, baseRev }) : create(input)).unwrap(),
     onSaved({ id, version }) {
-      notifyDone(t(template && version > template.version ? 'templates.editor.savedVersion' : 'templates.editor.saved', { version }));
+      notifyDone(
+        t(
+          template && version > template.version ? 'templates.editor.savedVersion' : 'templates.editor.saved',
+          { version },
+        ),
+      );
       if (!template) void navigate(`/templates/${id}`, { replace: true });
     },
   });
   const { form } = editor;
-  const previewed = useDeferredValue(form.values);
+  // A long form takes a while to draw, so its preview waits for a pause and yields to typing.
+  const previewed = useDeferredValue(useDebouncedValue(form.values, 300)[0]);
 
   const header = (
     <PageHeader
       title={template?.title ?? t('templates.new')}
       parents={[{ label: t('shell.nav.templates'), to: '/templates' }]}
-      subtitle={template && `${t('templates.version', { version: template.version })} · ${t('templates.editor.versionNote')}`}
+      subtitle={
+        template &&
+        `${t('templates.version', { version: template.version })} · ${t('templates.editor.versionNote')}`
+      }
     >
-      {template && !editor.dirty && <TemplateMenu template={template} />}
+      {template && !editor.dirty && (
+        <TemplateMenu template={template} variant="default" size={42} radius={14} />
+      )}
       <SaveButton editor={editor} />
     </PageHeader>
   );
@@ -71,7 +90,10 @@ export function TemplateEditor({ template, draft }: { template?: AdminTemplate; 
           <Stack>
             <HeadingCard form={form} />
             <QuestionList form={form} openId={openId} onOpen={setOpenId} />
-            <LinkedSkillsCard skills={form.values.skills} onChange={(skills) => form.setFieldValue('skills', skills)} />
+            <LinkedSkillsCard
+              skills={form.values.skills}
+              onChange={(skills) => form.setFieldValue('skills', skills)}
+            />
           </Stack>
         </Grid.Col>
         <Grid.Col span={{ base: 12, lg: 5 }}>
