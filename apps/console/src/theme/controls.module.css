@@ -33,6 +33,10 @@
   box-shadow: 0 0 0 1px var(--input-bd);
 }
 
+.box:not(:checked, :indeterminate, :disabled) {
+  border-color: var(--tenon-secondary-text);
+}
+
 .label {
   margin-bottom: 0.375rem;
   color: var(--tenon-secondary-text);

@@ -68,7 +68,7 @@ export const theme: MantineThemeOverride = createTheme({
       defaultProps: { size: 'md', radius: 14, fz: 'sm' },
       classNames: { root: classes.button },
     },
-    Checkbox: { defaultProps: { radius: 6 } },
+    Checkbox: { defaultProps: { radius: 6 }, classNames: { input: classes.box } },
     Drawer: { defaultProps: { ...dialog, position: 'right' }, classNames: { title: classes.dialogTitle } },
     Input: { classNames: { wrapper: classes.inputWrapper, input: classes.input } },
     InputWrapper: {
@@ -84,6 +84,7 @@ export const theme: MantineThemeOverride = createTheme({
     Notifications: { classNames: { root: classes.notifications } },
     Pill: { classNames: { root: classes.pill } },
     Progress: { defaultProps: { color: colors.accentBright, radius: 'xl' } },
+    Radio: { classNames: { radio: classes.box } },
     SegmentedControl: {
       defaultProps: { withItemsBorders: false },
       classNames: { root: classes.segments, label: classes.segment },
