@@ -1,16 +1,9 @@
 import { Modal, type ModalProps } from '@mantine/core';
 import { useEffect, useState, type KeyboardEvent, type ReactNode } from 'react';
 
-/** A menu's item is gone by the time its dialog closes, so the menu's button stands for it. */
-function findOpener(): HTMLElement | null {
-  const focused = document.activeElement as HTMLElement | null;
-  const menuButtonId = focused?.closest('[role="menu"]')?.getAttribute('aria-labelledby');
-  return menuButtonId ? document.getElementById(menuButtonId) : focused;
-}
-
 /** A modal that is open for as long as it is mounted, so that each opening starts afresh. */
 export function Dialog(props: Omit<ModalProps, 'opened'>): ReactNode {
-  const [opener] = useState(findOpener);
+  const [opener] = useState(document.activeElement as HTMLElement | null);
   useEffect(() => () => opener?.focus(), [opener]);
 
   // Mantine would close every open modal at once. An open dropdown marks its field, and closes first.

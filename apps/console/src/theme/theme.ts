@@ -28,6 +28,12 @@ const gray: MantineColorsTuple = [
   colors.text,
 ];
 
+/** Mantine's own `returnFocus` comes late, and takes the focus from a dialog that the menu has just opened. */
+function focusMenuButton(): void {
+  const buttonId = document.activeElement?.closest('[role="menu"]')?.getAttribute('aria-labelledby');
+  if (buttonId) document.getElementById(buttonId)?.focus({ preventScroll: true });
+}
+
 const dialog = { padding: 'lg', overlayProps: { color: colors.text, backgroundOpacity: 0.45 } };
 
 /** Every tone is a color: `color="late"`, `c="done"`. */
@@ -75,7 +81,15 @@ export const theme: MantineThemeOverride = createTheme({
       defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
       classNames: { label: classes.label, description: classes.note, error: classes.note },
     },
-    Menu: { defaultProps: { position: 'bottom-end', shadow: 'md', withInitialFocusPlaceholder: false } },
+    Menu: {
+      defaultProps: {
+        position: 'bottom-end',
+        shadow: 'md',
+        withInitialFocusPlaceholder: false,
+        returnFocus: false,
+        onClose: focusMenuButton,
+      },
+    },
     Modal: {
       defaultProps: { ...dialog, centered: true, radius: radii.sheet },
       classNames: { title: classes.dialogTitle },
