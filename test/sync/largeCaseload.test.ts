@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { expo } from '../../apps/mobile/app.json';
 import { selectBooklets } from '../../apps/mobile/src/redux/booklets';
 import { createEnrollments } from '../../apps/server/src/enrollments/save';
 import { addActiveUsers } from '../../dev/people';
@@ -12,6 +13,7 @@ const server = await startTestServer();
 afterAll(server.stop);
 
 const MB = 1024 * 1024;
+const [, { megabytes }] = expo.plugins.find(([name]) => name.includes('withStorageSize'));
 
 /** 100 booklets of 30 long forms, 150 ratings and 100 messages. The first one's thread alone is over 2 MB. */
 async function createCaseload() {
@@ -58,7 +60,7 @@ async function createCaseload() {
 
 test("a referent with 100 full booklets works within Android's limits, and a cut first sync resumes", async () => {
   const { referent, enrollment } = await createCaseload();
-  const device = createAndroidDevice(256);
+  const device = createAndroidDevice(megabytes);
   const phone = new VirtualPhone(server.url, device);
   await phone.launch();
   await phone.signIn(referent);

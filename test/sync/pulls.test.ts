@@ -104,6 +104,21 @@ test('fault 7: a new pairing brings the history; its end takes it away, and leav
   ]);
 });
 
+test("a deleted apprentice's name leaves their tutor's queue", async () => {
+  const { phoneOf, admin, apprentice, tutor, referent, activity } = await createScene(server);
+  const phone = await phoneOf(tutor);
+  await phone.writes.answer(activity.id, { advice: 'Too late' });
+  const [{ record }] = await apprentice.push(
+    activityChange(activity, 'submit', { answers: { hardest: 'The oven' } }),
+  );
+  await referent.push(activityChange(record, 'validate'));
+  const request = await apprentice.post('/deletion-requests');
+  await admin.post(`/admin/deletion-requests/${request.id}/execute`);
+  await phone.sync();
+  expect(phone.disk).toContain('Too late');
+  expect(phone.disk).not.toContain(apprentice.displayName);
+});
+
 test('fault 9: after a restore, phones notice, say so, keep their queue and converge', async () => {
   const { phone, phoneOf, apprentice, tutor, activity, enrollment, onServer } = await createScene(server);
   await tutor.push(messageChange(enrollment, 'In the backup'));

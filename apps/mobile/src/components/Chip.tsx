@@ -26,8 +26,9 @@ export function Chip({ label, tone = 'accent', icon: Glyph }: Props): ReactNode 
   );
 }
 
-export function PendingChip(): ReactNode {
+export function PendingChip({ refused }: { refused?: boolean }): ReactNode {
   const { t } = useTranslation();
+  if (refused) return <Chip label={t('unsent.refused')} tone="late" icon={CloudCross} />;
   return <Chip label={t('common.pendingSync')} tone="pending" icon={CloudChange} />;
 }
 

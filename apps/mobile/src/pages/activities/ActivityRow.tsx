@@ -37,7 +37,7 @@ export const ActivityRow = memo(function ActivityRow(summary: ActivitySummary): 
                 tone={ownTurns.includes(turn) ? 'accent' : 'other'}
               />
             )}
-            {pending && <PendingChip />}
+            {pending && <PendingChip refused={pending === 'refused'} />}
           </>
         )
       }

@@ -19,7 +19,7 @@ export interface ActivitySummary
     Pick<Activity, 'id' | 'state' | 'dueDate' | 'validatedAt' | 'withdrawn'>,
     Pick<Template, 'title' | 'place'> {
   turn: Turn | undefined;
-  pending: boolean;
+  pending: 'waiting' | 'refused' | null;
 }
 
 function turnIn({ activity, template }: ActivityView, role: BookletRole): Turn | undefined {
@@ -32,7 +32,8 @@ function turnIn({ activity, template }: ActivityView, role: BookletRole): Turn |
 export const summaryOf = weakMapMemoize((view: ActivityView, role: BookletRole): ActivitySummary => {
   const { id, state, dueDate, validatedAt, withdrawn } = view.activity;
   const { title, place } = view.template;
-  const pending = view.pending.length > 0;
+  const waiting = view.pending.length > 0 ? 'waiting' : null;
+  const pending = view.pending.some(({ rejection }) => rejection) ? 'refused' : waiting;
   return { id, state, dueDate, validatedAt, withdrawn, title, place, pending, turn: turnIn(view, role) };
 });
 

@@ -49,7 +49,7 @@ export function FormHeader(): ReactNode {
           <OfflineChip />
           {pending && (
             <Touchable hitSlop={12} onPress={() => navigation.navigate('Sync')}>
-              <PendingChip />
+              <PendingChip refused={pending === 'refused'} />
             </Touchable>
           )}
           {total > 0 && (

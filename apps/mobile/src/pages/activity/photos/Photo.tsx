@@ -13,6 +13,7 @@ import { usePhotoSource } from './usePhotoSource';
 
 const hints = {
   local: 'form.photo.localHint',
+  refused: 'unsent.photo',
   attached: 'form.photo.attachedHint',
   unavailable: 'form.photo.unavailable',
 } as const;
@@ -46,7 +47,7 @@ export function Photo({ fileId, label, trailing }: Props): ReactNode {
         </View>
         <View style={layout.fill}>
           <Text variant="row" size={14}>
-            {t(status === 'local' ? 'form.photo.local' : 'form.photo.attached')}
+            {t(status === 'local' || status === 'refused' ? 'form.photo.local' : 'form.photo.attached')}
           </Text>
           <Text variant="caption">{t(hints[status])}</Text>
         </View>

@@ -6,7 +6,7 @@ import { photoIdsOf } from '../../../sync/outbox/pendingChange';
 
 interface PhotoSource {
   source: ImageSource | null;
-  status: 'local' | 'attached' | 'unavailable';
+  status: 'local' | 'refused' | 'attached' | 'unavailable';
   onError(): void;
 }
 
@@ -16,9 +16,10 @@ export function usePhotoSource(fileId: string): PhotoSource {
   const { api, store } = useEngine();
   const [source, setSource] = useState<ImageSource | null>(null);
   const [failure, setFailure] = useState<{ lastSyncAt: string | null }>();
-  const queued = useAppSelector(
-    ({ outbox }) => !outbox.storageFailing && outbox.changes.flatMap(photoIdsOf).includes(fileId),
-  );
+  const queued = useAppSelector(({ outbox }) => {
+    const change = outbox.changes.find((queued) => photoIdsOf(queued).includes(fileId));
+    return change && !outbox.storageFailing && (change.rejection ? 'refused' : 'local');
+  });
   // The next sync that works proves the connection and renews the token, so that is when to try again.
   const failed = useAppSelector(({ notes }) => failure?.lastSyncAt === notes.lastSyncAt);
 
@@ -35,7 +36,7 @@ export function usePhotoSource(fileId: string): PhotoSource {
 
   return {
     source,
-    status: failed ? 'unavailable' : queued ? 'local' : 'attached',
+    status: failed ? 'unavailable' : queued || 'attached',
     onError: () => setFailure({ lastSyncAt: store.getState().notes.lastSyncAt }),
   };
 }
