@@ -1,4 +1,4 @@
-import { Anchor, Box, Stack } from '@mantine/core';
+import { Anchor, Box, Spoiler, Stack } from '@mantine/core';
 import { useIntersection } from '@mantine/hooks';
 import type { Question } from '@tenon/domain';
 import type { ReactNode } from 'react';
@@ -31,7 +31,15 @@ export function FirstAnswers({
           <>
             {items.map(({ id: activityId, enrollmentId, apprentice, answer }) => (
               <Box key={activityId} px="sm" py={8} bg="gray.0" bdrs="md">
-                <AnswerValue question={question} answer={answer} />
+                <Spoiler
+                  maxHeight={162}
+                  fz="xs"
+                  styles={{ control: { fontSize: 'inherit' } }}
+                  showLabel={t('monitoring.distribution.readMore')}
+                  hideLabel={t('monitoring.distribution.readLess')}
+                >
+                  <AnswerValue question={question} answer={answer} />
+                </Spoiler>
                 <Anchor
                   component={Link}
                   to={monitoringPaths.activity(enrollmentId, activityId)}

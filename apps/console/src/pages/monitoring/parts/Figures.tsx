@@ -19,6 +19,8 @@ export function ShareFigure({ label, progress }: { label: string; progress: Prog
       roundCaps
       rootColor={tones.other.ground}
       sections={progress.percent ? [{ value: progress.percent, color: colors.accentBright }] : []}
+      // Without it, the ring would not grow with the text.
+      attributes={{ svg: { viewBox: '0 0 66 66' } }}
       styles={{ label: { insetInline: 0 } }}
       label={
         <Text fz={12} fw={700} ta="center">
