@@ -62,6 +62,12 @@ test('acceptance 12: a deletion request is pending in the console, which rejects
   await expect(desk.getByRole('row', { name: 'Deleted user' })).toHaveText([/Erased/, /Rejected/]);
   await expect(desk.getByRole('link', { name: 'Deletion requests', exact: true })).toBeVisible();
   await expect(field(phone, 'E-mail')).toBeVisible();
+
+  await desk.getByRole('link', { name: 'Users' }).click();
+  await button(desk, 'Actions for Marc Lefèvre').click();
+  await desk.getByRole('menuitem', { name: 'Request data deletion' }).click();
+  await confirm(desk, 'Request data deletion');
+  await expect(desk.getByRole('row', { name: 'Marc Lefèvre' })).toContainText('Pending');
 });
 
 test('Profile serves an apprentice with no training, then one with a second', async ({

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@tenon/domain';
 import { afterAll, expect, test } from 'vitest';
 import { createMemoryDevice } from '../../../../dev/memoryDevice';
+import { invite } from '../../../../test/support/accounts';
 import { createCenter, createOrganization } from '../../../../test/support/center';
 import { activityChange, messageChange, ratingChange } from '../../../../test/support/changes';
 import { httpClient, multipart } from '../../../../test/support/http';
@@ -154,6 +155,19 @@ test('an erased tutor is unpaired, and what they assessed stays under “Deleted
   expect((await apprentice.send('GET', earlier.url)).status).toBe(404);
   const [page] = await pagesOf(await apprentice.get((await apprentice.post('/record')).url));
   expect(page).toContain('3 Deleted user');
+});
+
+test('an admin erases someone who never signed in, which frees their address', async () => {
+  const { admin } = await createOrganization(server);
+  const { id, email } = await invite(server, admin, { displayName: 'Ysolde Kerbrat' });
+  const path = `/admin/users/${id}/deletion-request`;
+  expect((await (await createOrganization(server)).admin.send('POST', path)).status).toBe(404);
+
+  await admin.post(`/admin/deletion-requests/${(await admin.post(path)).id}/execute`);
+
+  expect(await tablesHolding('Kerbrat', email)).toEqual([]);
+  expect((await admin.send('POST', path)).body.error).toBe('wrong_state');
+  expect((await invite(server, admin, { email })).id).not.toBe(id);
 });
 
 test('the last admin cannot be erased', async () => {

@@ -44,6 +44,8 @@ export async function fileRequest(
   userId: string,
   now: Date,
 ): Promise<DeletionRequest> {
+  const { deleted } = await findOwned({ db, orgId }, 'users', userId);
+  if (deleted) throw new Refusal('wrong_state', 'This account has already been deleted.');
   concerns([userId]);
   return db
     .insertInto('deletionRequests')

@@ -24,6 +24,19 @@ export function deletionRoutes(api: Api, services: Services): void {
     ({ caller }) => writeSynced(caller.orgId, (write) => fileRequest(write, caller.userId, now())),
   );
 
+  api.post(
+    '/admin/users/:id/deletion-request',
+    {
+      config: admins,
+      schema: {
+        summary: 'File a deletion request for someone',
+        params: idParamsSchema,
+        response: { 200: deletionRequestSchema },
+      },
+    },
+    ({ caller, params }) => writeSynced(caller.orgId, (write) => fileRequest(write, params.id, now())),
+  );
+
   api.get(
     '/admin/deletion-requests',
     {

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import path from 'node:path';
 import { z } from 'zod';
 import { anyone } from '../auth/access';
 import type { Api } from '../http/api';
@@ -8,8 +9,11 @@ import type { Api } from '../http/api';
 export const fontFaces = ['400Regular', '600SemiBold', '700Bold'] as const;
 export type FontFace = (typeof fontFaces)[number];
 
+const require = createRequire(import.meta.url);
+const fontFolder = path.dirname(require.resolve('@expo-google-fonts/inter'));
+
 export function fontFile(face: FontFace): string {
-  return createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${face}/Inter_${face}.ttf`);
+  return path.join(fontFolder, face, `Inter_${face}.ttf`);
 }
 
 export const fontRules: string = fontFaces

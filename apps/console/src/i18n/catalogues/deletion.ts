@@ -2,7 +2,8 @@ import { defineCatalogue } from '../defineCatalogue';
 
 export const deletion = defineCatalogue({
   en: {
-    subtitle: 'People ask from their Profile in the phone app. Nothing is erased until you approve.',
+    subtitle:
+      'People ask from the phone app, or you file a request for them from Users. Nothing is erased until you approve.',
     search: 'Search by name or e-mail',
     all: 'All',
     states: { pending: 'Pending', done: 'Erased', rejected: 'Rejected' },
@@ -11,6 +12,12 @@ export const deletion = defineCatalogue({
     none: {
       title: 'No deletion requests',
       hint: 'When someone asks for their data to be deleted, the request waits here for your decision.',
+    },
+    file: {
+      action: 'Request data deletion',
+      title: 'File a deletion request for {{name}}?',
+      body: 'This is for someone who asked outside the app. They see the request in their Profile, and nothing is erased until you approve it.',
+      done: 'The request has been filed.',
     },
     execute: {
       action: 'Approve',
@@ -41,7 +48,7 @@ export const deletion = defineCatalogue({
   },
   fr: {
     subtitle:
-      'Chacun en fait la demande depuis son Profil, dans l’application. Rien n’est effacé sans votre accord.',
+      'Les demandes viennent de l’application, ou de vous depuis Utilisateurs. Rien n’est effacé sans votre accord.',
     search: 'Rechercher un nom ou un e-mail',
     all: 'Toutes',
     states: { pending: 'En attente', done: 'Effacée', rejected: 'Refusée' },
@@ -50,6 +57,12 @@ export const deletion = defineCatalogue({
     none: {
       title: 'Aucune demande de suppression',
       hint: 'Lorsqu’une personne demande la suppression de ses données, sa demande attend ici votre décision.',
+    },
+    file: {
+      action: 'Demander la suppression',
+      title: 'Déposer une demande de suppression pour {{name}}\u00a0?',
+      body: 'Pour une personne qui en a fait la demande hors de l’application. Elle la verra dans son Profil, et rien n’est effacé sans votre accord.',
+      done: 'La demande a été déposée.',
     },
     execute: {
       action: 'Approuver',

@@ -10,7 +10,15 @@ export function PendingDeletions(): ReactNode {
   const count = useDeletionRequestsQuery({ state: 'pending', pageSize: 1 }).data?.total;
   if (!count) return null;
   return (
-    <Box component="span" role="img" aria-label={t('deletion.pendingCount', { count })} ml="auto">
+    <Box
+      component="span"
+      role="img"
+      aria-label={t('deletion.pendingCount', { count })}
+      flex={1}
+      ta="right"
+      ml={-10}
+      mr={-4}
+    >
       <ToneChip tone="accent">{count}</ToneChip>
     </Box>
   );

@@ -8,6 +8,7 @@ import {
 } from '../../api/users';
 import { confirm } from '../../components/confirm';
 import { notifyOutcome } from '../../components/notify';
+import { useDeletionAction } from '../deletion/useDeletionAction';
 
 interface Action {
   label: string;
@@ -40,7 +41,7 @@ export function useInvitationActions(userIds: string[]): Record<'resend' | 'revo
 }
 
 /** What can be done about one person's access, as it stands. */
-export function useUserActions({ id, displayName: name, status, invitation }: AdminUser): Action[] {
+function useAccessActions({ id, displayName: name, status, invitation }: AdminUser): Action[] {
   const { t } = useTranslation();
   const [edit] = useEditUserMutation();
   const { resend, revoke } = useInvitationActions([id]);
@@ -66,4 +67,8 @@ export function useUserActions({ id, displayName: name, status, invitation }: Ad
   };
   if (status === 'active') return [disable];
   return invitation === 'revoked' ? [resend, disable] : [resend, revoke, disable];
+}
+
+export function useUserActions(user: AdminUser): Action[] {
+  return [...useAccessActions(user), useDeletionAction(user.id, user.displayName)];
 }
