@@ -23,5 +23,5 @@ export const limits = {
   importBytes: 10 * MB,
   importRows: 20_000,
   importColumns: 1_000,
-  cohortsPerImport: 500,
+  cohortsPerImport: 100,
 } as const;

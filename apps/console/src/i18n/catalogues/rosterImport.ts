@@ -27,6 +27,8 @@ export const rosterImport = defineCatalogue({
     cohorts: {
       title: 'Cohorts',
       hint: 'An apprentice gets their booklet, company, tutor and referent by joining a cohort.',
+      tooMany:
+        'The file names more than {{limit}} new cohorts. Go back and check which column holds the cohort, or split the file.',
       unnamed: 'No cohort in the file',
       apprentices_one: '{{count, number}} apprentice',
       apprentices_other: '{{count, number}} apprentices',
@@ -89,6 +91,8 @@ export const rosterImport = defineCatalogue({
     cohorts: {
       title: 'Promotions',
       hint: 'C’est en rejoignant une promotion qu’un apprenti reçoit son livret, son entreprise, son tuteur et son référent.',
+      tooMany:
+        'Le fichier cite plus de {{limit}} nouvelles promotions. Revenez vérifier quelle colonne contient la promotion, ou scindez le fichier.',
       unnamed: 'Sans promotion dans le fichier',
       apprentices_one: '{{count, number}} apprenti',
       apprentices_other: '{{count, number}} apprentis',

@@ -9,7 +9,7 @@ export interface Contact {
 }
 
 /** The columns that describe one person. */
-export type Slot = Partial<Record<PersonPart, number>>;
+type Slot = Partial<Record<PersonPart, number>>;
 
 /** "Tutor 2 e-mail" goes with "Tutor 2 name". Without numbers, the second address goes with the second name. */
 export function slotsOf(seat: Seat, fields: (RosterField | null)[], headers: string[]): Slot[] {

@@ -1,5 +1,5 @@
 import { Button, Stack } from '@mantine/core';
-import type { RosterPreview } from '@tenon/domain';
+import { limits, type RosterPreview } from '@tenon/domain';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +32,7 @@ export function RosterReview({ preview, drafts, reading, onBack, onImport }: Ros
   const invited = rows.filter(({ status }) => status === 'new');
   const admins = invited.filter(({ role }) => role === 'admin').map(({ displayName }) => displayName);
   const toSave = rows.filter(({ status }) => status !== 'unchanged');
+  const tooManyCohorts = groups.length > limits.cohortsPerImport;
   const upToDate = toSave.length === 0 && rows.length > 0;
 
   function submit(): void {
@@ -48,7 +49,10 @@ export function RosterReview({ preview, drafts, reading, onBack, onImport }: Ros
           {t('rosterImport.admins', { count: admins.length, names: admins.join(', ') })}
         </Notice>
       )}
-      {groups.length > 0 && (
+      {tooManyCohorts && (
+        <Notice tone="late">{t('rosterImport.cohorts.tooMany', { limit: limits.cohortsPerImport })}</Notice>
+      )}
+      {groups.length > 0 && !tooManyCohorts && (
         <Card title={t('rosterImport.cohorts.title')} hint={t('rosterImport.cohorts.hint')}>
           <Stack>
             {groups.map((group) => (
@@ -67,7 +71,7 @@ export function RosterReview({ preview, drafts, reading, onBack, onImport }: Ros
             : t('rosterImport.invitations', { count: invited.length })
         }
       >
-        <Button loading={reading} disabled={toSave.length === 0} onClick={submit}>
+        <Button loading={reading} disabled={toSave.length === 0 || tooManyCohorts} onClick={submit}>
           {t('rosterImport.submit', { count: toSave.length })}
         </Button>
       </ActionBar>
