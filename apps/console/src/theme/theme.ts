@@ -105,6 +105,7 @@ export const theme: MantineThemeOverride = createTheme({
     },
     Select: { defaultProps: { allowDeselect: false, checkIconPosition: 'right' } },
     Table: { defaultProps: { verticalSpacing: 9 }, classNames: { th: classes.th } },
+    Title: { classNames: { root: classes.title } },
     DateInput: { classNames: { day: classes.day } },
     DatePickerInput: { classNames: { day: classes.day } },
   },

@@ -1,4 +1,4 @@
-import { Button, Grid, NavLink } from '@mantine/core';
+import { Button, NavLink } from '@mantine/core';
 import { Copy } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { PageHeader } from '../../components/PageHeader';
 import { Loaded } from '../../components/states';
 import { Titled } from '../../components/Titled';
+import { TwoPanes } from '../../components/TwoPanes';
 import { useFormat } from '../../i18n/useFormat';
 import { TemplatePreview } from './TemplatePreview';
 
@@ -25,7 +26,12 @@ function VersionList({ id, shown }: { id: string; shown: number }): ReactNode {
               to={`/templates/${id}/versions/${version}`}
               aria-current={version === shown ? 'page' : undefined}
               bdrs="md"
-              label={<Titled title={t('templates.version', { version })} detail={`${format.instant(savedAt)} · ${t('templates.versions.distributed', { count })}`} />}
+              label={
+                <Titled
+                  title={t('templates.version', { version })}
+                  detail={`${format.instant(savedAt)} · ${t('templates.versions.distributed', { count })}`}
+                />
+              }
             />
           ))
         }
@@ -49,18 +55,20 @@ export default function VersionsPage(): ReactNode {
               { label: template.title, to: `/templates/${template.id}` },
             ]}
           >
-            <Button component={Link} to={`/templates/new?from=${template.id}&version=${template.version}`} variant="default" leftSection={<Copy size={18} aria-hidden />}>
+            <Button
+              component={Link}
+              to={`/templates/new?from=${template.id}&version=${template.version}`}
+              variant="default"
+              leftSection={<Copy size={18} aria-hidden />}
+            >
               {t('templates.versions.duplicate')}
             </Button>
           </PageHeader>
-          <Grid>
-            <Grid.Col span={{ base: 12, md: 4 }}>
-              <VersionList id={template.id} shown={template.version} />
-            </Grid.Col>
-            <Grid.Col span={{ base: 12, md: 8 }}>
-              <TemplatePreview title={template.title} template={template} />
-            </Grid.Col>
-          </Grid>
+          <TwoPanes
+            widths={[16, 29]}
+            first={<VersionList id={template.id} shown={template.version} />}
+            second={<TemplatePreview title={template.title} template={template} />}
+          />
         </>
       )}
     </Loaded>

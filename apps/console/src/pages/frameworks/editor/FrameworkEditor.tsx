@@ -1,4 +1,4 @@
-import { Button, Grid, Stack, TextInput } from '@mantine/core';
+import { Button, TextInput } from '@mantine/core';
 import type { AdminFramework } from '@tenon/domain';
 import { ExportCurve } from 'iconsax-reactjs';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { EditorForm } from '../../../components/forms/EditorForm';
 import { SaveButton } from '../../../components/forms/SaveButton';
 import { Notice } from '../../../components/Notice';
 import { PageHeader } from '../../../components/PageHeader';
+import { TwoPanes } from '../../../components/TwoPanes';
 import { ImportButton } from '../../imports/ImportButton';
 import { useFrameworkExport } from '../useFrameworkExport';
 import { BlockCard } from './BlockCard';
@@ -36,7 +37,11 @@ export function FrameworkEditor({ framework }: { framework?: AdminFramework }): 
       {framework && !editor.dirty && (
         <>
           <ImportButton kind="framework" into={framework.id} />
-          <Button variant="default" leftSection={<ExportCurve size={18} aria-hidden />} onClick={() => exportFramework(framework)}>
+          <Button
+            variant="default"
+            leftSection={<ExportCurve size={18} aria-hidden />}
+            onClick={() => exportFramework(framework)}
+          >
             {t('frameworks.export')}
           </Button>
         </>
@@ -47,9 +52,10 @@ export function FrameworkEditor({ framework }: { framework?: AdminFramework }): 
   return (
     <EditorForm editor={editor} header={header}>
       {form.errors.blocks && <Notice tone="late">{form.errors.blocks}</Notice>}
-      <Grid>
-        <Grid.Col span={{ base: 12, md: 5, xl: 4 }}>
-          <Stack>
+      <TwoPanes
+        widths={[16, 29]}
+        first={
+          <>
             <Card>
               <TextInput
                 label={t('frameworks.editor.title')}
@@ -61,12 +67,12 @@ export function FrameworkEditor({ framework }: { framework?: AdminFramework }): 
             <BlockList form={form} current={block} onShow={show}>
               <SkillFinder blocks={blocks} onFound={show} />
             </BlockList>
-          </Stack>
-        </Grid.Col>
-        <Grid.Col span={{ base: 12, md: 7, xl: 8 }}>
-          {block >= 0 && <BlockCard key={shown.visit} form={form} spot={{ ...shown, block }} onShow={show} />}
-        </Grid.Col>
-      </Grid>
+          </>
+        }
+        second={
+          block >= 0 && <BlockCard key={shown.visit} form={form} spot={{ ...shown, block }} onShow={show} />
+        }
+      />
     </EditorForm>
   );
 }

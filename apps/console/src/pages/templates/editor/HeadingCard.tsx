@@ -1,4 +1,4 @@
-import { Select, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { Group, Select, Stack, TextInput } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { places, templateKinds, type TemplateKind } from '@tenon/domain';
 import type { ReactNode } from 'react';
@@ -19,8 +19,13 @@ export function HeadingCard({ form }: { form: UseFormReturnType<TemplateDraft> }
   return (
     <Card>
       <Stack>
-        <TextInput label={t('templates.editor.title')} placeholder={t('templates.editor.titleExample')} autoFocus={form.values.title === ''} {...form.getInputProps('title')} />
-        <SimpleGrid cols={2}>
+        <TextInput
+          label={t('templates.editor.title')}
+          placeholder={t('templates.editor.titleExample')}
+          autoFocus={form.values.title === ''}
+          {...form.getInputProps('title')}
+        />
+        <Group grow align="flex-start">
           <Select
             label={t('templates.editor.kind')}
             data={templateKinds.map((value) => ({ value, label: t(`terms.kind.${value}`) }))}
@@ -33,7 +38,7 @@ export function HeadingCard({ form }: { form: UseFormReturnType<TemplateDraft> }
             data={places.map((value) => ({ value, label: t(`terms.place.${value}`) }))}
             {...form.getInputProps('place')}
           />
-        </SimpleGrid>
+        </Group>
       </Stack>
     </Card>
   );

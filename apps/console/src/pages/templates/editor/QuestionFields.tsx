@@ -1,4 +1,4 @@
-import { Checkbox, Group, Input, Select, SimpleGrid, Stack, Textarea } from '@mantine/core';
+import { Checkbox, Group, Input, Select, Stack, Textarea } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { questionTypes, respondentRole, respondents, takesOptions } from '@tenon/domain';
 import { Copy, Trash } from 'iconsax-reactjs';
@@ -23,7 +23,7 @@ export function QuestionFields({ form, index, onDuplicate }: QuestionFieldsProps
   return (
     <Stack gap="sm" py="xs">
       <Textarea autosize label={t('templates.question.label')} {...form.getInputProps(`${path}.label`)} />
-      <SimpleGrid cols={2}>
+      <Group grow align="flex-start">
         <Select
           label={t('templates.question.type')}
           data={questionTypes.map((value) => ({ value, label: t(`templates.question.types.${value}`) }))}
@@ -31,10 +31,13 @@ export function QuestionFields({ form, index, onDuplicate }: QuestionFieldsProps
         />
         <SegmentedField
           label={t('templates.question.respondent')}
-          data={respondents.map((value) => ({ value, label: t(`terms.role.${respondentRole(value, form.values)}`) }))}
+          data={respondents.map((value) => ({
+            value,
+            label: t(`terms.role.${respondentRole(value, form.values)}`),
+          }))}
           {...form.getInputProps(`${path}.respondent`)}
         />
-      </SimpleGrid>
+      </Group>
       {takesOptions(question.type) && (
         <div>
           <Input.Label labelElement="div">{t('templates.question.options')}</Input.Label>
@@ -52,9 +55,19 @@ export function QuestionFields({ form, index, onDuplicate }: QuestionFieldsProps
         </div>
       )}
       <Group gap={4}>
-        <Checkbox label={t('templates.question.required')} mr="auto" {...form.getInputProps(`${path}.required`, { type: 'checkbox' })} />
-        {onDuplicate && <IconButton icon={Copy} label={t('templates.question.duplicate')} onClick={onDuplicate} />}
-        <IconButton icon={Trash} label={t('templates.question.remove')} onClick={() => form.removeListItem('questions', index)} />
+        <Checkbox
+          label={t('templates.question.required')}
+          mr="auto"
+          {...form.getInputProps(`${path}.required`, { type: 'checkbox' })}
+        />
+        {onDuplicate && (
+          <IconButton icon={Copy} label={t('templates.question.duplicate')} onClick={onDuplicate} />
+        )}
+        <IconButton
+          icon={Trash}
+          label={t('templates.question.remove')}
+          onClick={() => form.removeListItem('questions', index)}
+        />
       </Group>
     </Stack>
   );

@@ -1,4 +1,3 @@
-import { Grid, Stack } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import type { AdminTemplate } from '@tenon/domain';
 import { Archive } from 'iconsax-reactjs';
@@ -12,6 +11,7 @@ import { useEditor, type Editor } from '../../../components/forms/useEditor';
 import { Notice } from '../../../components/Notice';
 import { notifyDone } from '../../../components/notify';
 import { PageHeader } from '../../../components/PageHeader';
+import { TwoPanes } from '../../../components/TwoPanes';
 import { TemplateMenu } from '../TemplateMenu';
 import { TemplatePreview } from '../TemplatePreview';
 import { draftSchema, inputOf, type TemplateDraft } from './draft';
@@ -85,21 +85,20 @@ export function TemplateEditor({
           {t('templates.archive.notice')}
         </Notice>
       )}
-      <Grid>
-        <Grid.Col span={{ base: 12, lg: 7 }}>
-          <Stack>
+      <TwoPanes
+        widths={[32, 23]}
+        first={
+          <>
             <HeadingCard form={form} />
             <QuestionList form={form} openId={openId} onOpen={setOpenId} />
             <LinkedSkillsCard
               skills={form.values.skills}
               onChange={(skills) => form.setFieldValue('skills', skills)}
             />
-          </Stack>
-        </Grid.Col>
-        <Grid.Col span={{ base: 12, lg: 5 }}>
-          <DraftPreview draft={previewed} />
-        </Grid.Col>
-      </Grid>
+          </>
+        }
+        second={<DraftPreview draft={previewed} />}
+      />
     </EditorForm>
   );
 }
