@@ -3,7 +3,16 @@ import type { Enrollment, Highlight, HighlightKind } from '../records/cohorts';
 import type { Due } from './dues';
 import { highlightsOn, isPeriod, periodKinds, type HighlightDraft, type PeriodKind } from './highlights';
 import type { CalendarDay, Schedule } from './layout';
-import { byStart, firstCoveredDay, type DayRange, type Span } from './spans';
+import {
+  byStart,
+  coveredDays,
+  firstCoveredDay,
+  foldDays,
+  mondayToFriday,
+  overlaps,
+  type DayRange,
+  type Span,
+} from './spans';
 
 export type AgendaEntry<Item extends Due> = DayRange & ({ highlight: Highlight } | { due: Item });
 
@@ -14,9 +23,27 @@ export interface Agenda<Item extends Due> {
   ahead: AgendaEntry<Item>[];
 }
 
+/** "Every Tuesday until June" does not say what comes next, so it is listed one stay at a time. */
+function asStays(highlight: Highlight, _: number, all: Highlight[]): Highlight[] {
+  const { weekdays } = highlight;
+  const sharesItsWeeks = (): boolean =>
+    isPeriod(highlight) &&
+    all.some(
+      (other) =>
+        other.kind !== highlight.kind &&
+        isPeriod(other) &&
+        overlaps(other, highlight) &&
+        other.weekdays !== null,
+    );
+  if (!weekdays || (weekdays.length >= mondayToFriday.length && !sharesItsWeeks())) return [highlight];
+  return foldDays(coveredDays(highlight), null).map((span) => ({ ...highlight, ...span }));
+}
+
 export function agendaOf<Item extends Due>({ highlights, dues }: Schedule<Item>, today: Day): Agenda<Item> {
   const entries: AgendaEntry<Item>[] = [
-    ...highlights.map((highlight) => ({ highlight, start: highlight.start, end: highlight.end })),
+    ...highlights
+      .flatMap(asStays)
+      .map((highlight) => ({ highlight, start: highlight.start, end: highlight.end })),
     ...dues.map((due) => ({ due, start: due.dueDate, end: due.dueDate })),
   ];
   const agenda: Agenda<Item> = { overdue: [], past: [], ahead: [] };

@@ -97,7 +97,8 @@ test('folded days cover exactly those days', () => {
 });
 
 test('a training is shown a year at a time', () => {
-  const lengths = (start, end) => trainingYears({ start, end }).map(({ months }) => months.length);
+  const lengths = (start, end) =>
+    trainingYears({ start, end }, { highlights: [], dues: [] }).map(({ months }) => months.length);
   expect(lengths('2026-09-01', '2029-06-30')).toEqual([12, 12, 10]);
   expect(lengths('2026-09-14', '2027-09-13')).toEqual([13]);
   expect(lengths('2026-09-14', '2026-09-14')).toEqual([1]);
@@ -105,6 +106,28 @@ test('a training is shown a year at a time', () => {
     week: 19,
     weeks: 53,
   });
+});
+
+test('what is planned outside a training gets a year of its own', () => {
+  const schedule = {
+    highlights: [highlight('exam', '2027-09-06')],
+    dues: [{ dueDate: '2024-10-01', mark: 'late' }],
+  };
+  const years = trainingYears({ start: '2026-09-01', end: '2027-06-30' }, schedule);
+  expect(years.map(({ start }) => start)).toEqual(['2024-09-01', '2026-09-01', '2027-07-01']);
+});
+
+test('the agenda lists fixed weekdays one stay at a time', () => {
+  const highlights = [
+    highlight('center', '2027-01-04', '2027-01-16', [1]),
+    highlight('company', '2027-01-04', '2027-01-16', [2, 3, 4, 5, 6]),
+  ];
+  const { ahead } = agendaOf({ highlights, dues: [] }, '2027-01-07');
+  expect(ahead.map(({ start, end }) => `${start.slice(8)}–${end.slice(8)}`)).toEqual([
+    '05–09',
+    '11–11',
+    '12–16',
+  ]);
 });
 
 test('the agenda sets overdue apart and starts with what runs today', () => {

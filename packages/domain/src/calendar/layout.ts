@@ -2,7 +2,7 @@ import { dayMoment, daysBetween, toDay, type Day } from '../days';
 import type { Highlight, HighlightKind } from '../records/cohorts';
 import { mostPressing, type Due, type DueMark } from './dues';
 import { highlightsOn, type HighlightDraft } from './highlights';
-import { daysIn, isWithin, overlaps, weekAround, type DayRange } from './spans';
+import { byStart, daysIn, isWithin, overlaps, weekAround, type DayRange } from './spans';
 
 /** What a calendar shows. */
 export interface Schedule<Item extends Due = Due, Marked extends HighlightDraft = Highlight> {
@@ -77,16 +77,36 @@ export function bandsOf(row: (Pick<CalendarDay, 'kind'> | null)[]): Band[] {
   return bands;
 }
 
-/** A training's months, twelve at a time from the month in which it starts. */
-export function trainingYears({ start, end }: DayRange): (DayRange & { months: Day[] })[] {
-  const count = dayMoment(monthOf(end)).diff(dayMoment(monthOf(start)), 'months') + 1;
+export interface CalendarYear extends DayRange {
+  months: Day[];
+}
+
+function monthsBetween(from: Day, to: Day): number {
+  return dayMoment(monthOf(to)).diff(dayMoment(monthOf(from)), 'months');
+}
+
+function yearFrom(start: Day, length = 12): CalendarYear {
+  const months = Array.from({ length }, (_, index) => monthOf(start, index));
+  return { months, start, end: monthRange(monthOf(start, length - 1)).end };
+}
+
+/** A training's months, twelve at a time from its first, and any other year in which something is planned. */
+export function trainingYears(
+  training: DayRange,
+  { highlights, dues }: Schedule<Due, HighlightDraft>,
+): CalendarYear[] {
+  const monthCount = Math.max(1, monthsBetween(training.start, training.end) + 1);
   // From mid-September to mid-September is one year, though it touches thirteen months.
-  const years = Math.max(1, Math.ceil((count - 1) / 12));
-  return Array.from({ length: years }, (_, year) => {
-    const length = year < years - 1 ? 12 : Math.max(1, count - year * 12);
-    const months = Array.from({ length }, (_, index) => monthOf(start, year * 12 + index));
-    return { months, start: months[0]!, end: monthRange(months.at(-1)!).end };
-  });
+  const length = Math.max(1, Math.ceil((monthCount - 1) / 12));
+  const years = Array.from({ length }, (_, year) =>
+    yearFrom(monthOf(training.start, year * 12), year < length - 1 ? 12 : monthCount - year * 12),
+  );
+  for (const day of [...highlights.map(({ start }) => start), ...dues.map(({ dueDate }) => dueDate)]) {
+    if (years.some((year) => isWithin(year, day))) continue;
+    const edge = monthOf(training.start, day < training.start ? 0 : monthCount);
+    years.push(yearFrom(monthOf(edge, Math.floor(monthsBetween(edge, day) / 12) * 12)));
+  }
+  return years.sort(byStart);
 }
 
 /** As in "2026 – 2027". */

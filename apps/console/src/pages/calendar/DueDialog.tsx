@@ -1,5 +1,5 @@
 import { distributionInputSchema, type Day, type DistributionRow } from '@tenon/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayInput } from '../../components/forms/DayInput';
 import { FormDialog } from '../../components/forms/FormDialog';
@@ -14,10 +14,11 @@ interface DueDialogProps extends PlannerDialogProps {
 
 export function DueDialog({ distribution, dueDate, edits, onClose }: DueDialogProps): ReactNode {
   const { t } = useTranslation();
+  const [revAtOpening] = useState(distribution.rev);
   const editor = useEditor({
     schema: distributionInputSchema.pick({ dueDate: true }),
     values: { dueDate },
-    rev: distribution.rev,
+    rev: revAtOpening,
     save: (input, rev = distribution.rev) => edits.moveDue({ ...distribution, rev }, input.dueDate),
     onSaved: onClose,
   });

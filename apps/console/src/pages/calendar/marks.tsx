@@ -1,10 +1,10 @@
 import { Center } from '@mantine/core';
 import { colors, dueMarkStrokes, fills, tones } from '@tenon/brand';
 import type { DueMark, HighlightKind } from '@tenon/domain';
-import { Briefcase, Edit2, Flag, Teacher } from 'iconsax-reactjs';
+import { Building, Edit2, Flag, Teacher } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 
-const kindIcons = { company: Briefcase, center: Teacher, exam: Edit2, other: Flag };
+const kindIcons = { company: Building, center: Teacher, exam: Edit2, other: Flag };
 
 /** To be drawn on its kind's fill. */
 export function KindGlyph({ kind }: { kind: HighlightKind }): ReactNode {

@@ -7,7 +7,7 @@ import type { DueActivity } from './schedule';
 export type Entry = AgendaEntry<DueActivity>;
 
 export function keyOf(entry: Entry): string {
-  return 'due' in entry ? entry.due.activity.id : entry.highlight.id;
+  return 'due' in entry ? entry.due.activity.id : entry.highlight.id + entry.start;
 }
 
 export function EntryRow({

@@ -36,7 +36,7 @@ export function WeekRow({ days, chosen, onChoose }: Props): ReactNode {
             { left: columns(from), width: columns(length), backgroundColor: tones[kind].ground },
           ]}
         >
-          <KindGlyph kind={kind} size={11} />
+          <KindGlyph kind={kind} size={10} />
         </View>
       ))}
       {days.map((cell, column) => {
@@ -95,9 +95,16 @@ export const WeekdayInitials = memo(function WeekdayInitials(): ReactNode {
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
-  band: { position: 'absolute', top: 0, bottom: 0, borderRadius: radii.icon, paddingLeft: 4, paddingTop: 4 },
-  day: { flex: 1, alignItems: 'center', height: 48, paddingTop: 7 },
-  disc: { width: 30, height: 30, borderRadius: 15 },
+  band: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: radii.icon,
+    paddingLeft: 3.5,
+    paddingTop: 3,
+  },
+  day: { flex: 1, alignItems: 'center', height: 50, paddingTop: 10 },
+  disc: { width: 28, height: 28, borderRadius: 14 },
   chosen: { borderWidth: 2, borderColor: colors.timber },
   today: { backgroundColor: colors.timber },
 });

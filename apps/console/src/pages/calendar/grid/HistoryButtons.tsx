@@ -6,6 +6,7 @@ import { notifyFailure } from '../../../components/notify';
 import type { Direction } from '../useHistory';
 import type { PlannerEdits } from '../usePlannerEdits';
 import { usePlannerWords } from '../usePlannerWords';
+import classes from './grid.module.css';
 
 export function HistoryButtons({ edits }: { edits: PlannerEdits }): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function HistoryButtons({ edits }: { edits: PlannerEdits }): ReactNode {
       variant="subtle"
       color="other"
       size="compact-md"
-      bg={edits.canTravel(direction) ? undefined : 'none'}
+      className={classes.history}
       disabled={!edits.canTravel(direction)}
       onClick={(event) => travel(direction, event)}
     >

@@ -30,7 +30,7 @@ export function YearCard(props: YearProps): ReactNode {
   const { plan, preview, edits } = props;
   const { t } = useTranslation();
   const cohort = useCohort();
-  const years = useMemo(() => trainingYears(trainingOf(cohort)), [cohort]);
+  const years = useMemo(() => trainingYears(trainingOf(cohort), plan), [cohort, plan]);
   const [shown, setShown] = useState(useToday());
   const year = years.findLast(({ start }) => start <= shown) ?? years[0]!;
   const readOnly = cohort.closed || preview !== undefined;

@@ -3,7 +3,7 @@ import {
   planClear,
   planSave,
   type CalendarEdit,
-  type Day,
+  type CalendarYear,
   type DayRange,
   type PlannedHighlight,
 } from '@tenon/domain';
@@ -28,7 +28,7 @@ export interface YearProps {
 }
 
 interface YearGridProps extends YearProps {
-  year: DayRange & { months: Day[] };
+  year: CalendarYear;
   readOnly: boolean;
 }
 

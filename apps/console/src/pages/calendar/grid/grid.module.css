@@ -80,3 +80,8 @@
   border-radius: 0.5rem;
   background: white;
 }
+
+.history:disabled {
+  background: none;
+  opacity: 0.45;
+}

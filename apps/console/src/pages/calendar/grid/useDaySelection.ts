@@ -91,7 +91,7 @@ export function useDaySelection(shown: DayRange, firstDay: Day, options: Options
       setAnchor(event.shiftKey ? (anchor ?? cursor) : undefined);
       cellOf(nearestWithin(shown, move(cursor)))?.focus();
     }
-    if (!options.readOnly) finish?.(range);
+    if (!options.readOnly && !event.repeat) finish?.(range);
     if (finish || event.key === 'Escape' || event.key === 'Tab') letGo();
   }
 

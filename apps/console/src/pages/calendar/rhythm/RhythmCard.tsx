@@ -67,7 +67,7 @@ export function RhythmCard({ rhythm, edits }: { rhythm: RhythmState; edits: Plan
         <Text size="xs" fw={500} c="dimmed" mb="auto">
           {t('calendar.rhythm.handSet')}
         </Text>
-        <Group gap="xs" grow preventGrowOverflow={false}>
+        <Group gap="xs" grow preventGrowOverflow={false} pos="sticky" bottom={0} py="xs" my="-xs" bg="white">
           {previewing && (
             <Button variant="default" px="xs" onClick={() => setPreviewing(false)}>
               {t('common.cancel')}

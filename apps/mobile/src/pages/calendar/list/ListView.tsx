@@ -65,6 +65,6 @@ export function ListView({ schedule }: { schedule: BookletSchedule }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between' },
-  turn: { marginTop: -4, marginBottom: -12, paddingHorizontal: 4 },
+  heading: { justifyContent: 'space-between', marginTop: -6 },
+  turn: { marginBottom: -8, paddingHorizontal: 4 },
 });

@@ -24,7 +24,10 @@ export function MonthView(props: MonthProps): ReactNode {
   const { ahead } = useMemo(() => agendaOf(schedule, today), [schedule, today]);
   const highlights = highlightsOn(schedule.highlights, chosen);
   const dues = schedule.dues.filter(({ dueDate }) => dueDate === chosen);
-  const coming = ahead.filter(({ start }) => start > chosen && start >= today).slice(0, comingShown);
+  const coming = ahead
+    .filter(({ start }) => start > chosen && start >= today)
+    .filter((entry) => !('due' in entry) || entry.due.mark !== 'done')
+    .slice(0, comingShown);
   const blank = schedule.highlights.length + schedule.dues.length === 0;
 
   return (

@@ -25,7 +25,7 @@ export function YearView({ schedule, training, chosen, onOpenMonth }: Props): Re
   const { t } = useTranslation();
   const progress = weekOfTraining(training, useToday(), useDates().firstWeekday);
   const [shown, setShown] = useState(chosen);
-  const years = trainingYears(training);
+  const years = trainingYears(training, schedule);
   const index = Math.max(
     0,
     years.findLastIndex(({ start }) => start <= shown),
