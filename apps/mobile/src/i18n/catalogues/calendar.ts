@@ -13,6 +13,7 @@ export const calendar = catalogue({
       split: 'This week: center {{center}}, company {{company}}',
     },
     today: 'Today',
+    todayShort: 'Today',
     todayIs: 'Today, {{day}}',
     previous: { week: 'Previous week', month: 'Previous month', year: 'Previous year' },
     next: { week: 'Next week', month: 'Next month', year: 'Next year' },
@@ -81,8 +82,8 @@ export const calendar = catalogue({
     kinds: { company: 'Entreprise', center: 'Centre', exam: 'Examen', other: 'Autre' },
     marks: { open: 'À rendre', done: 'Rendu', late: 'En retard' },
     nextMove: {
-      center: 'Prochain jour au centre : {{day}}',
-      company: 'Prochain jour en entreprise : {{day}}',
+      center: 'Au centre le {{day}}',
+      company: 'En entreprise le {{day}}',
     },
     thisWeek: {
       center: 'Au centre cette semaine',
@@ -91,6 +92,7 @@ export const calendar = catalogue({
       split: 'Cette semaine : centre {{center}}, entreprise {{company}}',
     },
     today: 'Aujourd’hui',
+    todayShort: 'Auj.',
     todayIs: 'Aujourd’hui, {{day}}',
     previous: { week: 'Semaine précédente', month: 'Mois précédent', year: 'Année précédente' },
     next: { week: 'Semaine suivante', month: 'Mois suivant', year: 'Année suivante' },

@@ -3,7 +3,7 @@ import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
@@ -12,6 +12,8 @@ import { layout } from '../../theme/layout';
 
 interface Props {
   title: string;
+  /** For a narrow phone. */
+  shortTitle?: string;
   caption?: string;
   unit: 'week' | 'month' | 'year';
   /** With nowhere to go either way, the arrows are left out. */
@@ -20,9 +22,20 @@ interface Props {
   onToday?(): void;
 }
 
+const narrowWidth = 380;
+
 /** Names the week, month or year on show, and leads to its neighbors. */
-export function Stepper({ title, caption, unit, canStep = () => true, onStep, onToday }: Props): ReactNode {
+export function Stepper({
+  title,
+  shortTitle = title,
+  caption,
+  unit,
+  canStep = () => true,
+  onStep,
+  onToday,
+}: Props): ReactNode {
   const { t } = useTranslation();
+  const narrow = useWindowDimensions().width < narrowWidth;
   return (
     <View style={styles.stepper}>
       <View style={[layout.fill, layout.chips, styles.words]}>
@@ -34,13 +47,13 @@ export function Stepper({ title, caption, unit, canStep = () => true, onStep, on
           size={18}
           maxFontSizeMultiplier={1.4}
         >
-          {title}
+          {narrow ? shortTitle : title}
         </Text>
         {!!caption && <Text variant="caption">{caption}</Text>}
       </View>
       {onToday && (
-        <Touchable onPress={onToday} style={[layout.centered, styles.today]}>
-          <Chip label={t('calendar.today')} />
+        <Touchable aria-label={t('calendar.today')} onPress={onToday} style={[layout.centered, styles.today]}>
+          <Chip label={t(narrow ? 'calendar.todayShort' : 'calendar.today')} />
         </Touchable>
       )}
       {(canStep(-1) || canStep(1)) && (

@@ -1,9 +1,8 @@
 import { colors, radii, tones } from '@tenon/brand';
 import { bandsOf, daysIn, weekAround, type CalendarDay, type Day } from '@tenon/domain';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { Pressable, StyleSheet, View, type DimensionValue } from 'react-native';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { useDates } from '../../hooks/useDates';
 import { useToday } from '../../hooks/useToday';
 import { layout } from '../../theme/layout';
@@ -42,16 +41,22 @@ export function WeekRow({ days, chosen, onChoose }: Props): ReactNode {
       {days.map((cell, column) => {
         if (!cell) return <View key={column} style={styles.day} />;
         const face = <DayFace {...cell} chosen={cell.day === chosen} />;
-        const props = { 'aria-label': words.spoken(cell), style: styles.day, children: face };
         return onChoose ? (
-          <Touchable
+          // Not a Touchable: a spring for each day would slow every change of month.
+          <Pressable
             key={column}
-            {...props}
-            onPress={() => onChoose(cell.day)}
+            role="button"
+            aria-label={words.spoken(cell)}
             accessibilityState={{ selected: cell.day === chosen }}
-          />
+            onPress={() => onChoose(cell.day)}
+            style={({ pressed }) => [styles.day, pressed && styles.pressed]}
+          >
+            {face}
+          </Pressable>
         ) : (
-          <View key={column} {...props} accessible role="img" />
+          <View key={column} accessible role="img" aria-label={words.spoken(cell)} style={styles.day}>
+            {face}
+          </View>
         );
       })}
     </View>
@@ -104,6 +109,7 @@ const styles = StyleSheet.create({
     paddingTop: 3,
   },
   day: { flex: 1, alignItems: 'center', height: 50, paddingTop: 10 },
+  pressed: { opacity: 0.5 },
   disc: { width: 28, height: 28, borderRadius: 14 },
   chosen: { borderWidth: 2, borderColor: colors.timber },
   today: { backgroundColor: colors.timber },

@@ -27,7 +27,13 @@ export function MonthCard({ schedule, chosen, onChoose, onOpenMonth }: MonthProp
 
   return (
     <Card summary style={styles.card}>
-      <Stepper title={words.month(chosen)} unit="month" onStep={step} onToday={() => onChoose(today)} />
+      <Stepper
+        title={words.month(chosen)}
+        shortTitle={words.month(chosen, 'MMM YYYY')}
+        unit="month"
+        onStep={step}
+        onToday={() => onChoose(today)}
+      />
       <WeekdayInitials />
       <Swipe onStep={step}>
         <View style={styles.weeks}>
