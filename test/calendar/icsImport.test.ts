@@ -4,16 +4,16 @@ import { allDay, event, icsFile, lesson } from './icsFiles';
 
 const read = (file, setting = {}) =>
   readCalendarFile(Buffer.from(file), { timeZone: 'Europe/Paris', ...setting }, 'en');
-const rowsOf = (file, setting) =>
-  read(file, setting).rows.map(({ title, kind, start, end }) => `${start} ${end} ${kind} ${title}`);
-const startsOf = (file, setting) => read(file, setting).rows.map(({ start }) => start);
+const rowsOf = async (file, setting) =>
+  (await read(file, setting)).rows.map(({ title, kind, start, end }) => `${start} ${end} ${kind} ${title}`);
+const startsOf = async (file, setting) => (await read(file, setting)).rows.map(({ start }) => start);
 
 afterEach(() => vi.unstubAllEnvs());
 
 describe.each(['Europe/Paris', 'America/Martinique', 'America/Santiago', 'Pacific/Auckland'])(
   'on a server in %s',
   (zone) => {
-    test('all-day events keep their days, however their end is written', () => {
+    test('all-day events keep their days, however their end is written', async () => {
       vi.stubEnv('TZ', zone);
       const file = icsFile(
         allDay('Next day', '20270301', '20270302'),
@@ -27,7 +27,7 @@ describe.each(['Europe/Paris', 'America/Martinique', 'America/Santiago', 'Pacifi
         ),
         event('Vacances', 'DTSTART:20271022T220000Z', 'DTEND:20271101T230000Z'),
       );
-      expect(rowsOf(file)).toEqual([
+      expect(await rowsOf(file)).toEqual([
         '2027-03-01 2027-03-01 other Next day',
         '2027-03-03 2027-03-03 other Same day',
         '2027-03-05 2027-03-05 other No end',
@@ -37,16 +37,16 @@ describe.each(['Europe/Paris', 'America/Martinique', 'America/Santiago', 'Pacifi
       ]);
     });
 
-    test('a UTC time falls on the organization’s day', () => {
+    test('a UTC time falls on the organization’s day', async () => {
       vi.stubEnv('TZ', zone);
       const file = icsFile(event('Maths', 'DTSTART:20270110T200000Z', 'DURATION:PT2H'));
-      expect(startsOf(file, { timeZone: 'Pacific/Auckland' })).toEqual(['2027-01-11']);
-      expect(startsOf(file, { timeZone: 'America/Martinique' })).toEqual(['2027-01-10']);
+      expect(await startsOf(file, { timeZone: 'Pacific/Auckland' })).toEqual(['2027-01-11']);
+      expect(await startsOf(file, { timeZone: 'America/Martinique' })).toEqual(['2027-01-10']);
     });
   },
 );
 
-test('a timetable’s lessons fold into periods at the center, without the cancelled ones', () => {
+test('a timetable’s lessons fold into periods at the center, without the cancelled ones', async () => {
   const file = icsFile(
     lesson('Gestion d’entreprise', '20270112'),
     lesson('Technologie', '20270111'),
@@ -58,16 +58,16 @@ test('a timetable’s lessons fold into periods at the center, without the cance
     lesson('Entreprise', '20270119'),
     event('Fournil de nuit', 'DTSTART:20270125T220000', 'DTEND:20270126T050000'),
   );
-  expect(rowsOf(file)).toEqual([
+  expect(await rowsOf(file)).toEqual([
     '2027-01-11 2027-01-13 center At the center',
     '2027-01-13 2027-01-13 exam Examen blanc',
     '2027-01-18 2027-01-19 company Entreprise',
     '2027-01-25 2027-01-25 center Fournil de nuit',
   ]);
-  expect(read(file).problems).toEqual([{ message: 'Cancelled events left out: 2.' }]);
+  expect((await read(file)).problems).toEqual([{ message: 'Cancelled events left out: 2.' }]);
 });
 
-test('repeats are expanded with their exclusions, moves and additions, in a zone that the file does not define', () => {
+test('repeats are expanded with their exclusions, moves and additions, in a zone that the file does not define', async () => {
   const at = (name, day) => `${name};TZID=Pacific/Auckland:${day}T090000`;
   const file = icsFile(
     event(
@@ -83,19 +83,25 @@ test('repeats are expanded with their exclusions, moves and additions, in a zone
     event('Maths', 'UID:m', at('RECURRENCE-ID', '20270405'), at('DTSTART', '20270407')),
     event('Maths', 'UID:m', at('RECURRENCE-ID', '20270412'), at('DTSTART', '20270412'), 'STATUS:CANCELLED'),
   );
-  expect(startsOf(file)).toEqual(['2027-03-22', '2027-04-07', '2027-04-19', '2027-05-03', '2027-05-20']);
+  expect(await startsOf(file)).toEqual([
+    '2027-03-22',
+    '2027-04-07',
+    '2027-04-19',
+    '2027-05-03',
+    '2027-05-20',
+  ]);
 });
 
-test('a byte order mark, spaces before bare line feeds and a fold inside a letter change nothing', () => {
+test('a byte order mark, spaces before bare line feeds and a fold inside a letter change nothing', async () => {
   const [head, tail] = `\uFEFF${icsFile(allDay('Lundi de Pâques\\, f#rié', '20270329', '20270330'))}`
     .replaceAll('\r', ' ')
     .split('#');
   const file = Buffer.concat([Buffer.from(head), Buffer.from([0xc3, 0x0a, 0x20, 0xa9]), Buffer.from(tail)]);
-  expect(rowsOf(file)).toEqual(['2027-03-29 2027-03-29 other Lundi de Pâques, férié']);
+  expect(await rowsOf(file)).toEqual(['2027-03-29 2027-03-29 other Lundi de Pâques, férié']);
 });
 
-test('each event that is left out is named with its line, and the rest are read', () => {
-  const { rows, problems } = read(
+test('each event that is left out is named with its line, and the rest are read', async () => {
+  const { rows, problems } = await read(
     icsFile(
       allDay('Backwards', '20270310', '20270301'),
       allDay('No such day', '20270231', '20270305'),
@@ -115,24 +121,30 @@ test('each event that is left out is named with its line, and the rest are read'
   ]);
 });
 
-test('for a cohort, an endless repeat stops with the training and other years are left out', () => {
+test('for a cohort, an endless repeat stops with the training and other years are left out', async () => {
   const file = icsFile(event('Christmas', 'DTSTART;VALUE=DATE:20241225', 'RRULE:FREQ=YEARLY'));
-  const { rows, problems } = read(file, { training: { start: '2026-09-01', end: '2028-08-31' } });
+  const { rows, problems } = await read(file, { training: { start: '2026-09-01', end: '2028-08-31' } });
   expect(rows.map(({ start }) => start)).toEqual(['2026-12-25', '2027-12-25']);
   expect(problems.map(({ message }) => message).join()).toMatch(/last day.*outside the cohort’s dates: 2/);
 });
 
-test('a file is never read as empty in silence', () => {
-  expect(() => read('name,date\nExam,2027-01-01')).toThrow('not an iCalendar file');
-  expect(() => read('')).toThrow('not an iCalendar file');
-  expect(read(icsFile()).problems[0].message).toContain('holds no events');
-  expect(read(icsFile(lesson('Maths', '20270111')).slice(0, 70)).problems[0].message).toContain(
+test('a file is never read as empty in silence', async () => {
+  await expect(read('name,date\nExam,2027-01-01')).rejects.toThrow('not an iCalendar file');
+  await expect(read('')).rejects.toThrow('not an iCalendar file');
+  expect((await read(icsFile())).problems[0].message).toContain('holds no events');
+  expect((await read(icsFile(lesson('Maths', '20270111')).slice(0, 70))).problems[0].message).toContain(
     'stops before its end',
   );
 });
 
-test('a repeat that is too long, or that never reaches a day, refuses the file', () => {
-  const repeating = (rule) => () => read(icsFile(lesson('Maths', '20270111', `RRULE:${rule}`)));
-  expect(repeating('FREQ=DAILY;COUNT=999999999')).toThrow('at most 20,000 events');
-  expect(repeating('FREQ=DAILY;INTERVAL=7;BYDAY=TU;COUNT=5')).toThrow('on line 3');
+test('a repeat that is too long, or that never reaches a day, refuses the file', async () => {
+  const repeating = (rule) => read(icsFile(lesson('Maths', '20270111', `RRULE:${rule}`)));
+  await expect(repeating('FREQ=DAILY;COUNT=999999999')).rejects.toThrow('at most 20,000 events');
+  await expect(repeating('FREQ=DAILY;INTERVAL=7;BYDAY=TU;COUNT=5')).rejects.toThrow('on line 3');
+});
+
+test('a file in another encoding is read, with a warning about its accents', async () => {
+  const { rows, problems } = await read(Buffer.from(icsFile(lesson('Réunion', '20270111')), 'latin1'));
+  expect(rows).toMatchObject([{ start: '2027-01-11' }]);
+  expect(problems[0].message).toContain('not in UTF-8');
 });

@@ -52,7 +52,7 @@ test('a moved due date moves on the phone and in the feed, and a tap opens the a
   await button(phone, 'Close').click();
 
   await drag(desk, cell(desk, '2027-01-15').locator('[data-due]'), cell(desk, '2027-01-20'));
-  await button(desk, 'Move due date').click();
+  await button(desk, 'Save').click();
   await tab(phone, 'Month').click();
   await button(phone, 'Wednesday 20 January. At the center. Due: Workshop review').click();
   expect(await feed()).toContain('DTSTART;VALUE=DATE:20270120');

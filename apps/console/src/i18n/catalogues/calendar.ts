@@ -37,11 +37,6 @@ export const calendar = defineCatalogue({
       badEnd: 'The last day cannot be before the first, or more than {{years}} years after it.',
       noDay: 'None of these days falls between the first day and the last.',
     },
-    due: {
-      date: 'New due date',
-      hint: 'It changes for every apprentice whose activity is not validated yet, even those who had a date of their own.',
-      submit: 'Move due date',
-    },
     rhythm: {
       title: 'Fill from a rhythm',
       pattern: 'Pattern',
@@ -142,11 +137,6 @@ export const calendar = defineCatalogue({
       gone: 'Quelqu’un a supprimé ce temps fort. L’enregistrer l’ajoutera de nouveau.',
       badEnd: 'Le dernier jour ne peut ni précéder le premier, ni le suivre de plus de {{years}} ans.',
       noDay: 'Aucun de ces jours ne tombe entre le premier et le dernier jour.',
-    },
-    due: {
-      date: 'Nouvelle échéance',
-      hint: 'Elle change pour tous les apprentis dont l’activité n’est pas encore validée, même ceux qui avaient leur propre date.',
-      submit: 'Déplacer l’échéance',
     },
     rhythm: {
       title: 'Remplir selon un rythme',

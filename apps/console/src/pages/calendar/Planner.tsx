@@ -10,9 +10,9 @@ import { Add, Copy, Import } from 'iconsax-reactjs';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/organization';
+import { MoveDueDateDialog } from '../cohorts/activities/MoveDueDateDialog';
 import { CohortActions, useCohort } from '../cohorts/cohortTab';
 import { CopyDialog } from './CopyDialog';
-import { DueDialog } from './DueDialog';
 import { YearCard } from './grid/YearCard';
 import { HighlightDialog } from './HighlightDialog';
 import { ImportDialog } from './import/ImportDialog';
@@ -75,7 +75,14 @@ export function Planner({ calendar, distributions }: PlannerProps): ReactNode {
         {!cohort.closed && <RhythmCard rhythm={rhythm} edits={edits} />}
       </div>
       {task?.name === 'highlight' && <HighlightDialog {...dialog} highlight={task.highlight} />}
-      {moved && <DueDialog {...dialog} distribution={moved} dueDate={task.dueDate} />}
+      {moved && (
+        <MoveDueDateDialog
+          scope="cohort"
+          assignment={{ ...moved, dueDate: task.dueDate }}
+          edit={(change) => ({ unwrap: () => edits.moveDue(moved, change) })}
+          onClose={dialog.onClose}
+        />
+      )}
       {task?.name === 'import' && <ImportDialog {...dialog} />}
       {task?.name === 'copy' && <CopyDialog {...dialog} />}
     </>

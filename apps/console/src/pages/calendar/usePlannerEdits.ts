@@ -1,5 +1,6 @@
 import {
   changesNothing,
+  type AssignmentEdit,
   type CalendarEditRequest,
   type CohortCalendar,
   type Day,
@@ -17,7 +18,7 @@ export interface PlannerEdits extends Omit<History, 'perform'> {
   highlights: Highlight[];
   rev: number;
   apply(edit: CalendarEditRequest): Promise<void>;
-  moveDue(distribution: DistributionRow, dueDate: Day): Promise<void>;
+  moveDue(distribution: DistributionRow, change: AssignmentEdit): Promise<void>;
 }
 
 export function usePlannerEdits({ highlights, rev }: CohortCalendar): PlannerEdits {
@@ -47,8 +48,8 @@ export function usePlannerEdits({ highlights, rev }: CohortCalendar): PlannerEdi
     async apply(edit) {
       if (edit.rhythm || !changesNothing(edit)) await perform(editing({ baseRev: rev, ...edit }));
     },
-    moveDue(distribution, dueDate) {
-      dueRevs.current.set(distribution.id, distribution.rev);
+    moveDue(distribution, { dueDate = distribution.dueDate, baseRev = distribution.rev }) {
+      dueRevs.current.set(distribution.id, baseRev);
       return perform(moving(distribution.id, distribution.dueDate, dueDate));
     },
   };

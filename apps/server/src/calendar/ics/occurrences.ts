@@ -1,6 +1,6 @@
 import { daySchema, limits, type DayRange } from '@tenon/domain';
 import type ICAL from 'ical.js';
-import { expandRule } from './repeats';
+import { expandRule, hasEnd } from './repeats';
 import { dayOf, timesOf, zoneOf } from './times';
 import { EventFault, type Fault } from './words';
 
@@ -62,5 +62,5 @@ export function occurrencesOf(
 /** What the admin should know about an event that was read all the same. */
 export function caveatOf(event: ICAL.Component): Fault | undefined {
   if (event.getFirstProperty('recurrence-id')?.getFirstParameter('range')) return 'laterRepeats';
-  return rulesOf(event).every((rule) => rule.isFinite()) ? undefined : 'endlessCut';
+  return rulesOf(event).every(hasEnd) ? undefined : 'endlessCut';
 }

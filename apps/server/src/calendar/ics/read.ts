@@ -1,4 +1,5 @@
 import { isUtf8 } from 'node:buffer';
+import { setImmediate } from 'node:timers/promises';
 import { clipTo, limits, overlaps, type CalendarPreview, type Language } from '@tenon/domain';
 import type ICAL from 'ical.js';
 import { Refusal } from '../../http/refusal';
@@ -9,13 +10,19 @@ import { RunawayRepeat } from './repeats';
 import { timesOf } from './times';
 import { EventFault, importWords, type Fault } from './words';
 
+const longestReadMs = 20_000;
+
 /** Some tools fold a long line in the middle of a letter. This moves the fold to just after it. */
 function mendFolds(content: Buffer): Buffer {
   return Buffer.from(content.toString('latin1').replace(/(\r?\n[ \t])([\x80-\xbf]+)/g, '$2$1'), 'latin1');
 }
 
 /** Reads an iCalendar file as highlights, and says what it leaves out. */
-export function readCalendarFile(content: Buffer, setting: Setting, language: Language): CalendarPreview {
+export async function readCalendarFile(
+  content: Buffer,
+  setting: Setting,
+  language: Language,
+): Promise<CalendarPreview> {
   const say = importWords[language];
   const bytes = mendFolds(content);
   const text = new TextDecoder().decode(bytes);
@@ -24,10 +31,16 @@ export function readCalendarFile(content: Buffer, setting: Setting, language: La
   const problems: CalendarPreview['problems'] = [];
   const report = ({ line, title }: Entry, fault: Fault): void =>
     void problems.push({ line, message: say.about(title, say.faults[fault]) });
-  const entries: Entry[] = [];
-  for (const entry of readEntries(text)) {
-    if (entries.push(entry) > limits.importRows) throw new Refusal('too_large', say.tooMany);
+  const deadline = AbortSignal.timeout(longestReadMs);
+  /** Between events, other requests get their turn and the limits are checked. */
+  async function pause(eventCount: number): Promise<void> {
+    await setImmediate();
+    if (eventCount > limits.importRows) throw new Refusal('too_large', say.tooMany);
+    if (deadline.aborted) throw new Refusal('unreadable_file', say.tooSlow);
   }
+
+  const entries: Entry[] = [];
+  for (const entry of readEntries(text)) await pause(entries.push(entry));
 
   const occurrences: Occurrence[] = [];
   const replacedByUid = new Map<unknown, ICAL.Time[]>();
@@ -59,7 +72,7 @@ export function readCalendarFile(content: Buffer, setting: Setting, language: La
         throw new Refusal('unreadable_file', say.impossibleRepeat(entry.line));
       report(entry, error instanceof EventFault ? error.fault : 'unreadable');
     }
-    if (occurrences.length > limits.importRows) throw new Refusal('too_large', say.tooMany);
+    await pause(occurrences.length);
   }
 
   const { training } = setting;

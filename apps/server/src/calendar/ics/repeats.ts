@@ -1,5 +1,5 @@
 import { createContext, Script } from 'node:vm';
-import { limits, type Day } from '@tenon/domain';
+import { daySchema, limits, type Day } from '@tenon/domain';
 import ICAL from 'ical.js';
 import { isUtc, wallClock } from './times';
 import { EventFault } from './words';
@@ -34,11 +34,16 @@ function untilOf({ until }: ICAL.Recur, start: ICAL.Time, zone: string): ICAL.Ti
   return until && isUtc(until) && !isUtc(start) ? wallClock(until, zone) : until;
 }
 
+/** Some tools write "for ever" as an end in the year 4500 or 9999. */
+export function hasEnd({ count, until }: ICAL.Recur): boolean {
+  return until ? daySchema.safeParse(until.toString().slice(0, 10)).success : !!count;
+}
+
 /** The starts that a rule gives, until there are more than a file may hold. An endless rule stops on `lastDay`. */
 export function expandRule(rule: ICAL.Recur, start: ICAL.Time, zone: string, lastDay?: Day): ICAL.Time[] {
   if (!frequencies.includes(rule.freq)) throw new EventFault(rule.freq ? 'tooFrequent' : 'unreadable');
   const bounded = rule.clone();
-  if (rule.isFinite()) bounded.until = untilOf(rule, start, zone);
+  if (hasEnd(rule)) bounded.until = untilOf(rule, start, zone);
   else if (lastDay) bounded.until = endOf(lastDay);
   else throw new EventFault('endless');
 

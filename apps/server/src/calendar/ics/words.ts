@@ -5,6 +5,7 @@ const en = {
   tooMany: `A file may hold at most ${limits.importRows.toLocaleString('en')} events, repeats included.`,
   impossibleRepeat: (line: number): string =>
     `The repeat of the event on line ${line} never reaches a next day. Correct or remove that event.`,
+  tooSlow: 'This file takes too long to read. Export only the dates of the training.',
   noEvents: 'This calendar holds no events. Export it again, with the dates of the training.',
   notUtf8: 'This file is not in UTF-8, so accented letters may be wrong. Export it again as UTF-8.',
   cutShort: 'The file stops before its end, so events may be missing. Export it again.',
@@ -35,6 +36,7 @@ export const importWords: Record<Language, typeof en> = {
     tooMany: `Un fichier peut contenir au plus ${limits.importRows.toLocaleString('fr')} événements, répétitions comprises.`,
     impossibleRepeat: (line) =>
       `La répétition de l’événement de la ligne ${line} n’aboutit à aucun jour. Corrigez ou supprimez cet événement.`,
+    tooSlow: 'Ce fichier est trop long à lire. N’exportez que les dates de la formation.',
     noEvents:
       'Ce calendrier ne contient aucun événement. Exportez-le de nouveau, sur les dates de la formation.',
     notUtf8:
