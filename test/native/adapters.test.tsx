@@ -76,6 +76,7 @@ test('a photo moves from the cache to the documents, uploads from there, and can
   const uri = 'file:///mock/document/photos/loaf.jpg';
   expect(new File(temporary).exists).toBe(false);
   expect(await photoFiles.uriOf('loaf')).toBe(uri);
+  expect(native.ExpoImage.writeToCacheAsync).toHaveBeenCalledWith(uri, 'loaf');
   expect(await photoFiles.formPartOf('loaf')).toEqual({ uri, name: 'loaf.jpg', type: 'image/jpeg' });
 
   await photoFiles.remove('loaf');

@@ -6,7 +6,7 @@ import { Linking, NativeModules, Platform } from 'react-native';
 import { Text } from '../../apps/mobile/src/components/Text';
 import { install, launch } from './support/app';
 import { fitCamera, picker } from './support/camera';
-import { network } from './support/nativeHalves';
+import { native, network } from './support/nativeHalves';
 
 const questions = [
   { id: 'hardest', type: 'text', label: 'What was hardest?', required: true },
@@ -132,6 +132,16 @@ test('storage that cannot be read at start is offered again, and nobody is signe
   );
   await press('Try again');
   expect(await screen.findByText('First month')).toBeOnTheScreen();
+});
+
+test('viewed photos leave the phone with their booklet', async () => {
+  const server = await openForm();
+  native.ExpoImage.clearDiskCache.mockClear();
+  const removed = [{ entity: 'enrollment', id: activityOn(server).enrollmentId }];
+  server.pull = () => ({ cursor: 'later', more: false, reset: false, removed });
+  await act(() => defineTask.mock.lastCall[1]());
+  expect(screen.getByText('This activity is no longer here')).toBeOnTheScreen();
+  expect(native.ExpoImage.clearDiskCache).toHaveBeenCalledTimes(1);
 });
 
 test('a keystroke in a form of 100 questions renders only its own', async () => {

@@ -37,7 +37,13 @@ export function Screen({
       {header}
       <SyncBanner />
       {scroll ? (
-        <KeyboardAwareScrollView {...scrollProps} ref={scrollRef} bottomOffset={48} style={layout.fill}>
+        <KeyboardAwareScrollView
+          {...scrollProps}
+          ref={scrollRef}
+          bottomOffset={48}
+          keyboardDismissMode="interactive"
+          style={layout.fill}
+        >
           {children}
         </KeyboardAwareScrollView>
       ) : (

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import type { PhotoFiles } from '../storage';
 
 // On iOS the document folder moves at each update, so a photo's address is worked out anew and never stored.
@@ -9,6 +10,8 @@ export const photoFiles: PhotoFiles = {
   async keep(fileId, temporaryUri) {
     photoFolder().create({ idempotent: true });
     await new File(temporaryUri).move(fileOf(fileId));
+    // This file goes once it is sent. A copy in the image cache, if there is room, still shows it offline.
+    await Image.writeToCacheAsync(fileOf(fileId).uri, fileId).catch(() => undefined);
   },
   async uriOf(fileId) {
     const { exists, uri } = fileOf(fileId);
