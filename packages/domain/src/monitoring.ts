@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { supervisorRole } from './activities/rights';
 import { groupOf, isLate, openStates } from './activities/status';
 import { dayMoment, toDay, type Day } from './days';
 import { progressOf, type Progress } from './progress';
 import type { Activity } from './records/activities';
-import type { BookletRole } from './records/people';
-import { scaleSteps, type Question, type Respondent, type Template } from './records/templates';
+import { scaleSteps, type Question } from './records/templates';
 
 /** Where an activity stands in monitoring. Each has exactly one standing, so that their counts add up. */
 export const standings = ['validated', 'submitted', 'late', 'inProgress', 'todo'] as const;
@@ -74,8 +72,4 @@ export function isCountable({ type }: Pick<Question, 'type'>): boolean {
 export function choicesOf(question: Pick<Question, 'type' | 'options'>): string[] {
   if (!isCountable(question)) return [];
   return question.type === 'scale' ? scaleSteps.map(String) : question.options;
-}
-
-export function respondentRole(respondent: Respondent, template: Pick<Template, 'place'>): BookletRole {
-  return respondent === 'apprentice' ? respondent : supervisorRole(template);
 }

@@ -1,5 +1,6 @@
 import { addDays } from '@tenon/domain';
 import { expect, test } from '../../support/browser/fixtures';
+import { signInOnPhone } from '../../support/browser/phone';
 import { button, row, shown } from './forms';
 
 test('a tutor searches, switches apprentice from a tab, and loses a booklet when unpaired', async ({
@@ -46,4 +47,28 @@ test('an apprentice opens on their current training, and can read a closed one',
   await expect(shown(phone, /This training is closed/)).toBeVisible();
   await expect(phone.getByRole('textbox')).toHaveCount(0);
   await expect(button(phone, 'Submit')).toBeHidden();
+});
+
+test('a first sync that fails says so, and an activity turns late at the center’s midnight', async ({
+  server,
+  center,
+  openPhone,
+}) => {
+  const dueDate = `${Number(center.today.slice(0, 4)) + 1}-01-15`;
+  await center.distribute({}, dueDate);
+  const phone = await openPhone(undefined, { timezoneId: 'America/Martinique' });
+  await phone.route(`${server.url}/sync*`, (route) => route.abort());
+  await signInOnPhone(phone, center.apprentice);
+  await expect(shown(phone, 'The download has not finished')).toBeVisible();
+  await expect(shown(phone, 'No activities assigned yet')).toBeHidden();
+  await phone.unrouteAll();
+
+  async function returnToAppAt(instant) {
+    await phone.clock.setFixedTime(instant);
+    await phone.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+  await returnToAppAt(`${dueDate}T23:59+01:00`);
+  await expect(row(phone, 'Follow-up point')).toHaveText(/due 15 Jan$/);
+  await returnToAppAt(`${addDays(dueDate, 1)}T00:01+01:00`);
+  await expect(row(phone, 'Follow-up point')).toContainText('Late');
 });

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -8,11 +8,16 @@ const hermesMagic = 'c61fbc03c103191f';
 const output = mkdtempSync(path.join(tmpdir(), 'tenon-export-'));
 afterAll(() => rmSync(output, { recursive: true }));
 
+// Metro's cache keeps the server's address, so this export must not share it with a real release.
+const TMPDIR = path.join(tmpdir(), 'tenon-export-cache');
+mkdirSync(TMPDIR, { recursive: true });
+
 function expo(command, apiUrl = 'https://booklet.example.org') {
   const { PATH, HOME } = process.env;
   const env = {
     PATH,
     HOME,
+    TMPDIR,
     NODE_ENV: 'production',
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',

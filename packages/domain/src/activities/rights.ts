@@ -15,7 +15,7 @@ export function sideOf(role: Role, template: Pick<Template, 'place'>): Responden
 }
 
 /** The role that answers one side's questions. */
-export function roleOf(side: Respondent, template: Pick<Template, 'place'>): BookletRole {
+export function respondentRole(side: Respondent, template: Pick<Template, 'place'>): BookletRole {
   return side === 'apprentice' ? side : supervisorRole(template);
 }
 

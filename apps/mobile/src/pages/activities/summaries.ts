@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   awaitedSides,
   pendingReopening,
-  roleOf,
+  respondentRole,
   turnOf,
   type Activity,
   type BookletRole,
@@ -26,7 +26,7 @@ function turnIn({ activity, template }: ActivityView, role: BookletRole): Turn |
   const own = turnOf(role, activity, template);
   if (own) return pendingReopening(activity) ? 'correct' : own;
   const [awaited] = awaitedSides(activity, template);
-  return awaited && roleOf(awaited, template);
+  return awaited && respondentRole(awaited, template);
 }
 
 export const summaryOf = weakMapMemoize((view: ActivityView, role: BookletRole): ActivitySummary => {

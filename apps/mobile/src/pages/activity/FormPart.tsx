@@ -1,4 +1,4 @@
-import { roleOf, type Respondent } from '@tenon/domain';
+import { respondentRole, type Respondent } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +22,7 @@ export function FormPart({ side, blocked, cards }: Props): ReactNode {
   return (
     <>
       <SectionLabel>
-        {t(`form.parts.${side === form.side ? 'own' : roleOf(side, form.template)}`)}
+        {t(`form.parts.${side === form.side ? 'own' : respondentRole(side, form.template)}`)}
       </SectionLabel>
       {questions.map((question) => (
         <View key={question.id} collapsable={false} ref={(card) => void cards.set(question.id, card)}>

@@ -1,4 +1,4 @@
-import { awaitedSides, pendingReopening, roleOf, turnOf } from '@tenon/domain';
+import { awaitedSides, pendingReopening, respondentRole, turnOf } from '@tenon/domain';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import MessageEdit from 'iconsax-react-nativejs/dist/esm/MessageEdit';
@@ -63,7 +63,7 @@ function TurnNotice(): ReactNode {
         tone="center"
         icon={Clock}
         title={handedIn ? t('form.status.handedIn') : undefined}
-        message={t(`form.status.waitingFor.${roleOf(awaited, template)}`)}
+        message={t(`form.status.waitingFor.${respondentRole(awaited, template)}`)}
       />
     )
   );

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Activity, BookletRole, Respondent, Template } from '@tenon/domain';
 import { createContext, use } from 'react';
 import { shallowEqual } from 'react-redux';
@@ -22,6 +23,9 @@ export function useForm(): Form {
   return use(FormContext);
 }
 
+// Every question asks for the same view at each keystroke.
+const selectViewOnce = weakMapMemoize(selectActivityView);
+
 /**
  * One part of the form's activity. Each component picks only what it shows, so that a keystroke renders
  * nothing but its own question.
@@ -34,7 +38,7 @@ export function useActivity<Part>(
   // Once the activity is gone, the screen drops the form before any part of it renders again.
   return useAppSelector(
     (state) => {
-      const view = selectActivityView(state, activityId);
+      const view = selectViewOnce(state, activityId);
       return view && pick(view);
     },
     (one, other) => (one === undefined || other === undefined ? one === other : isSame(one, other)),

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { turnOf } from '@tenon/domain';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useServices';
-import { useForm } from './useActivity';
+import { useForm, useReadActivity } from './useActivity';
 import { useWrite } from './useWrite';
 
 const confirmations = {
@@ -18,12 +19,16 @@ export function useCommand(): Command {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { writes } = useAccount();
-  const { activityId } = useForm();
+  const { activityId, role, template } = useForm();
+  const readActivity = useReadActivity();
   const write = useWrite();
   return async (action, seenRev, comment) => {
     if (!(await write(writes.command(activityId, action, seenRev, comment), t(confirmations[action]))))
       return;
     void impactAsync(ImpactFeedbackStyle.Light);
-    if (navigation.isFocused()) navigation.goBack();
+    // A supervisor who hands in last stays, since validating is theirs to do next.
+    const activity = readActivity();
+    const validatesNext = activity && turnOf(role, activity, template) === 'validate';
+    if (!validatesNext && navigation.isFocused()) navigation.goBack();
   };
 }

@@ -1,4 +1,4 @@
-import { colors, radii, sizes, tones } from '@tenon/brand';
+import { colors, radii } from '@tenon/brand';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
@@ -15,7 +15,12 @@ import type { InputProps } from './inputProps';
 
 function renderOption({ option }: { option: string }, chosen = false): ReactElement {
   return (
-    <View accessible role="radio" aria-checked={chosen} style={[layout.row, styles.option]}>
+    <View
+      accessible
+      role="radio"
+      aria-checked={chosen}
+      style={[field.box, styles.option, chosen && field.chosen]}
+    >
       <Text variant="input" style={layout.fill}>
         {option}
       </Text>
@@ -32,8 +37,8 @@ export function SingleInput(props: InputProps): ReactNode {
   return (
     <Clearable {...props}>
       <Dropdown
-        // Hung under its field, the list has no room when the question is low on the screen.
-        mode="modal"
+        mode="auto"
+        maxHeight={420}
         dropdownPosition="bottom"
         data={data}
         labelField="option"
@@ -57,7 +62,7 @@ export function SingleInput(props: InputProps): ReactNode {
         renderItem={renderOption}
         renderRightIcon={() => <ArrowDown2 size={18} color={colors.secondaryText} />}
         backgroundColor={backdropColor}
-        activeColor={tones.accent.ground}
+        activeColor={colors.card}
         style={[field.box, styles.box, invalid && field.invalid]}
         selectedTextStyle={styles.value}
         placeholderStyle={[styles.value, styles.placeholder]}
@@ -71,13 +76,17 @@ const styles = StyleSheet.create({
   box: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   value: { ...fontOf('input'), paddingVertical: 14, textAlign: 'left', color: colors.text },
   placeholder: { color: colors.secondaryText },
+  // Hung under its field, the list would have no room when the question is low on the screen.
   list: {
-    maxHeight: '75%',
+    position: 'absolute',
+    top: 140,
+    left: 'auto',
+    alignSelf: 'center',
     overflow: 'hidden',
     paddingBottom: 12,
     borderWidth: 0,
     borderRadius: radii.sheet,
   },
-  title: { padding: sizes.gutter, paddingBottom: 10 },
-  option: { minHeight: sizes.field, paddingHorizontal: sizes.gutter, paddingVertical: 8 },
+  title: { padding: 16, paddingBottom: 8 },
+  option: { marginHorizontal: 14, marginVertical: 3, paddingVertical: 8 },
 });
