@@ -4,6 +4,7 @@ import { selectAlarm, selectConflicts, selectUnsent } from '../../apps/mobile/sr
 import { selectBooklets, selectMessages } from '../../apps/mobile/src/redux/booklets';
 import { editAssignment } from '../../apps/server/src/distributions/edit';
 import { createDatabase, dropDatabase } from '../../dev/database';
+import { signIn } from '../support/center';
 import { activityChange, messageChange, ratingChange } from '../support/changes';
 import { startTestServer } from '../support/server';
 import { whileCommitIsSlow } from '../support/slowWrite';
@@ -120,9 +121,11 @@ test("a deleted apprentice's name leaves their tutor's queue", async () => {
 });
 
 test('fault 9: after a restore, phones notice, say so, keep their queue and converge', async () => {
-  const { phone, phoneOf, apprentice, tutor, activity, enrollment, onServer } = await createScene(server);
+  const { phone, phoneOf, apprentice, tutor, referent, activity, enrollment, onServer } =
+    await createScene(server);
   await tutor.push(messageChange(enrollment, 'In the backup'));
   const tutorPhone = await phoneOf(tutor);
+  const referentPhone = await phoneOf(referent);
   const backup = `${server.database}_backup`;
   await server.restart(() => createDatabase(backup, server.database));
 
@@ -132,6 +135,11 @@ test('fault 9: after a restore, phones notice, say so, keep their queue and conv
   await tutorPhone.writes.sendMessage(enrollment.id, 'Lost with the server');
   await tutorPhone.sync(on('request', noNetwork, /sync/));
   expect(tutorPhone.queue).toEqual([]);
+  // This one's refresh token moves on to one that the backup does not know.
+  for (let renewal = 0; renewal < 2; renewal++) {
+    await referentPhone.expireAccessToken();
+    await referentPhone.sync();
+  }
   await phone.writes.answer(activity.id, { goal: 'Queued' });
   await phone.writes.sendMessage(enrollment.id, 'Queued');
 
@@ -144,7 +152,12 @@ test('fault 9: after a restore, phones notice, say so, keep their queue and conv
   await apprentice.push(activityChange(activity, 'save', { answers: { goal: 'From the tablet' } }));
   await apprentice.push(messageChange(enrollment, 'After the restore'));
 
-  for (const each of [phone, tutorPhone]) {
+  await referentPhone.expireAccessToken();
+  await referentPhone.sync();
+  expect(referentPhone.state.session.status).toBe('signedOut');
+  await referentPhone.signIn(await signIn(server, referent.user));
+
+  for (const each of [phone, tutorPhone, referentPhone]) {
     await each.sync();
     expect(selectAlarm(each.state)).toBe('restored');
     expect(threadOn(each, enrollment)).toEqual(['In the backup', 'After the restore', 'Queued']);

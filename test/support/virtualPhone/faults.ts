@@ -57,7 +57,7 @@ export const refused = (error) => answered(errorStatuses[error], { error, messag
 
 export const loginPage = answered(200, '<!doctype html><title>Hotel Wi-Fi</title>');
 
-export const replyEdited = (edit) => async (_operation, proceed) => {
+const replyEdited = (edit) => async (_operation, proceed) => {
   const response = await proceed();
   return { ...response, data: edit(response.data) };
 };

@@ -6,6 +6,7 @@ const blankNotes: Notes = {
   conflicts: {},
   serverRestored: false,
   lastSyncAt: null,
+  lastCursor: '',
   tutorialSeen: false,
   chosenEnrollmentId: null,
   awaitedPhoto: null,

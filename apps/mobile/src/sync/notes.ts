@@ -21,6 +21,8 @@ export interface Notes {
   /** The server was restored from a backup, and the user has yet to acknowledge it. */
   serverRestored: boolean;
   lastSyncAt: string | null;
+  /** Outlasts the cache, so that a phone without one can still learn of a restore. */
+  lastCursor: string;
   tutorialSeen: boolean;
   /** The booklet that the tabs show. */
   chosenEnrollmentId: string | null;

@@ -8,11 +8,29 @@ import type { Workspace } from './workspace';
 // This much tells our reply from a Wi-Fi login page. Checking each record too would slow a first sync.
 const pageSchema = syncResponseSchema.pick({ cursor: true, more: true, reset: true }).loose();
 
+/** The server forgets cursors some time after this, which is no sign of a restore. */
+const cursorLifeMs = 180 * 24 * 3_600_000;
+
+async function noteRestore({ notes, outbox }: Workspace): Promise<void> {
+  await notes.set('serverRestored', true);
+  // The revisions that the queue began from may be among those lost, and their numbers given out again.
+  await outbox.amend(() => ({ baseRev: 0 }));
+}
+
+/** A restore also ends recent sign-ins, which drops the cache: the cursor that it had is then tried once. */
+export async function checkLostCursor(workspace: Workspace, signal: AbortSignal): Promise<void> {
+  const { api, store, notes, now } = workspace;
+  const since = notes.get('lastCursor');
+  const tooOld = now().getTime() - Date.parse(notes.get('lastSyncAt') ?? '') > cursorLifeMs;
+  if (store.getState().cache.cursor || !since || tooOld) return;
+  const { reset } = await api.call({ url: '/sync', params: { since }, signal }, pageSchema);
+  if (reset) await noteRestore(workspace);
+  await notes.set('lastCursor', '').catch(() => undefined);
+}
+
 /** Fetches pages until there are no more. Each is stored with its cursor, so a cut pull resumes. */
-export async function pull(
-  { api, store, cacheStore, notes, outbox, userId }: Workspace,
-  signal: AbortSignal,
-): Promise<void> {
+export async function pull(workspace: Workspace, signal: AbortSignal): Promise<void> {
+  const { api, store, cacheStore, outbox, userId } = workspace;
   for (let more = true; more;) {
     const { cache } = store.getState();
     const page: SyncResponse = await api.call(
@@ -22,11 +40,7 @@ export async function pull(
     more = page.more;
     // With nothing new this writes nothing, unless a full disk has evicted the copy.
     if (page.cursor === cache.cursor && !more && cache.complete) return cacheStore.save(cache);
-    if (page.reset) {
-      await notes.set('serverRestored', true);
-      // The revisions that the queue began from may be among those lost, and their numbers given out again.
-      await outbox.amend(() => ({ baseRev: 0 }));
-    }
+    if (page.reset) await noteRestore(workspace);
     const erased = erasedBooklets(cache, page);
     await outbox.amend(
       ({ subject }) => erased.has(subject.enrollmentId) && { subject: { ...subject, apprenticeName: '' } },

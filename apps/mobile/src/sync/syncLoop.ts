@@ -2,7 +2,7 @@ import { failureCodeOf, retryDelayMs } from '@tenon/api-client';
 import { syncStatusChanged } from '../redux/syncStatus';
 import { attemptsBeforeAlarm, type Amendment, type PendingChange } from './outbox/pendingChange';
 import { PhotoUploads } from './photoUploads';
-import { pull } from './pull';
+import { checkLostCursor, pull } from './pull';
 import { Push } from './push';
 import type { Workspace } from './workspace';
 
@@ -64,12 +64,15 @@ export class SyncLoop {
   }
 
   private async run(): Promise<boolean> {
-    const { store, outbox } = this.workspace;
+    const { store, outbox, notes } = this.workspace;
     if (this.stopping.signal.aborted) return false;
     clearTimeout(this.nextRun);
     const beganOffline = store.getState().syncStatus.offline;
     store.dispatch(syncStatusChanged({ syncing: true }));
     const lastFailure = await this.exchange().then(() => null, failureCodeOf);
+    const { cursor } = store.getState().cache;
+    if (cursor && cursor !== notes.get('lastCursor'))
+      await notes.set('lastCursor', cursor).catch(() => undefined);
     if (this.stopping.signal.aborted) return false;
 
     const status = store.getState().syncStatus;
@@ -94,6 +97,7 @@ export class SyncLoop {
     const inDoubt = (change: PendingChange): boolean =>
       (offline || lastFailure !== null) && outbox.isDraft(change);
 
+    await checkLostCursor(this.workspace, signal);
     await push
       .words((change) => beingTyped(change) || inDoubt(change))
       .catch(async (error: unknown) => {
