@@ -36,8 +36,9 @@ export async function startTestServer(overrides) {
 
 export async function startServerOn({ url, database, environment, inbox, clear }) {
   const clock = { now: undefined };
-  const start = () =>
-    startServer(readSettings(environment), createLog('error'), () => clock.now ?? new Date());
+  // No timetable, so that no test depends on the hour at which it runs.
+  const time = { now: () => clock.now ?? new Date(), crontab: '' };
+  const start = () => startServer(readSettings(environment), createLog('error'), time);
   let running = await start();
 
   return {

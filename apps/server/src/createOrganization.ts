@@ -47,7 +47,7 @@ await runCommand(async () => {
   const [invited] = await services.db.transaction().execute(async (db) => {
     const orgId = await insertOrganization(db, { name, timeZone, language });
     const admin = { email, displayName: adminName ?? email.replace(/@.*/, ''), role: 'admin' } as const;
-    return inviteUsers(services, { db, orgId, stamp: 0, concerns: () => undefined }, [admin], null);
+    return inviteUsers(services, { db, orgId, stamp: 0, tag: '', concerns: () => undefined }, [admin], null);
   });
   await closeServices(services);
   console.log(`Created ${name}. The invitation code for ${email} is ${invited!.code}`);

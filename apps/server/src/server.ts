@@ -13,12 +13,12 @@ export interface RunningServer {
 export async function startServer(
   settings: Settings,
   log: FastifyBaseLogger,
-  now: () => Date = () => new Date(),
+  { now = () => new Date(), crontab }: { now?: () => Date; crontab?: string } = {},
 ): Promise<RunningServer> {
   const services = createServices(settings, log, now);
   await migrate(services);
   await services.nudges.listen();
-  const jobs = await startJobs(services);
+  const jobs = await startJobs(services, crontab);
   const app = await createHttpApp(services);
   await app.listen({ port: settings.PORT, host: settings.HOST });
   return {

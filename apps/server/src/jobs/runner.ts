@@ -1,4 +1,4 @@
-import { run, type Runner, type TaskList } from 'graphile-worker';
+import { parseCrontab, run, type Runner, type TaskList } from 'graphile-worker';
 import { pruneSignInData } from '../auth/erase';
 import { issueNewCode } from '../auth/newCode';
 import { createMailTask } from '../mail/send';
@@ -8,7 +8,14 @@ import type { Services } from '../services';
 import { pruneSyncData } from '../sync/prune';
 import { jobLogger } from './logger';
 
-export function startJobs(services: Services): Promise<Runner> {
+const timetable = `
+  * * * * * sendMail ?max=1
+  2 * * * * queueDigests ?fill=1h&max=1
+  11 3 * * * pruneSignInData ?fill=1d
+  17 3 * * * pruneSyncData ?fill=1d
+`;
+
+export function startJobs(services: Services, crontab: string = timetable): Promise<Runner> {
   const taskList: TaskList = {
     issueNewCode: (job) => issueNewCode(services, job),
     pruneSignInData: () => pruneSignInData(services),
@@ -16,18 +23,12 @@ export function startJobs(services: Services): Promise<Runner> {
     queueDigests: () => queueDigests(services),
     sendMail: createMailTask(services, smtpDelivery(services.settings)),
   };
-  const crontab = `
-    * * * * * sendMail ?max=1
-    2 * * * * queueDigests ?fill=1h&max=1
-    11 3 * * * pruneSignInData ?fill=1d
-    17 3 * * * pruneSyncData ?fill=1d
-  `;
   return run({
     pgPool: services.pool,
     logger: jobLogger(services.log),
     noHandleSignals: true,
     concurrency: 3,
     taskList,
-    crontab,
+    parsedCronItems: parseCrontab(crontab),
   });
 }
