@@ -8,7 +8,7 @@ test('a template is built with every type of question, and reordered by keyboard
   openConsole,
 }) => {
   const page = await openConsole(center.admin);
-  const { t, field, fill, press, choose, says } = deskOf(page);
+  const { t, field, fill, press, choose, act, says } = deskOf(page);
   await page.getByRole('link', { name: 'Templates', exact: true }).click();
   await press('templates.new');
   await fill('templates.editor.title', 'Open day');
@@ -51,6 +51,17 @@ test('a template is built with every type of question, and reordered by keyboard
       { type: 'photo', required: true, respondent: 'supervisor' },
     ],
   });
+
+  await act('Open day', 'templates.duplicate');
+  await expect(field('templates.editor.title')).toHaveValue('Open day (copy)');
+  await press('common.save');
+  await act('Open day (copy)', 'templates.archive.action');
+  await press('templates.archive.action');
+  await expect(says('templates.archive.notice')).toBeVisible();
+  expect((await center.admin.get('/admin/templates')).items).toMatchObject([
+    { archived: false },
+    { archived: true, questionCount: 6 },
+  ]);
 });
 
 test('edits outlive a wrong turn, a lost connection and another admin’s save', async ({

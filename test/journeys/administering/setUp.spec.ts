@@ -4,7 +4,10 @@ import { expect, test } from '../../support/browser/fixtures';
 import { createOrganization } from '../../support/center';
 import { deskOf } from './desk';
 
-test('the checklist leads from an empty organization to a running cohort', async ({ server, openConsole }) => {
+test('the checklist leads from an empty organization to a running cohort', async ({
+  server,
+  openConsole,
+}) => {
   const { admin, today, addPerson } = await createOrganization(server);
   await addPerson('referent', 'Nadia Benali');
   const page = await openConsole(admin);
@@ -52,8 +55,14 @@ test('the checklist leads from an empty organization to a running cohort', async
   await invite('tutor', 'Marc Lefèvre');
   await choose('enrollments.seats.referent', 'Nadia Benali');
   await fill('enrollments.company', 'Maison Lefèvre');
+  await says('enrollments.enroll.another').click();
   await press('enrollments.enroll.submit');
-  await expect(page.getByRole('row', { name: /Léa Martin.*Maison Lefèvre Marc Lefèvre Nadia Benali Invited/ })).toBeVisible();
+  await expect(field('terms.role.apprentice')).toHaveValue('');
+  await expect(page.getByRole('dialog')).toContainText('Nadia Benali');
+  await press('common.cancel');
+  await expect(
+    page.getByRole('row', { name: /Léa Martin.*Maison Lefèvre Marc Lefèvre Nadia Benali Invited/ }),
+  ).toBeVisible();
 
   await takeStep('distribution');
   await press('distributions.distribute');

@@ -6,7 +6,7 @@ import { codeOf, describeFailure } from '../api/failures';
 import { NotFoundPage } from '../shell/NotFoundPage';
 import { EmptyState } from './EmptyState';
 
-export function LoadingState(): ReactNode {
+function LoadingState(): ReactNode {
   const { t } = useTranslation();
   return (
     <Stack role="status" aria-label={t('common.loading')} gap="sm">

@@ -33,6 +33,10 @@
   box-shadow: 0 0 0 1px var(--input-bd);
 }
 
+.input:disabled {
+  opacity: 1;
+}
+
 .box:not(:checked, :indeterminate, :disabled) {
   border-color: var(--tenon-secondary-text);
 }

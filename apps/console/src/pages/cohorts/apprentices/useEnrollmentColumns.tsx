@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import type { EnrollmentRow, PairedPerson } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,16 @@ export function useEnrollmentColumns(): Column<EnrollmentRow>[] {
       header: t('terms.role.apprentice'),
       sort: 'apprentice',
       width: '30%',
-      cell: ({ apprentice }) => <Person name={apprentice.displayName} detail={apprentice.email} />,
+      cell: ({ apprentice }) => (
+        <Person
+          name={apprentice.displayName}
+          detail={
+            <Text span inherit lineClamp={1}>
+              {apprentice.email}
+            </Text>
+          }
+        />
+      ),
     },
     { header: t('enrollments.company'), sort: 'company', cell: ({ company }) => company || '—' },
     { header: t('enrollments.seats.tutor'), cell: ({ tutors }) => namesOf(tutors) },

@@ -31,7 +31,7 @@ export default function SettingsTab(): ReactNode {
     <SimpleGrid cols={{ base: 1, md: 2 }}>
       <Card title={t('cohorts.form.title')} icon={Setting2}>
         <Fieldset variant="unstyled" disabled={closed}>
-          <EditorForm editor={editor} footer={<SaveButton editor={editor} />}>
+          <EditorForm editor={editor} footer={!closed && <SaveButton editor={editor} />}>
             <CohortFields form={editor.form} />
           </EditorForm>
         </Fieldset>

@@ -34,12 +34,13 @@ export function FrameworkEditor({ framework }: { framework?: AdminFramework }): 
       parents={[{ label: t('shell.nav.frameworks'), to: '/frameworks' }]}
       subtitle={t('frameworks.skillCount', { count: countSkills(blocks) })}
     >
-      {framework && !editor.dirty && (
+      {framework && (
         <>
           <ImportButton kind="framework" into={framework.id} />
           <Button
             variant="default"
             leftSection={<ExportCurve size={18} aria-hidden />}
+            disabled={editor.dirty}
             onClick={() => exportFramework(framework)}
           >
             {t('frameworks.export')}
