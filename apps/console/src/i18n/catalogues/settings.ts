@@ -7,13 +7,20 @@ export const settings = defineCatalogue({
     support: 'Support and contact',
     fields: {
       name: { label: 'Name', description: 'Shown in the app, in e-mails and on apprenticeship records.' },
-      timeZone: { label: 'Time zone', description: 'Decides when a day ends, and so when an activity is late.' },
+      timeZone: {
+        label: 'Time zone',
+        description: 'Decides when a day ends, and so when an activity is late.',
+      },
       language: { label: 'Language', description: 'The language in which new people are invited.' },
-      contactEmail: { label: 'Contact e-mail', description: 'Where apprentices and tutors can write for help.' },
+      contactEmail: {
+        label: 'Contact e-mail',
+        description: 'Where apprentices and tutors can write for help.',
+      },
       contactPhone: { label: 'Contact phone', description: 'The number that they can call.' },
       supportUrl: {
         label: 'Support address',
-        description: 'The page that Support opens in the app. Leave it empty to use Tenon’s help page, with your contact details.',
+        description:
+          'The page that Support opens in the app. Leave it empty to use Tenon’s help page, with your contact details.',
       },
     },
   },
@@ -23,13 +30,23 @@ export const settings = defineCatalogue({
     support: 'Assistance et contact',
     fields: {
       name: { label: 'Nom', description: 'Affiché dans l’application, les e-mails et les attestations.' },
-      timeZone: { label: 'Fuseau horaire', description: 'Fixe la fin de la journée, et donc le passage en retard.' },
-      language: { label: 'Langue', description: 'La langue dans laquelle les nouvelles personnes sont invitées.' },
-      contactEmail: { label: 'E-mail de contact', description: 'L’adresse à laquelle apprentis et tuteurs demandent de l’aide.' },
+      timeZone: {
+        label: 'Fuseau horaire',
+        description: 'Fixe la fin de la journée, et donc le passage en retard.',
+      },
+      language: {
+        label: 'Langue',
+        description: 'La langue dans laquelle les nouvelles personnes sont invitées.',
+      },
+      contactEmail: {
+        label: 'E-mail de contact',
+        description: 'L’adresse à laquelle apprentis et tuteurs demandent de l’aide.',
+      },
       contactPhone: { label: 'Téléphone de contact', description: 'Le numéro qu’ils peuvent appeler.' },
       supportUrl: {
         label: 'Adresse de l’assistance',
-        description: 'La page qu’ouvre Assistance dans l’application. Laissez vide pour utiliser la page d’aide de Tenon, avec vos coordonnées.',
+        description:
+          'La page qu’ouvre Assistance dans l’application. Laissez vide pour utiliser la page d’aide de Tenon, avec vos coordonnées.',
       },
     },
   },

@@ -10,7 +10,12 @@ export function CohortFields({ form }: { form: UseFormReturnType<CohortInput> })
   const { t } = useTranslation();
   return (
     <>
-      <TextInput label={t('cohorts.form.name')} placeholder={t('cohorts.form.nameExample')} data-autofocus {...form.getInputProps('name')} />
+      <TextInput
+        label={t('cohorts.form.name')}
+        placeholder={t('cohorts.form.nameExample')}
+        data-autofocus
+        {...form.getInputProps('name')}
+      />
       <SimpleGrid cols={2}>
         <DayInput label={t('cohorts.form.startDate')} {...form.getInputProps('startDate')} />
         <DayInput label={t('cohorts.form.endDate')} {...form.getInputProps('endDate')} />

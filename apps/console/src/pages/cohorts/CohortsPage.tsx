@@ -24,10 +24,20 @@ export default function CohortsPage(): ReactNode {
     {
       header: t('cohorts.one'),
       sort: 'name',
-      cell: (cohort) => <Titled title={cohort.name} detail={cohort.frameworkTitle ?? t('cohorts.noFramework')} />,
+      cell: (cohort) => (
+        <Titled title={cohort.name} detail={cohort.frameworkTitle ?? t('cohorts.noFramework')} />
+      ),
     },
-    { header: t('cohorts.dates'), sort: 'startDate', cell: ({ startDate, endDate }) => format.dayRange(startDate, endDate) },
-    { header: t('cohorts.tabs.apprentices'), sort: 'apprenticeCount', cell: (cohort) => format.number(cohort.apprenticeCount) },
+    {
+      header: t('cohorts.dates'),
+      sort: 'startDate',
+      cell: ({ startDate, endDate }) => format.dayRange(startDate, endDate),
+    },
+    {
+      header: t('cohorts.tabs.apprentices'),
+      sort: 'apprenticeCount',
+      cell: (cohort) => format.number(cohort.apprenticeCount),
+    },
     { header: t('cohorts.tabs.activities'), cell: (cohort) => format.number(cohort.distributionCount) },
     { header: t('cohorts.status'), cell: (cohort) => <PhaseChip cohort={cohort} /> },
   ];

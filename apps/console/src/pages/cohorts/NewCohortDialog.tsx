@@ -21,7 +21,12 @@ export default function NewCohortDialog(): ReactNode {
     onSaved: ({ id }) => navigate(`/cohorts/${id}/apprentices`, { replace: true }),
   });
   return (
-    <FormDialog title={t('cohorts.new')} submitLabel={t('cohorts.form.create')} editor={editor} onClose={() => navigate('/cohorts')}>
+    <FormDialog
+      title={t('cohorts.new')}
+      submitLabel={t('cohorts.form.create')}
+      editor={editor}
+      onClose={() => navigate('/cohorts')}
+    >
       <CohortFields form={editor.form} />
     </FormDialog>
   );

@@ -16,13 +16,23 @@ export function FrameworkMenu({ framework }: { framework: FrameworkSummary }): R
 
   async function remove(): Promise<void> {
     const words = t('frameworks.delete', { returnObjects: true, title: framework.title });
-    if (await confirm({ title: words.question, body: words.effect, confirmLabel: t('common.delete'), destructive: true }))
+    if (
+      await confirm({
+        title: words.question,
+        body: words.effect,
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      })
+    )
       await notifyOutcome(deleteFramework(framework.id), words.done, { in_use: words.inUse });
   }
 
   return (
     <RowMenu name={framework.title}>
-      <Menu.Item leftSection={<ExportCurve size={18} aria-hidden />} onClick={() => exportFramework(framework)}>
+      <Menu.Item
+        leftSection={<ExportCurve size={18} aria-hidden />}
+        onClick={() => exportFramework(framework)}
+      >
         {t('frameworks.export')}
       </Menu.Item>
       <Menu.Item color="late" leftSection={<Trash size={18} aria-hidden />} onClick={remove}>

@@ -9,5 +9,9 @@ export default function FrameworkPage(): ReactNode {
   const { frameworkId } = useParams();
   const query = useFrameworkQuery(frameworkId ?? skipToken);
   if (!frameworkId) return <FrameworkEditor />;
-  return <Loaded query={query}>{(framework) => <FrameworkEditor key={framework.id} framework={framework} />}</Loaded>;
+  return (
+    <Loaded query={query}>
+      {(framework) => <FrameworkEditor key={framework.id} framework={framework} />}
+    </Loaded>
+  );
 }

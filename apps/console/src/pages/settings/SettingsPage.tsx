@@ -48,7 +48,10 @@ export default function SettingsPage(): ReactNode {
               nothingFoundMessage={t('common.table.noMatch')}
               {...field('timeZone')}
             />
-            <Select data={languages.map((value) => ({ value, label: t(`terms.language.${value}`) }))} {...field('language')} />
+            <Select
+              data={languages.map((value) => ({ value, label: t(`terms.language.${value}`) }))}
+              {...field('language')}
+            />
           </Stack>
         </Card>
         <Card title={t('settings.support')} icon={MessageQuestion}>

@@ -49,7 +49,12 @@ export function SetupChecklist(): ReactNode {
                 </ToneChip>
               )}
               {!step.done && step.to && (
-                <Button component={Link} to={step.to} size="sm" variant={step === next ? 'filled' : 'default'}>
+                <Button
+                  component={Link}
+                  to={step.to}
+                  size="sm"
+                  variant={step === next ? 'filled' : 'default'}
+                >
                   {action}
                 </Button>
               )}

@@ -15,7 +15,11 @@ export default function NewTemplatePage(): ReactNode {
   if (!from) return <TemplateEditor draft={blankDraft()} />;
   return (
     <Loaded query={query}>
-      {(original) => <TemplateEditor draft={{ ...draftOf(original), title: t('templates.copyOf', { title: original.title }) }} />}
+      {(original) => (
+        <TemplateEditor
+          draft={{ ...draftOf(original), title: t('templates.copyOf', { title: original.title }) }}
+        />
+      )}
     </Loaded>
   );
 }

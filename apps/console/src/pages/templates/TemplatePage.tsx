@@ -7,5 +7,9 @@ import { TemplateEditor } from './editor/TemplateEditor';
 
 export default function TemplatePage(): ReactNode {
   const query = useTemplateQuery({ id: useParams().templateId! });
-  return <Loaded query={query}>{(template) => <TemplateEditor key={template.id} template={template} draft={draftOf(template)} />}</Loaded>;
+  return (
+    <Loaded query={query}>
+      {(template) => <TemplateEditor key={template.id} template={template} draft={draftOf(template)} />}
+    </Loaded>
+  );
 }

@@ -17,7 +17,12 @@ export function TemplatePreview({ title, template, children }: TemplatePreviewPr
   const { t } = useTranslation();
   const { kind, place, questions, skills } = template;
   return (
-    <Card title={title} hint={t('templates.questionCount', { count: questions.length })} icon={kindIcons[kind]} actions={<PlaceChip place={place} />}>
+    <Card
+      title={title}
+      hint={t('templates.questionCount', { count: questions.length })}
+      icon={kindIcons[kind]}
+      actions={<PlaceChip place={place} />}
+    >
       <Stack>
         {children}
         <Text size="xs" c="dimmed">

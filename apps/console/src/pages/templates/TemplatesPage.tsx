@@ -31,20 +31,34 @@ export default function TemplatesPage(): ReactNode {
       cell: ({ title, kind, place, questionCount: count }) => (
         <Group gap="sm" wrap="nowrap">
           <IconSquare icon={kindIcons[kind]} tone={place} />
-          <Titled title={title} detail={`${t(`terms.kind.${kind}`)} · ${t('templates.questionCount', { count })}`} />
+          <Titled
+            title={title}
+            detail={`${t(`terms.kind.${kind}`)} · ${t('templates.questionCount', { count })}`}
+          />
         </Group>
       ),
     },
     { header: t('templates.place'), sort: 'place', cell: ({ place }) => <PlaceChip place={place} /> },
-    { header: t('templates.distributed'), sort: 'distributionCount', cell: ({ distributionCount: count }) => t('templates.times', { count }) },
+    {
+      header: t('templates.distributed'),
+      sort: 'distributionCount',
+      cell: ({ distributionCount: count }) => t('templates.times', { count }),
+    },
     {
       header: t('templates.lastSaved'),
       sort: 'savedAt',
-      cell: ({ version, savedAt }) => <Titled title={t('templates.version', { version })} detail={format.daysAgo(savedAt)} />,
+      cell: ({ version, savedAt }) => (
+        <Titled title={t('templates.version', { version })} detail={format.daysAgo(savedAt)} />
+      ),
     },
   ];
   const startersButton = (variant: string) => (
-    <Button component={Link} to="starters" variant={variant} leftSection={<MagicStar size={18} aria-hidden />}>
+    <Button
+      component={Link}
+      to="starters"
+      variant={variant}
+      leftSection={<MagicStar size={18} aria-hidden />}
+    >
       {t('templates.starters.title')}
     </Button>
   );

@@ -54,7 +54,9 @@ export function DistributeDialog({ cohort, onClose }: { cohort: Cohort; onClose(
         {...form.getInputProps('templateId')}
       />
       <DueDatesField form={form} lastDay={cohort.endDate} />
-      {form.values.dueDates.some((day) => day && day < today) && <Notice tone="pending">{t('distributions.form.past')}</Notice>}
+      {form.values.dueDates.some((day) => day && day < today) && (
+        <Notice tone="pending">{t('distributions.form.past')}</Notice>
+      )}
     </FormDialog>
   );
 }

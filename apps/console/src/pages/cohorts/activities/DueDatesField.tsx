@@ -32,7 +32,9 @@ export function DueDatesField({ form, lastDay }: DueDatesFieldProps): ReactNode 
         {dueDates.map((_day, index) => (
           <DayInput
             key={index}
-            label={several ? t('distributions.form.nthDate', { position: index + 1 }) : t('distributions.dueDate')}
+            label={
+              several ? t('distributions.form.nthDate', { position: index + 1 }) : t('distributions.dueDate')
+            }
             rightSection={
               several && (
                 <CloseButton
@@ -58,14 +60,22 @@ export function DueDatesField({ form, lastDay }: DueDatesFieldProps): ReactNode 
         </Button>
         <Menu>
           <Menu.Target>
-            <Button variant="light" size="xs" leftSection={<Repeat size={16} aria-hidden />} disabled={!first}>
+            <Button
+              variant="light"
+              size="xs"
+              leftSection={<Repeat size={16} aria-hidden />}
+              disabled={!first}
+            >
               {t('distributions.form.repeat')}
             </Button>
           </Menu.Target>
           <Menu.Dropdown>
             <Menu.Label>{t('distributions.form.repeatHint')}</Menu.Label>
             {intervals.map(({ count, unit }) => (
-              <Menu.Item key={count + unit} onClick={() => form.setValues({ dueDates: repeatDueDate(first, count, unit, lastDay) })}>
+              <Menu.Item
+                key={count + unit}
+                onClick={() => form.setValues({ dueDates: repeatDueDate(first, count, unit, lastDay) })}
+              >
                 {t(`distributions.form.every.${unit}`, { count })}
               </Menu.Item>
             ))}

@@ -36,12 +36,25 @@ export function EnrollDialog({ cohortId, onClose }: { cohortId: string; onClose(
       title={t('enrollments.add')}
       size="36rem"
       submitLabel={t('enrollments.enroll.submit')}
-      aside={<Checkbox label={t('enrollments.enroll.another')} checked={another} onChange={() => setAnother(!another)} />}
+      aside={
+        <Checkbox
+          label={t('enrollments.enroll.another')}
+          checked={another}
+          onChange={() => setAnother(!another)}
+        />
+      }
       editor={editor}
       onClose={onClose}
     >
       <OrInvite role="apprentice" onInvited={(id) => form.setFieldValue('apprenticeId', id)}>
-        {(invited) => <PersonSelect role="apprentice" label={t('terms.role.apprentice')} known={invited} {...form.getInputProps('apprenticeId')} />}
+        {(invited) => (
+          <PersonSelect
+            role="apprentice"
+            label={t('terms.role.apprentice')}
+            known={invited}
+            {...form.getInputProps('apprenticeId')}
+          />
+        )}
       </OrInvite>
       <PairingFields form={form} paired={[]} />
       <Text size="xs" c="dimmed">

@@ -21,7 +21,12 @@ export function DeletionCard(): ReactNode {
   const words = t('cohorts.delete', { returnObjects: true, name });
 
   async function remove(): Promise<void> {
-    const question = { title: words.question, body: words.effect, confirmLabel: words.action, destructive: true };
+    const question = {
+      title: words.question,
+      body: words.effect,
+      confirmLabel: words.action,
+      destructive: true,
+    };
     if (!(await confirm(question))) return;
     if (await notifyOutcome(deleteCohort(id), words.done)) await navigate('/cohorts', { replace: true });
   }

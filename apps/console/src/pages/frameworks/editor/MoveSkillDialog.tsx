@@ -20,7 +20,10 @@ export function MoveSkillDialog({ blocks, from, onMove, onClose }: MoveSkillDial
   return (
     <Dialog title={t('frameworks.editor.move.title')} onClose={onClose}>
       <Stack>
-        <Titled title={blocks[from.block]?.skills[from.skill]?.label} detail={t('frameworks.editor.move.effect')} />
+        <Titled
+          title={blocks[from.block]?.skills[from.skill]?.label}
+          detail={t('frameworks.editor.move.effect')}
+        />
         <Select
           label={t('frameworks.editor.move.block')}
           data={blocks.map(({ title }, block) => ({ value: String(block), label: `${block + 1}. ${title}` }))}

@@ -10,12 +10,20 @@ const matchesShown = 20;
 function findSkills(blocks: BlockDraft[], search: string) {
   if (search.trim() === '') return [];
   return blocks
-    .flatMap(({ skills }, block) => skills.map(({ key, label }, skill) => ({ value: key, label, block, skill })))
+    .flatMap(({ skills }, block) =>
+      skills.map(({ key, label }, skill) => ({ value: key, label, block, skill })),
+    )
     .filter(({ label }) => matchesSearch(label, search))
     .slice(0, matchesShown);
 }
 
-export function SkillFinder({ blocks, onFound }: { blocks: BlockDraft[]; onFound(spot: Spot): void }): ReactNode {
+export function SkillFinder({
+  blocks,
+  onFound,
+}: {
+  blocks: BlockDraft[];
+  onFound(spot: Spot): void;
+}): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const matches = findSkills(blocks, search);

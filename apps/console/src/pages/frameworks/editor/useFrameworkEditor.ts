@@ -6,9 +6,19 @@ import { useCreateFrameworkMutation, useEditFrameworkMutation } from '../../../a
 import { confirm } from '../../../components/confirm';
 import { useEditor, type Editor } from '../../../components/forms/useEditor';
 import { notifyDone } from '../../../components/notify';
-import { countRemovedSkills, draftOf, draftSchema, spotOfPath, type FrameworkDraft, type Spot } from './draft';
+import {
+  countRemovedSkills,
+  draftOf,
+  draftSchema,
+  spotOfPath,
+  type FrameworkDraft,
+  type Spot,
+} from './draft';
 
-export function useFrameworkEditor(framework: AdminFramework | undefined, show: (spot: Spot) => void): Editor<FrameworkDraft> {
+export function useFrameworkEditor(
+  framework: AdminFramework | undefined,
+  show: (spot: Spot) => void,
+): Editor<FrameworkDraft> {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const [create] = useCreateFrameworkMutation();
@@ -33,7 +43,8 @@ export function useFrameworkEditor(framework: AdminFramework | undefined, show: 
         destructive: true,
       });
     },
-    save: (input, baseRev) => (framework ? edit({ ...input, id: framework.id, baseRev }) : create(input)).unwrap(),
+    save: (input, baseRev) =>
+      (framework ? edit({ ...input, id: framework.id, baseRev }) : create(input)).unwrap(),
     onSaved({ id }) {
       notifyDone(t('frameworks.editor.saved'));
       if (!framework) void navigate(`/frameworks/${id}`, { replace: true });

@@ -29,7 +29,11 @@ export function LinkedSkillsCard({ skills, onChange }: SkillChoice): ReactNode {
                 {skill.label}
               </Text>
               {skill.archived && <ToneChip tone="other">{t('templates.skills.archived')}</ToneChip>}
-              <IconButton icon={Trash} label={t('common.remove', { name: skill.label })} onClick={() => unlink(skill)} />
+              <IconButton
+                icon={Trash}
+                label={t('common.remove', { name: skill.label })}
+                onClick={() => unlink(skill)}
+              />
             </Group>
           ))}
       </Card>

@@ -27,7 +27,8 @@ export function SkillCheckboxes({ blocks, search, skills, onChange }: SkillCheck
   });
 
   function toggle(covers: Skill[]): void {
-    if (covers.every(isLinked)) return onChange(skills.filter(({ id }) => !covers.some((skill) => skill.id === id)));
+    if (covers.every(isLinked))
+      return onChange(skills.filter(({ id }) => !covers.some((skill) => skill.id === id)));
     const added = covers.filter((skill) => !isLinked(skill));
     onChange([...skills, ...added.map(({ id, label, archived }) => ({ id, label, archived }))]);
   }

@@ -29,7 +29,9 @@ function FrameworkSkills({ firstId, ...choice }: SkillChoice & { firstId: string
         <SearchField label={t('frameworks.editor.find')} value={search} onChange={setSearch} />
       </Group>
       <ScrollArea h="min(24rem, 50dvh)" type="auto">
-        <Loaded query={query}>{({ blocks }) => <SkillCheckboxes blocks={blocks} search={search} {...choice} />}</Loaded>
+        <Loaded query={query}>
+          {({ blocks }) => <SkillCheckboxes blocks={blocks} search={search} {...choice} />}
+        </Loaded>
       </ScrollArea>
     </>
   );
@@ -46,7 +48,11 @@ export function SkillPicker({ onClose, ...choice }: SkillChoice & { onClose(): v
             first ? (
               <FrameworkSkills firstId={first.id} {...choice} />
             ) : (
-              <EmptyState icon={Award} title={t('frameworks.empty.title')} hint={t('templates.skills.noFramework')} />
+              <EmptyState
+                icon={Award}
+                title={t('frameworks.empty.title')}
+                hint={t('templates.skills.noFramework')}
+              />
             )
           }
         </Loaded>

@@ -31,14 +31,23 @@ export default function StartersPage(): ReactNode {
 
   return (
     <>
-      <PageHeader title={t('templates.starters.title')} parents={[{ label: t('shell.nav.templates'), to: '/templates' }]} subtitle={t('templates.starters.subtitle')}>
+      <PageHeader
+        title={t('templates.starters.title')}
+        parents={[{ label: t('shell.nav.templates'), to: '/templates' }]}
+        subtitle={t('templates.starters.subtitle')}
+      >
         <SegmentedControl
           aria-label={t('templates.starters.language')}
           data={languages.map((value) => ({ value, label: t(`terms.language.${value}`) }))}
           value={language}
           onChange={(value) => setLanguage(value as Language)}
         />
-        <Button leftSection={<Add size={20} aria-hidden />} disabled={chosen.length === 0} loading={adding} onClick={() => startAdding(() => add().catch(notifyFailure))}>
+        <Button
+          leftSection={<Add size={20} aria-hidden />}
+          disabled={chosen.length === 0}
+          loading={adding}
+          onClick={() => startAdding(() => add().catch(notifyFailure))}
+        >
           {t('templates.starters.add', { count: chosen.length })}
         </Button>
       </PageHeader>
@@ -48,7 +57,11 @@ export default function StartersPage(): ReactNode {
             const template = starterTemplate(kind, language);
             return (
               <TemplatePreview key={kind} title={template.title} template={{ ...template, skills: [] }}>
-                <Checkbox value={kind} label={t('templates.starters.include')} description={t(`templates.starters.when.${kind}`)} />
+                <Checkbox
+                  value={kind}
+                  label={t('templates.starters.include')}
+                  description={t(`templates.starters.when.${kind}`)}
+                />
               </TemplatePreview>
             );
           })}

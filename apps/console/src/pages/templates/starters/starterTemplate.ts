@@ -1,4 +1,10 @@
-import { templateInputSchema, type Language, type Place, type Question, type TemplateInput } from '@tenon/domain';
+import {
+  templateInputSchema,
+  type Language,
+  type Place,
+  type Question,
+  type TemplateInput,
+} from '@tenon/domain';
 import { starterWords } from './starterWords';
 
 export const starterKinds = ['integration', 'followUp', 'satisfaction'] as const;
@@ -53,7 +59,8 @@ const shapes: Shapes = {
 };
 
 export function starterTemplate(kind: StarterKind, language: Language): TemplateInput {
-  const words: { title: string; questions: Record<string, { label: string; options?: object }> } = starterWords[language][kind];
+  const words: { title: string; questions: Record<string, { label: string; options?: object }> } =
+    starterWords[language][kind];
   const questions = Object.entries(shapes[kind].questions).map(([id, shape]) => {
     const { label, options = {} } = words.questions[id]!;
     return { id, label, options: Object.values(options), ...shape };
