@@ -2,10 +2,10 @@ import { openStates, turnOf } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useServices';
+import { useWrite } from '../../hooks/useWrite';
 import { ActionPair } from './ActionPair';
 import { ReviewActions } from './ReviewActions';
 import { useActivity, useForm, useReadActivity } from './useActivity';
-import { useWrite } from './useWrite';
 
 export function FormFooter({ onSubmit }: { onSubmit(): void }): ReactNode {
   const { t } = useTranslation();

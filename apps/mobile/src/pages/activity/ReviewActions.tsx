@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { LongText } from '../../components/LongText';
 import { Sheet } from '../../components/Sheet';
 import { ActionPair } from './ActionPair';
-import { LongText } from './LongText';
 import { useReadActivity } from './useActivity';
 import { useCommand } from './useCommand';
 

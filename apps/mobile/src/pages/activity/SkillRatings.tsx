@@ -17,11 +17,11 @@ import { SectionLabel } from '../../components/labels';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAccount } from '../../hooks/useServices';
+import { useWrite } from '../../hooks/useWrite';
 import { selectRatings } from '../../redux/booklets';
 import { layout } from '../../theme/layout';
 import { Steps } from './Steps';
 import { useActivity, useForm } from './useActivity';
-import { useWrite } from './useWrite';
 
 /** The activity's linked skills, with the ratings that were given in it. */
 export function SkillRatings(): ReactNode {

@@ -3,8 +3,8 @@ import { turnOf } from '@tenon/domain';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useServices';
+import { useWrite } from '../../hooks/useWrite';
 import { useForm, useReadActivity } from './useActivity';
-import { useWrite } from './useWrite';
 
 const confirmations = {
   submit: 'form.status.handedIn',

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Choice } from '../../components/Choice';
+import { LongText } from '../../components/LongText';
 import { Text } from '../../components/Text';
 import { useLevelName } from '../../hooks/useLevelName';
 import { useMe } from '../../hooks/usePeople';
-import { LongText } from '../activity/LongText';
 import type { RatingForm } from './useRatingForm';
 
 export function RatingFields({ form }: { form: RatingForm }): ReactNode {

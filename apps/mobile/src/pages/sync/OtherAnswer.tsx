@@ -6,10 +6,10 @@ import { isReadOnly } from '../../hooks/useBooklet';
 import { useDates } from '../../hooks/useDates';
 import { useNameOf } from '../../hooks/usePeople';
 import { useAccount } from '../../hooks/useServices';
+import { useWrite } from '../../hooks/useWrite';
 import type { QuestionConflict } from '../../redux/attention';
 import { selectActivityView, selectBooklet } from '../../redux/booklets';
 import { GivenAnswer } from '../activity/questions/GivenAnswer';
-import { useWrite } from '../activity/useWrite';
 import { Inset } from './Inset';
 
 /** What another device answered. It can be restored until the activity is validated, even once handed in. */

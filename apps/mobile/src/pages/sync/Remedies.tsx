@@ -6,8 +6,8 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { showToast } from '../../components/toast';
 import { useAccount } from '../../hooks/useServices';
+import { useWrite } from '../../hooks/useWrite';
 import { layout } from '../../theme/layout';
-import { useWrite } from '../activity/useWrite';
 
 interface Props {
   clientIds: string[];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useAccount } from '../../hooks/useServices';
-import { useWrite } from '../activity/useWrite';
+import { useWrite } from '../../hooks/useWrite';
 import { CardHeading } from './CardHeading';
 
 export function RestoredCard(): ReactNode {

@@ -7,10 +7,10 @@ import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { sameItems, useAppSelector } from '../../hooks/useAppSelector';
 import { useAccount } from '../../hooks/useServices';
+import { useWrite } from '../../hooks/useWrite';
 import { selectConflicts, selectUnsent } from '../../redux/attention';
 import { layout } from '../../theme/layout';
 import { useForm } from '../activity/useActivity';
-import { useWrite } from '../activity/useWrite';
 import { reasonOf } from './content';
 import { OtherAnswer } from './OtherAnswer';
 

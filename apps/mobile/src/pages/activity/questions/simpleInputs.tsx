@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Choice } from '../../../components/Choice';
-import { LongText } from '../LongText';
+import { LongText } from '../../../components/LongText';
 import { Steps } from '../Steps';
 import type { InputProps } from './inputProps';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/toast';
-import { RefusedWrite } from '../../sync/writes';
+import { showToast } from '../components/toast';
+import { RefusedWrite } from '../sync/writes';
 
 /** Waits until a write is stored, and only then confirms it. Resolves with whether it was. */
 export function useWrite(): (write: Promise<unknown>, confirmation?: string) => Promise<boolean> {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TextField, type TextFieldProps } from '../../components/TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 /** A field of several lines, which says so when it is full. */
 export function LongText({ limit, ...props }: TextFieldProps & { value: string; limit: number }): ReactNode {
