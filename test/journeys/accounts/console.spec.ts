@@ -1,8 +1,9 @@
 import { samplePassword } from '../../../dev/people';
 import { invite, inviteLongAgo, linkIn, newAddress, newPassword } from '../../support/accounts';
+import { field, heading, press } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { submitPassword } from '../../support/browser/signIn';
-import { choosePassword, field, heading, press } from './steps';
+import { choosePassword } from './steps';
 
 test('an admin accepts an invitation, stays signed in, changes and resets their password', async ({
   server,
@@ -62,12 +63,12 @@ test('an admin invites, corrects, resends, revokes, disables and re-pairs people
   await page.getByRole('link', { name: 'Users', exact: true }).click();
   await press(page, 'Invite someone');
   await field(page, 'Name').fill('Zoé Bernard');
-  await field(page, 'E-mail').fill(newAddress().replace('.org', '.invalid'));
+  await field(page, /^E-mail/).fill(newAddress().replace('.org', '.invalid'));
   await press(page, 'Send invitation');
   await expect(row('Zoé Bernard')).toContainText('Invitation failedThe mail server refused this address.');
 
   await act('Zoé Bernard', 'Edit');
-  await field(page, 'E-mail').fill(newAddress());
+  await field(page, /^E-mail/).fill(newAddress());
   await expect(dialog).toContainText('signs this person out everywhere');
   await press(page, 'Save');
   await expect(row('Zoé Bernard')).toContainText('Invitation sent');

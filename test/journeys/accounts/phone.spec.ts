@@ -1,8 +1,9 @@
 import { samplePassword } from '../../../dev/people';
 import { codeIn, invite, inviteLongAgo, linkIn, newPassword, visitor } from '../../support/accounts';
+import { field, heading, press } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { submitPassword } from '../../support/browser/signIn';
-import { choosePassword, enterCode, field, heading, press } from './steps';
+import { choosePassword, enterCode } from './steps';
 
 test('acceptance 1: an invitation leads to a password, the tutorial and an empty Activities tab', async ({
   server,

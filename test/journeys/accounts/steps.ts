@@ -1,9 +1,6 @@
 import { signInWords } from '@tenon/sign-in';
 import { newPassword } from '../../support/accounts';
-
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-export const field = (page, label) => page.getByRole('textbox', { name: label, exact: true });
-export const heading = (page, name) => page.getByRole('heading', { name });
+import { field, press } from '../../support/browser/controls';
 
 export async function enterCode(page, { email, code }, { fields, steps } = signInWords.en) {
   await field(page, fields.email).fill(email);

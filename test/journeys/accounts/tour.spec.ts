@@ -2,10 +2,11 @@ import { signInWords } from '@tenon/sign-in';
 import * as consoleWords from '../../../apps/console/src/i18n/catalogues';
 import * as phoneWords from '../../../apps/mobile/src/i18n/catalogues';
 import { invite, inviteLongAgo, linkIn, newAddress } from '../../support/accounts';
+import { field, heading, press } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { checkScreen, locales, tourLanguages } from '../../support/browser/screens';
 import { submitPassword } from '../../support/browser/signIn';
-import { choosePassword, enterCode, field, heading, press } from './steps';
+import { choosePassword, enterCode } from './steps';
 
 const longName = 'Marie-Charlotte de La Rochefoucauld-Nguyễn';
 
@@ -61,9 +62,7 @@ for (const language of tourLanguages) {
   });
 
   test(`tour: accounts in the console (${language})`, async ({ server, center, openConsole }) => {
-    const [users, terms, common] = ['users', 'terms', 'common'].map(
-      (name) => consoleWords[name][language],
-    );
+    const [users, terms, common] = ['users', 'terms', 'common'].map((name) => consoleWords[name][language]);
     const { admin } = center;
     const person = (displayName, role, name) => ({ displayName, role, email: newAddress(name) });
     await inviteLongAgo(server, admin, person('Paul Roche', 'tutor', 'paul.roche'));

@@ -1,7 +1,8 @@
 import { addDays, dayMoment } from '@tenon/domain';
+import { button, confirm, field, heading, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { activityChange } from '../../support/changes';
-import { addPhoto, button, confirm, denyCamera, field, group, integration, row, shown } from './forms';
+import { addPhoto, denyCamera, integration } from './forms';
 
 test('acceptance 3: a distributed template shows under To do with its due date', async ({
   center,
@@ -13,7 +14,7 @@ test('acceptance 3: a distributed template shows under To do with its due date',
   const dueDate = addDays(center.today, 10);
   await center.distribute(integration, dueDate);
 
-  await expect(group(phone, 'To do · 1')).toBeVisible();
+  await expect(heading(phone, 'To do · 1')).toBeVisible();
   await expect(row(phone, integration.title)).toContainText(
     `Company · due ${dayMoment(dueDate).locale('en').format('D MMM')}`,
   );
@@ -33,10 +34,10 @@ test('acceptance 4: a form submitted in airplane mode reaches the tutor on recon
   await field(phone, 'What was hardest').fill('Getting up at three');
   await button(phone, 'Submit').click();
   await expect(row(phone, 'Follow-up point')).toContainText('pending sync');
-  await expect(group(tutor, 'To do · 1')).toBeVisible();
+  await expect(heading(tutor, 'To do · 1')).toBeVisible();
 
   await phone.context().setOffline(false);
-  await expect(group(tutor, 'Submitted · 1')).toBeVisible();
+  await expect(heading(tutor, 'Submitted · 1')).toBeVisible();
   await expect(row(phone, 'Follow-up point')).not.toContainText('pending sync');
 });
 
@@ -65,7 +66,7 @@ test('acceptance 5: a blank required question blocks Submit, is highlighted and 
   await required.fill('Now answered');
   await expect(phone.getByRole('alert')).toBeHidden();
   await button(phone, 'Submit').click();
-  await expect(group(phone, 'Submitted · 1')).toBeVisible();
+  await expect(heading(phone, 'Submitted · 1')).toBeVisible();
 });
 
 test('acceptance 6: once a referent validates, the activity is read-only and completion rises', async ({
@@ -88,7 +89,7 @@ test('acceptance 6: once a referent validates, the activity is read-only and com
   await row(referent, 'Switch apprentice').click();
   await expect(row(referent, 'Léa Martin')).toContainText('50%');
 
-  await expect(group(phone, 'Validated · 1')).toBeVisible();
+  await expect(heading(phone, 'Validated · 1')).toBeVisible();
   await expect(shown(phone, '50%')).toBeVisible();
   await row(phone, 'Follow-up point').click();
   await expect(shown(phone, 'Validated by Nadia Benali')).toBeVisible();

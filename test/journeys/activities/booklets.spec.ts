@@ -1,7 +1,7 @@
 import { addDays } from '@tenon/domain';
+import { button, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { signInOnPhone } from '../../support/browser/phone';
-import { button, row, shown } from './forms';
 
 test('a tutor searches, switches apprentice from a tab, and loses a booklet when unpaired', async ({
   center,

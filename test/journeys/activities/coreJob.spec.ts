@@ -1,10 +1,11 @@
 import { addDays } from '@tenon/domain';
 import { codeIn, newAddress } from '../../support/accounts';
+import { button, confirm, heading, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { createOrganization } from '../../support/center';
 import { choosePassword, enterCode } from '../accounts/steps';
 import { deskOf } from '../administering/desk';
-import { answerIntegration, button, confirm, group, integration, restartOffline, row, shown } from './forms';
+import { answerIntegration, integration, restartOffline } from './forms';
 
 async function buildTemplate(page, { title, questions }) {
   const { t, field, fill, press, choose } = deskOf(page);
@@ -77,7 +78,7 @@ test('from an empty organization, a form filled in offline reaches the tutor and
   await row(phone, integration.title).click();
   await answerIntegration(phone);
   await button(phone, 'Submit').click();
-  await expect(group(phone, 'Submitted · 1')).toBeVisible();
+  await expect(heading(phone, 'Submitted · 1')).toBeVisible();
   await restartOffline(phone, server);
   await expect(row(phone, integration.title)).toContainText('pending sync');
   await expect(row(tutor, 'Léa Martin')).not.toContainText('to validate');

@@ -1,3 +1,4 @@
+import { button, confirm, field, row, step } from '../../support/browser/controls';
 import { photoOf } from '../../support/photo';
 
 /** A template with a question of each type, all for the apprentice. */
@@ -20,16 +21,6 @@ export const integration = {
     { id: 'photo', type: 'photo', label: 'A photo of your work' },
   ],
 };
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-export const row = (page, title) => page.getByRole('button', { name: title });
-export const group = (page, name) => page.getByRole('heading', { name, exact: true });
-export const field = (page, name) => page.getByRole('textbox', { name });
-/** Screens under the one on show stay in the page. */
-export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
-export const step = (page, label, name) =>
-  page.getByRole('radiogroup', { name: label }).getByRole('radio', { name });
-export const confirm = (page, name) => button(page.getByRole('dialog'), name).click();
 
 export async function addPhoto(page, buttonName = 'Choose a photo') {
   const chooser = page.waitForEvent('filechooser');

@@ -1,9 +1,10 @@
 import { addDays } from '@tenon/domain';
 import * as catalogues from '../../../apps/mobile/src/i18n/catalogues';
+import { button, confirm, field, row, shown, step } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { checkScreen, locales, tourLanguages } from '../../support/browser/screens';
 import { activityChange } from '../../support/changes';
-import { addPhoto, button, confirm, denyCamera, field, integration, row, shown, step } from './forms';
+import { addPhoto, denyCamera, integration } from './forms';
 
 const longTitle = 'Mid-year review of sourdough, laminated doughs and workshop hygiene';
 

@@ -1,5 +1,5 @@
+import { button, confirm, field, heading, row, shown, step } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
-import { button, confirm, field, group, row, shown, step } from './forms';
 
 const title = 'Workshop review';
 const skill = 'Shape and score baguettes';
@@ -68,7 +68,7 @@ test('both sides answer offline and hand in; the form is reopened, corrected and
   await button(tutor, 'Validate').click();
   await confirm(tutor, 'Validate');
 
-  await expect(group(apprentice, 'Validated · 1')).toBeVisible();
+  await expect(heading(apprentice, 'Validated · 1')).toBeVisible();
   await row(apprentice, title).click();
   await expect(shown(apprentice, 'Tutor: 3 · On their own')).toBeVisible();
   await expect(apprentice.getByRole('listitem')).toContainText([

@@ -1,6 +1,6 @@
+import { button, field, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { messageChange } from '../../support/changes';
-import { button, field, row, shown } from './steps';
 
 const composer = (page) => field(page, 'Write a message');
 

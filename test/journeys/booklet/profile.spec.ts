@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
+import { button, choice, confirm, field, openTab, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { ratingChange } from '../../support/changes';
 import { pagesOf } from '../../support/pdf';
-import { button, closeCohort, confirm, field, choice, openTab, row, shown } from './steps';
+import { closeCohort } from './steps';
 
 test('acceptance 10: the record is hidden until the cohort is closed, then downloads as a PDF of the skills', async ({
   center,

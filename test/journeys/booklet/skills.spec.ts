@@ -1,5 +1,5 @@
+import { button, choice, field, openTab, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
-import { button, field, choice, openTab, row, shown } from './steps';
 
 test('acceptance 8: a skill rated 2 by the apprentice and 3 by the tutor shows both, and counts', async ({
   center,

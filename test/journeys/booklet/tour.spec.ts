@@ -1,9 +1,10 @@
 import * as deskCatalogues from '../../../apps/console/src/i18n/catalogues';
 import * as catalogues from '../../../apps/mobile/src/i18n/catalogues';
+import { button, choice, field, openTab, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { checkScreen, locales, tourLanguages } from '../../support/browser/screens';
 import { messageChange, ratingChange } from '../../support/changes';
-import { button, choice, closeCohort, field, openTab, row, shown } from './steps';
+import { closeCohort } from './steps';
 
 const longSkill =
   'Take in deliveries, check their quantities, dates and temperatures, and report whatever does not match the order';

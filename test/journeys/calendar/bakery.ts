@@ -61,8 +61,6 @@ export const test = base.extend({
   },
 });
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 export const cell = (page, day) => page.locator(`[role=gridcell][data-day="${day}"]`);
 
 export async function drag(page, from, to) {
@@ -71,10 +69,4 @@ export async function drag(page, from, to) {
   const { x, y, width, height } = await to.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 6 });
   await page.mouse.up();
-}
-
-export function chooseFile(page, text) {
-  return page
-    .locator('input[type=file]')
-    .setInputFiles({ name: 'timetable.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
 }

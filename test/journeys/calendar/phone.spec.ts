@@ -1,7 +1,6 @@
+import { button, heading, tab } from '../../support/browser/controls';
 import { expect } from '../../support/browser/fixtures';
-import { button, cell, drag, tab, test } from './bakery';
-
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+import { cell, drag, test } from './bakery';
 
 test('a year filled from a rhythm shows on the phone, then offline', async ({ bakery, server }) => {
   const [desk, phone] = await Promise.all([bakery.planner(), bakery.phoneOf(bakery.apprentice)]);

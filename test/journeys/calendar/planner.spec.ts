@@ -1,10 +1,10 @@
 import { allDay, icsFile, lesson } from '../../calendar/icsFiles';
+import { button, dropFile, menuItem } from '../../support/browser/controls';
 import { expect } from '../../support/browser/fixtures';
-import { button, cell, chooseFile, drag, test } from './bakery';
+import { cell, drag, test } from './bakery';
 
 const expectDay = (page, day, words) =>
   expect(cell(page, day)).toHaveAccessibleName(new RegExp(`\\d{4}\\. ${words}$`));
-const menuItem = (page, name) => page.getByRole('menuitem', { name });
 
 test('an admin plans by dragging, by keyboard and by form, with undo', async ({ bakery }) => {
   await bakery.fill();
@@ -71,16 +71,16 @@ test('an admin imports a timetable, twice, and copies another cohort', async ({ 
   );
 
   await button(desk, 'Import .ics').click();
-  await chooseFile(desk, 'name;date');
+  await dropFile(desk, 'timetable.ics', 'name;date');
   await expect(desk.getByText('This is not an iCalendar file')).toBeVisible();
-  await chooseFile(desk, timetable);
+  await dropFile(desk, 'timetable.ics', timetable);
   await desk.getByLabel('Kind of Jury').selectOption('Exam');
   await button(desk, 'Add 2 highlights').click();
   await expectDay(desk, '2027-01-12', 'At the center');
   await expectDay(desk, '2027-06-14', 'Exam: Jury');
 
   await button(desk, 'Import .ics').click();
-  await chooseFile(desk, timetable);
+  await dropFile(desk, 'timetable.ics', timetable);
   await expect(desk.getByText('Everything in this file is already on the calendar.')).toBeVisible();
   await button(desk, 'Cancel').click();
 

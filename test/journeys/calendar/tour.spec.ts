@@ -4,10 +4,11 @@ import { calendar as phoneCatalogue } from '../../../apps/mobile/src/i18n/catalo
 import { common } from '../../../apps/mobile/src/i18n/catalogues/common';
 import { shell } from '../../../apps/mobile/src/i18n/catalogues/shell';
 import { allDay, icsFile, lesson } from '../../calendar/icsFiles';
+import { button, dropFile, tab } from '../../support/browser/controls';
 import { expect } from '../../support/browser/fixtures';
 import { checkScreen, locales, tourLanguages } from '../../support/browser/screens';
 import { activityChange } from '../../support/changes';
-import { button, cell, chooseFile, drag, tab, test } from './bakery';
+import { cell, drag, test } from './bakery';
 
 const row = (page, name) => page.getByRole('button', { name }).first();
 
@@ -113,8 +114,9 @@ for (const language of tourLanguages) {
     const lessons = ['20270111', '20270118', '20270215'].map((day) =>
       lesson('Technologie professionnelle - M. Girard - Fournil 2', day),
     );
-    await chooseFile(
+    await dropFile(
       desk,
+      'timetable.ics',
       icsFile(
         ...lessons,
         allDay('Examen blanc', '20270315', '20270317'),

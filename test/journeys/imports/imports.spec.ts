@@ -1,9 +1,8 @@
 import { csv, workbook } from '../../imports/files';
+import { choose, dropFile, figure, press } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { createOrganization } from '../../support/center';
-import { asCsv, choose, dropFile, press, rosterRows } from './steps';
-
-const figure = (page, name) => page.getByRole('group', { name, exact: true });
+import { asCsv, rosterRows } from './roster';
 
 test('an empty organization gets a framework and 30 paired apprentices from two files', async ({
   server,

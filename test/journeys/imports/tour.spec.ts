@@ -1,8 +1,9 @@
 import * as catalogues from '../../../apps/console/src/i18n/catalogues';
 import { csv } from '../../imports/files';
+import { dropFile, press } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { checkScreen, locales, tourLanguages } from '../../support/browser/screens';
-import { asCsv, dropFile, press, rosterRows } from './steps';
+import { asCsv, rosterRows } from './roster';
 
 for (const language of tourLanguages) {
   const [words, roster, framework, cohorts] = ['imports', 'rosterImport', 'frameworkImport', 'cohorts'].map(
@@ -18,9 +19,9 @@ for (const language of tourLanguages) {
     await expect(page.getByRole('navigation')).toBeVisible();
 
     await page.goto('users/import');
-    await dropFile(page, 'list.pdf', '%PDF-1.7\n', language);
+    await dropFile(page, 'list.pdf', '%PDF-1.7\n');
     await look('file', words.file.unreadable);
-    await dropFile(page, 'list.csv', csv('Nom;Téléphone', 'Léa Martin;06 12 34 56 78'), language);
+    await dropFile(page, 'list.csv', csv('Nom;Téléphone', 'Léa Martin;06 12 34 56 78'));
     await look('no-email-column', catalogues.importProblems[language].no_email_column);
     await press(page, words.file.another);
 
@@ -36,7 +37,7 @@ for (const language of tourLanguages) {
       center.tutor.email,
     ];
     const wrong = [['Petit', 'Zoé', '', 'zoe.petit@gmail'], ['Morel', 'Adam'], rows[2]];
-    await dropFile(page, 'Apprentis 2026.csv', asCsv([header, known, ...rows, ...wrong]), language);
+    await dropFile(page, 'Apprentis 2026.csv', asCsv([header, known, ...rows, ...wrong]));
     await look('columns', words.columns.title);
     await press(page, words.columns.next);
     await look('preview', words.problems.title);
@@ -61,7 +62,7 @@ for (const language of tourLanguages) {
       'Selling;Label allergens',
       'Pastry;',
     );
-    await dropFile(page, 'Baker.csv', skills, language);
+    await dropFile(page, 'Baker.csv', skills);
     await press(page, words.columns.next);
     await look('framework-preview', framework.archiveHint);
     await press(page, framework.submit);

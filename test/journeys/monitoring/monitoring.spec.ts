@@ -1,8 +1,21 @@
 import { addDays, isDigestTime } from '@tenon/domain';
+import {
+  button,
+  confirm,
+  downloaded,
+  field,
+  figure,
+  follow,
+  heading,
+  menuItem,
+  press,
+  row,
+  shown,
+  tableRow,
+} from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { createCenter } from '../../support/center';
-import { addPhoto, button, confirm, field, row, shown } from '../activities/forms';
-import { choose, downloaded, figure, follow, heading, press, rowOf } from './views';
+import { addPhoto } from '../activities/forms';
 
 test('acceptance 7: an activity 2 days past due has the late badge, and monitoring counts it, live', async ({
   center,
@@ -17,8 +30,8 @@ test('acceptance 7: an activity 2 days past due has the late badge, and monitori
   await expect(row(phone, 'Second month')).not.toContainText('Late');
   await expect(figure(desk, 'Late activities')).toHaveText(/^1Late/);
   await follow(desk, center.cohort.name);
-  await expect(rowOf(desk, 'Léa Martin')).toContainText('LateTo do');
-  await rowOf(desk, 'Léa Martin').getByRole('link', { name: 'Late' }).click();
+  await expect(tableRow(desk, 'Léa Martin')).toContainText('LateTo do');
+  await tableRow(desk, 'Léa Martin').getByRole('link', { name: 'Late' }).click();
   await expect(heading(desk, 'First month')).toBeVisible();
 
   await test.step('a submission shows in the console by itself, with its photo', async () => {
@@ -38,19 +51,19 @@ test('acceptance 7: an activity 2 days past due has the late badge, and monitori
   await test.step('the admin moves, withdraws and restores one activity, and the phone follows', async () => {
     await follow(desk, 'Second month');
     await press(desk, 'Actions for Second month');
-    await choose(desk, 'Move the due date');
+    await menuItem(desk, 'Move the due date').click();
     await field(desk, 'Due date').fill(addDays(center.today, -5));
     await field(desk, 'Due date').press('Enter');
     await expect(row(phone, 'Second month')).toContainText('Late');
 
     await press(desk, 'Actions for Second month');
-    await choose(desk, 'Withdraw');
+    await menuItem(desk, 'Withdraw').click();
     await confirm(desk, 'Withdraw');
     await expect(shown(phone, 'Second month')).toBeHidden();
     await expect(figure(desk, 'Activities validated')).toContainText('0 of 1');
 
     await press(desk, 'Actions for Second month');
-    await choose(desk, 'Restore');
+    await menuItem(desk, 'Restore').click();
     await expect(row(phone, 'Second month')).toBeVisible();
     await expect(figure(desk, 'Activities validated')).toContainText('0 of 2');
   });
@@ -72,10 +85,10 @@ test('an admin exports who is late, reminds them, and finds it in the log', asyn
   await center.enroll(await center.addPerson('apprentice', 'Chloé Roux'));
 
   const desk = await openConsole(center.admin);
-  await rowOf(desk, center.cohort.name).getByRole('link').click();
-  await expect(rowOf(desk, 'Chloé Roux')).toContainText('To do');
+  await tableRow(desk, center.cohort.name).getByRole('link').click();
+  await expect(tableRow(desk, 'Chloé Roux')).toContainText('To do');
   await press(desk, 'Late 2');
-  await expect(rowOf(desk, 'Chloé Roux')).toBeHidden();
+  await expect(tableRow(desk, 'Chloé Roux')).toBeHidden();
   await desk.reload();
   const { name, content } = await downloaded(desk, () => press(desk, 'Export'));
   expect(name).toMatch(/Bakery, first year\.csv$/);
@@ -94,5 +107,5 @@ test('an admin exports who is late, reminds them, and finds it in the log', asyn
   expect((await server.inbox.waitFor(center.apprentice.email)).text).toContain('Follow-up point');
 
   await desk.getByRole('link', { name: 'Reminder log' }).click();
-  await expect(rowOf(desk, 'Léa Martin')).toContainText(/Late: 1.*Amélie Durand.*Sent/);
+  await expect(tableRow(desk, 'Léa Martin')).toContainText(/Late: 1.*Amélie Durand.*Sent/);
 });

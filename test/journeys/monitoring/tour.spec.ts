@@ -1,10 +1,9 @@
 import { booklet, monitoring, reminders, shell } from '../../../apps/console/src/i18n/catalogues';
 import { seedSampleCenter } from '../../../dev/sample/center';
+import { button, confirm, follow, heading, press, tableRow } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { checkScreen, locales, tourLanguages } from '../../support/browser/screens';
 import { signIn } from '../../support/center';
-import { confirm } from '../activities/forms';
-import { follow, heading, press, rowOf } from './views';
 
 /** Matches a catalogue's sentence, whatever fills its blanks. */
 const like = (sentence) => new RegExp(sentence.replace(/{{.*?}}/g, '.+').replace(/\s/g, '\\s'));
@@ -25,8 +24,8 @@ for (const language of tourLanguages) {
     await follow(desk, onReminders.log.title);
     await check('log-empty', heading(desk, onReminders.log.none));
     await follow(desk, shell[language].nav.monitoring);
-    await rowOf(desk, center.cohort.name).getByRole('link').click();
-    await check('cohort', rowOf(desk, 'Léa Martin'));
+    await tableRow(desk, center.cohort.name).getByRole('link').click();
+    await check('cohort', tableRow(desk, 'Léa Martin'));
     await press(desk, say.cohort.later);
     await expect(desk.getByRole('columnheader', { name: 'Mid-year satisfaction' })).toBeInViewport({
       ratio: 1,
@@ -48,15 +47,15 @@ for (const language of tourLanguages) {
     await desk.keyboard.press('Escape');
     await follow(desk, inBooklet.tabs.skills);
     await expect(desk.getByText(like(inBooklet.skills.share)).first()).toBeVisible();
-    await press(desk, like(inBooklet.skills.ratings_other));
+    await button(desk, like(inBooklet.skills.ratings_other)).first().click();
     await check('skills', desk.getByRole('button', { expanded: true }));
     await follow(desk, inBooklet.tabs.history);
-    await press(desk, like(inBooklet.history.changes_other));
+    await button(desk, like(inBooklet.history.changes_other)).first().click();
     await check('history', desk.getByRole('button', { expanded: true }));
 
     await follow(desk, center.cohort.name);
     await expect(heading(desk, center.cohort.name)).toBeVisible();
-    await press(desk, onReminders.remind);
+    await press(desk, new RegExp(`^${onReminders.remind}`));
     await check(
       'remind',
       heading(desk, like(onReminders.willMail_other)).or(heading(desk, like(onReminders.skipped_other))),
@@ -64,7 +63,7 @@ for (const language of tourLanguages) {
     await confirm(desk, onReminders.send);
     await check('reminded', heading(desk, onReminders.doneTitle));
     await desk.getByRole('link', { name: onReminders.log.title }).click();
-    await check('log', rowOf(desk, 'Léa Martin'));
+    await check('log', tableRow(desk, 'Léa Martin'));
 
     const admin = await signIn(server, center.admin);
     const { startDate, endDate } = center.cohort;

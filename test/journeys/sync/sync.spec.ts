@@ -1,6 +1,6 @@
+import { button, confirm, field, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { signInOnPhone } from '../../support/browser/phone';
-import { button, confirm, field, row, shown } from '../activities/forms';
 
 const title = 'Follow-up point';
 const conflictNotice = 'Updated by another user—check answers';

@@ -1,9 +1,10 @@
 import * as catalogues from '../../../apps/mobile/src/i18n/catalogues';
+import { button, confirm, field, row, shown, step } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { signInOnPhone } from '../../support/browser/phone';
 import { checkScreen, locales, tourLanguages } from '../../support/browser/screens';
 import { activityChange } from '../../support/changes';
-import { addPhoto, button, confirm, field, row, shown, step } from '../activities/forms';
+import { addPhoto } from '../activities/forms';
 
 const longTitle = 'Mid-year review of sourdough, laminated doughs and workshop hygiene';
 

@@ -1,5 +1,3 @@
-import { imports } from '../../../apps/console/src/i18n/catalogues/imports';
-
 const firstNames = ['Léa', 'Noah', 'Chloé', 'Yanis', 'Maëlle', 'Hugo'];
 const lastNames = ['Garcia', 'Diallo', 'Roux', 'Nguyen', 'de La Rochefoucauld-Montbel'];
 
@@ -31,15 +29,3 @@ export function rosterRows(domain, count = 30) {
 }
 
 export const asCsv = (rows) => rows.map((cells) => cells.join(';')).join('\r\n');
-
-export const dropFile = (page, name, content, language = 'en') =>
-  page
-    .getByLabel(imports[language].file.label)
-    .setInputFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-
-export async function choose(page, name, option) {
-  await page.getByRole('textbox', { name, exact: true }).click();
-  await page.getByRole('option', { name: option, exact: true }).click();
-}
-
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
