@@ -12,7 +12,6 @@ await build({
   bundle: true,
   platform: 'node',
   format: 'esm',
-  sourcemap: true,
   // Our own packages are TypeScript source, so they are bundled. Libraries load from node_modules.
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@tenon/')),
 });

@@ -61,7 +61,9 @@ describe('throttling', () => {
 
   test('stops a burst of 20 guesses at one account, from 20 addresses and through two servers', async () => {
     const PORT = String(await freePort());
-    const second = await startServer(readSettings({ ...server.environment, PORT }), createLog('error'));
+    const second = await startServer(readSettings({ ...server.environment, PORT }), createLog('error'), {
+      crontab: '',
+    });
     const servers = [server, { url: `http://127.0.0.1:${PORT}` }];
     const { email } = await organization.addPerson('tutor', 'Marc Lefèvre');
 
