@@ -39,29 +39,46 @@ describe('refusals', async () => {
       ['POST', '/admin/templates', { ...simpleTemplate, skillIds: [center.skills[0].id] }],
       ['POST', '/admin/enrollments/handover', { fromId: center.referent.id, toId: other.referent.id }],
       ['POST', '/admin/enrollments/handover', { fromId: other.referent.id, toId: center.referent.id }],
-      ['POST', '/admin/distributions/series', { cohortId: other.cohort.id, templateId: template.id, dueDates: [center.today] }],
+      [
+        'POST',
+        '/admin/distributions/series',
+        { cohortId: other.cohort.id, templateId: template.id, dueDates: [center.today] },
+      ],
     ];
     for (const attempt of attempts) expect((await other.admin.send(...attempt)).status, attempt[1]).toBe(404);
   });
 
-  test.each(edits)('an edit of %s from a stale copy is refused, and changes nothing', async (things, id, edit) => {
-    const read = async () => (await admin.get(`/admin/${things}`)).items.find((item) => item.id === id);
-    const { rev } = await read();
-    const saved = await admin.patch(`/admin/${things}/${id}`, { baseRev: rev });
-    const refused = await admin.send('PATCH', `/admin/${things}/${id}`, { ...edit, baseRev: rev });
-    expect(refused).toMatchObject({ status: 409, body: { error: 'edit_conflict' } });
-    expect(await read()).not.toMatchObject(edit);
-    expect(await admin.patch(`/admin/${things}/${id}`, { ...edit, baseRev: saved.rev })).toMatchObject(edit);
-  });
+  test.each(edits)(
+    'an edit of %s from a stale copy is refused, and changes nothing',
+    async (things, id, edit) => {
+      const read = async () => (await admin.get(`/admin/${things}`)).items.find((item) => item.id === id);
+      const { rev } = await read();
+      const saved = await admin.patch(`/admin/${things}/${id}`, { baseRev: rev });
+      const refused = await admin.send('PATCH', `/admin/${things}/${id}`, { ...edit, baseRev: rev });
+      expect(refused).toMatchObject({ status: 409, body: { error: 'edit_conflict' } });
+      expect(await read()).not.toMatchObject(edit);
+      expect(await admin.patch(`/admin/${things}/${id}`, { ...edit, baseRev: saved.rev })).toMatchObject(
+        edit,
+      );
+    },
+  );
 
   const question = { id: 'a', type: 'text', label: 'A' };
   const tooMany = (limit, make) => Array.from({ length: limit + 1 }, (_, index) => make(String(index)));
   test.each([
     ['title', `templates/${template.id}`, { title: '  ' }],
     ['questions', `templates/${template.id}`, { questions: [question, question] }],
-    ['questions', `templates/${template.id}`, { questions: tooMany(limits.questionsPerTemplate, (id) => ({ ...question, id })) }],
+    [
+      'questions',
+      `templates/${template.id}`,
+      { questions: tooMany(limits.questionsPerTemplate, (id) => ({ ...question, id })) },
+    ],
     ['questions.0.options', `templates/${template.id}`, { questions: [{ ...question, type: 'single' }] }],
-    ['blocks', `frameworks/${framework.id}`, { blocks: [{ title: 'A', skills: tooMany(limits.skillsPerFramework, (label) => ({ label })) }] }],
+    [
+      'blocks',
+      `frameworks/${framework.id}`,
+      { blocks: [{ title: 'A', skills: tooMany(limits.skillsPerFramework, (label) => ({ label })) }] },
+    ],
     ['endDate', `cohorts/${cohort.id}`, { startDate: '2199-01-01' }],
     ['startDate', `cohorts/${cohort.id}`, { startDate: '2027-02-30' }],
     ['endedOn', `enrollments/${enrollment.id}`, { endedOn: '2199-01-01' }],
@@ -82,12 +99,23 @@ describe('templates', () => {
     const pull = await followChanges(apprentice);
 
     const edited = await admin.patch(path, { title: 'Monthly point' });
-    expect(edited).toMatchObject({ version: 2, questions: template.questions, skills: [{ label: skills[1].label }] });
+    expect(edited).toMatchObject({
+      version: 2,
+      questions: template.questions,
+      skills: [{ label: skills[1].label }],
+    });
     expect(await admin.patch(path, edited)).toMatchObject({ version: 2 });
     expect((await pull()).activities).toBeUndefined();
 
-    await admin.post('/admin/distributions', { cohortId: cohort.id, templateId: template.id, dueDate: today });
-    expect(await pull()).toMatchObject({ activities: [{ templateVersion: 2 }], templates: [{ title: 'Monthly point' }] });
+    await admin.post('/admin/distributions', {
+      cohortId: cohort.id,
+      templateId: template.id,
+      dueDate: today,
+    });
+    expect(await pull()).toMatchObject({
+      activities: [{ templateVersion: 2 }],
+      templates: [{ title: 'Monthly point' }],
+    });
     expect(await admin.get(`${path}?version=1`)).toMatchObject({ title: template.title });
     expect((await admin.send('GET', `${path}?version=3`)).status).toBe(404);
     expect((await admin.get(`${path}/versions`)).items).toMatchObject([
@@ -99,7 +127,8 @@ describe('templates', () => {
   test('an archived one keeps its version and cannot be distributed until it is restored', async () => {
     const { admin, cohort, today } = await createCenter(server);
     const { id } = await admin.post('/admin/templates', simpleTemplate);
-    const distribute = () => admin.send('POST', '/admin/distributions', { cohortId: cohort.id, templateId: id, dueDate: today });
+    const distribute = () =>
+      admin.send('POST', '/admin/distributions', { cohortId: cohort.id, templateId: id, dueDate: today });
 
     expect(await admin.patch(`/admin/templates/${id}`, { archived: true })).toMatchObject({ version: 1 });
     expect((await admin.get('/admin/templates?archived=false')).total).toBe(0);
@@ -112,7 +141,8 @@ describe('templates', () => {
     const { admin } = await createOrganization(server);
     for (const title of ['Visite', 'évaluation finale', 'Bilan', 'Evaluation 100%'])
       await admin.post('/admin/templates', { ...simpleTemplate, title });
-    const titles = async (query) => (await admin.get(`/admin/templates?${query}`)).items.map(({ title }) => title);
+    const titles = async (query) =>
+      (await admin.get(`/admin/templates?${query}`)).items.map(({ title }) => title);
 
     expect(await titles('order=desc&pageSize=2&page=2')).toEqual(['Evaluation 100%', 'Bilan']);
     expect(await titles('search=ÉVAL')).toEqual(['Evaluation 100%', 'évaluation finale']);
@@ -127,10 +157,17 @@ describe('frameworks', () => {
     await tutor.push(ratingChange(enrollment, shape, 3));
     const pull = await followChanges(tutor);
 
-    const blocks = [{ ...framework.blocks[1], skills: [{ ...mix, label: 'Mix a dough' }, clean, { label: 'Bake' }] }];
+    const blocks = [
+      { ...framework.blocks[1], skills: [{ ...mix, label: 'Mix a dough' }, clean, { label: 'Bake' }] },
+    ];
     const edited = await admin.patch(`/admin/frameworks/${framework.id}`, { blocks });
-    expect(edited).toMatchObject({ title: framework.title, blocks: [{ skills: [{ id: mix.id }, { id: clean.id }, { label: 'Bake' }] }] });
-    expect((await admin.get('/admin/frameworks')).items).toMatchObject([{ blockCount: 1, skillCount: 3, cohortCount: 1 }]);
+    expect(edited).toMatchObject({
+      title: framework.title,
+      blocks: [{ skills: [{ id: mix.id }, { id: clean.id }, { label: 'Bake' }] }],
+    });
+    expect((await admin.get('/admin/frameworks')).items).toMatchObject([
+      { blockCount: 1, skillCount: 3, cohortCount: 1 },
+    ]);
 
     const synced = (await pull()).frameworks[0].blocks.flatMap((block) => block.skills);
     expect(synced).toContainEqual({ ...shape, archived: true });
@@ -140,13 +177,31 @@ describe('frameworks', () => {
   test('sent again without ids it keeps its skills, and another framework’s ids take nothing over', async () => {
     const { admin, framework, skills } = await createCenter(server);
     const path = `/admin/frameworks/${framework.id}`;
-    const bare = framework.blocks.map(({ title, skills }) => ({ title, skills: skills.map(({ label }) => ({ label })) }));
+    const bare = framework.blocks.map(({ title, skills }) => ({
+      title,
+      skills: skills.map(({ label }) => ({ label })),
+    }));
     await admin.patch(path, { blocks: [] });
     expect((await admin.patch(path, { blocks: bare })).blocks).toEqual(framework.blocks);
 
     const copy = await admin.post('/admin/frameworks', { ...framework, title: 'Copy' });
     expect(JSON.stringify(copy)).not.toContain(skills[0].id);
     expect((await admin.get(path)).blocks).toEqual(framework.blocks);
+  });
+
+  test('without ids, a skill is still known in a renamed block, and namesakes stay in theirs', async () => {
+    const { admin } = await createOrganization(server);
+    const blocksNamed = (...titles) => titles.map((title) => ({ title, skills: [{ label: 'Work safely' }] }));
+    const idsOf = ({ blocks }) => blocks.map(({ skills }) => skills[0].id);
+    const framework = await admin.post('/admin/frameworks', {
+      title: 'Baker',
+      blocks: blocksNamed('Bread', 'Cakes'),
+    });
+
+    const edited = await admin.patch(`/admin/frameworks/${framework.id}`, {
+      blocks: blocksNamed('Pastry', 'Bread'),
+    });
+    expect(idsOf(edited)).toEqual(idsOf(framework).reverse());
   });
 
   test('only one that nothing uses can be deleted', async () => {
@@ -166,10 +221,19 @@ describe('frameworks', () => {
 
   test('the export has a row for each skill or empty block, and no formula', async () => {
     const { admin } = await createOrganization(server);
-    const blocks = [{ title: 'Pétrir', skills: [{ label: '=1+1' }, { label: 'Peser; mélanger' }] }, { title: 'Cuire' }];
+    const blocks = [
+      { title: 'Pétrir', skills: [{ label: '=1+1' }, { label: 'Peser; mélanger' }] },
+      { title: 'Cuire' },
+    ];
     const { id } = await admin.post('/admin/frameworks', { title: 'CAP', blocks });
     const csv = await admin.get(`/admin/frameworks/${id}/export?language=fr`);
-    expect(csv.toString().split('\r\n')).toEqual(['\uFEFFBloc;Compétence', 'Pétrir;"\'=1+1"', 'Pétrir;"Peser; mélanger"', 'Cuire;', '']);
+    expect(csv.toString().split('\r\n')).toEqual([
+      '\uFEFFBloc;Compétence',
+      'Pétrir;"\'=1+1"',
+      'Pétrir;"Peser; mélanger"',
+      'Cuire;',
+      '',
+    ]);
   });
 });
 
@@ -178,16 +242,33 @@ describe('the organization', () => {
     const { admin, apprentice } = await createCenter(server);
     const pull = await followChanges(apprentice);
     const { rev, name } = await admin.get('/admin/organization');
-    const edit = { timeZone: 'Indian/Reunion', supportUrl: 'https://help.example.org/', contactPhone: '02 62 00 00 00' };
+    const edit = {
+      timeZone: 'Indian/Reunion',
+      supportUrl: 'https://help.example.org/',
+      contactPhone: '02 62 00 00 00',
+    };
     await admin.patch('/admin/organization', { ...edit, baseRev: rev });
-    expect((await admin.send('PATCH', '/admin/organization', { name: 'Late', baseRev: rev })).status).toBe(409);
+    expect((await admin.send('PATCH', '/admin/organization', { name: 'Late', baseRev: rev })).status).toBe(
+      409,
+    );
     expect((await pull()).organization).toMatchObject({ ...edit, name });
   });
 
   test('its first steps are its own', async () => {
     const { admin, cohort } = await createCenter(server);
-    const none = { framework: false, template: false, cohortId: null, enrollment: false, distribution: false };
+    const none = {
+      framework: false,
+      template: false,
+      cohortId: null,
+      enrollment: false,
+      distribution: false,
+    };
     expect(await (await createOrganization(server)).admin.get('/admin/organization/setup')).toEqual(none);
-    expect(await admin.get('/admin/organization/setup')).toEqual({ ...none, framework: true, cohortId: cohort.id, enrollment: true });
+    expect(await admin.get('/admin/organization/setup')).toEqual({
+      ...none,
+      framework: true,
+      cohortId: cohort.id,
+      enrollment: true,
+    });
   });
 });

@@ -52,6 +52,7 @@ async function saveBlocks(
     ),
     framework.blocks.flatMap((block) => block.skills),
     ({ blockId, label }) => blockId + label,
+    ({ label }) => label,
   );
 
   for (const table of ['skillBlocks', 'skills'] as const) {

@@ -6,6 +6,7 @@ import {
   type Skill,
   type SkillBlock,
 } from '@tenon/domain';
+import { identify } from '../../frameworks/identify';
 import { labelKey } from './outline';
 
 type BlockInput = FrameworkInput['blocks'][number];
@@ -25,19 +26,13 @@ export interface Merge {
 
 /** Finds each row's skill by its label: in the same block first, then among those that no other row has claimed. */
 function matchSkills(rows: FrameworkLine[], held: Held[]): (Held | undefined)[] {
-  const unclaimed = new Map<string, Held[]>();
-  for (const one of held.toSorted((a, b) => Number(a.skill.archived) - Number(b.skill.archived))) {
-    const key = labelKey(one.skill.label);
-    unclaimed.set(key, [...(unclaimed.get(key) ?? []), one]);
-  }
-  function claim(row: FrameworkLine, fits: (candidate: Held) => boolean): Held | undefined {
-    const candidates = (row.skill && unclaimed.get(labelKey(row.skill))) || [];
-    const index = candidates.findIndex(fits);
-    return index < 0 ? undefined : candidates.splice(index, 1)[0];
-  }
-  return rows
-    .map((row) => claim(row, ({ block }) => labelKey(block.title) === labelKey(row.block)))
-    .map((match, index) => match ?? claim(rows[index]!, () => true));
+  const byId = new Map(held.map((one) => [one.skill.id, one]));
+  return identify(
+    rows.map(({ block, skill }) => ({ id: undefined, block, label: skill })),
+    held.map(({ block, skill }) => ({ ...skill, block: block.title })),
+    ({ block, label }) => `${labelKey(block)}\n${labelKey(label)}`,
+    ({ label }) => labelKey(label),
+  ).map(({ id }) => byId.get(id));
 }
 
 /** A file that adds to a framework leaves its order alone: what is new goes last. */
