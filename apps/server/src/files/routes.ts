@@ -1,4 +1,4 @@
-import { idParamsSchema, idSchema, limits, sideOf, uploadedFileSchema } from '@tenon/domain';
+import { idParamsSchema, idSchema, limits, uploadedFileSchema } from '@tenon/domain';
 import { z } from 'zod';
 import { bookletMembers, signedIn } from '../auth/access';
 import type { Api } from '../http/api';
@@ -7,6 +7,7 @@ import { readUpload } from '../http/upload';
 import type { Services } from '../services';
 import { cleanPhoto } from './photo';
 import { findReadableActivity } from './readable';
+import { storePhoto } from './store';
 
 const photoFieldsSchema = z.object({ id: idSchema, activityId: idSchema });
 
@@ -22,24 +23,8 @@ export function fileRoutes(api: Api, { db }: Services): void {
       },
     },
     async (request) => {
-      const { caller } = request;
       const { fields, content } = await readUpload(request, photoFieldsSchema, limits.photoBytes);
-      const { enrollmentId, template } = await findReadableActivity(db, caller, fields.activityId);
-      if (!sideOf(caller.role, template))
-        throw new Refusal('forbidden', 'You have no part in this activity.');
-      await db
-        .insertInto('files')
-        .values({ ...fields, enrollmentId, uploadedBy: caller.userId, content: await cleanPhoto(content) })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-      const kept = await db
-        .selectFrom('files')
-        .select('activityId')
-        .where('id', '=', fields.id)
-        .executeTakeFirst();
-      if (kept?.activityId !== fields.activityId) {
-        throw new Refusal('already_exists', 'This id belongs to a file of another activity.');
-      }
+      await storePhoto(db, request.caller, { ...fields, content: await cleanPhoto(content) });
       return { fileId: fields.id };
     },
   );
