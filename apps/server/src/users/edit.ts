@@ -6,6 +6,7 @@ import { eraseSignInData } from '../auth/erase';
 import { endSessions } from '../auth/sessions';
 import { findOwned, type OrgScope } from '../db/owned';
 import { Refusal } from '../http/refusal';
+import { wakeFellowsOf } from '../live/wake';
 import type { Services } from '../services';
 import type { SyncedWrite } from '../sync/writeSynced';
 import { addressTaken, resendInvitations } from './invite';
@@ -51,6 +52,7 @@ export async function editUser(
     throw error.constraint === 'users_email' ? addressTaken(email) : error;
   });
 
+  await wakeFellowsOf(write, [id]);
   if (newRole || disabled) await endSessions(write.db, id);
   if (disabled) await revokeCodes(write.db, [id]);
   if (newAddress) {

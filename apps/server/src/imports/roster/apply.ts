@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import type { Caller } from '../../auth/access';
 import { alignMemberships } from '../../enrollments/memberships';
 import { createEnrollments } from '../../enrollments/save';
+import { wakeFellowsOf } from '../../live/wake';
 import { todayFor } from '../../organizations/read';
 import type { Services } from '../../services';
 import type { SyncedWrite } from '../../sync/writeSynced';
@@ -21,16 +22,18 @@ import { pairingsOf, planRoster, type Plan } from './plan';
 /** Phones' writes wait for one part at most. */
 const peoplePerWrite = 100;
 
-async function rename({ db, stamp, concerns }: SyncedWrite, plans: Plan[]): Promise<void> {
+async function rename(write: SyncedWrite, plans: Plan[]): Promise<void> {
   const names = plans.flatMap(({ account, person, changes }) =>
     account && changes.includes('name') ? { id: account.id, name: person.displayName } : [],
   );
-  concerns(names.map(({ id }) => id));
+  const ids = names.map(({ id }) => id);
+  write.concerns(ids);
   if (names.length === 0) return;
   await sql`
-    update users set display_name = given.name, stamp = ${stamp}
+    update users set display_name = given.name, stamp = ${write.stamp}
     from json_to_recordset(${JSON.stringify(names)}) as given (id uuid, name text)
-    where users.id = given.id`.execute(db);
+    where users.id = given.id`.execute(write.db);
+  await wakeFellowsOf(write, ids);
 }
 
 async function updateEnrollments(
