@@ -14,9 +14,11 @@ import {
   type RhythmChoices,
 } from '@tenon/domain';
 import { findOpenCohort } from '../cohorts/save';
+import { changesTo } from '../db/changes';
 import { anyOf, jsonb } from '../db/columns';
 import { findOwned } from '../db/owned';
 import { Refusal } from '../http/refusal';
+import { wakeBooklets } from '../live/wake';
 import type { SyncedWrite } from '../sync/writeSynced';
 import { readHighlights } from './read';
 
@@ -52,7 +54,7 @@ export async function editCalendar(
   );
   if (saved.length > 0) await store(write, saved);
   if (rhythm) await rememberRhythm(write, cohortId, rhythm);
-  await wakeMembers(write, cohortId);
+  await wakeBooklets(write, { cohortId });
   return { before: saved, after: replaced };
 }
 
@@ -94,16 +96,6 @@ async function rememberRhythm({ db }: SyncedWrite, cohortId: string, rhythm: Rhy
     .execute();
 }
 
-async function wakeMembers({ db, concerns }: SyncedWrite, cohortId: string): Promise<void> {
-  const members = await db
-    .selectFrom('enrollments')
-    .innerJoin('memberships', 'enrollmentId', 'enrollments.id')
-    .select('userId')
-    .where('cohortId', '=', cohortId)
-    .execute();
-  concerns(members.map(({ userId }) => userId));
-}
-
 export async function createHighlight(
   write: SyncedWrite,
   { cohortId, ...content }: HighlightInput,
@@ -121,10 +113,10 @@ async function findHighlight(write: SyncedWrite, id: string, baseRev?: number): 
 export async function changeHighlight(
   write: SyncedWrite,
   id: string,
-  { baseRev, ...changes }: HighlightEdit,
+  { baseRev, ...edit }: HighlightEdit,
 ): Promise<AdminHighlight> {
   const held = await findHighlight(write, id, baseRev);
-  const changed: Highlight = { ...held, ...changes, source: 'manual' };
+  const changed: Highlight = { ...held, ...changesTo(held, edit, ['cohortId']), source: 'manual' };
   const problem = spanProblemOf(changed);
   if (problem)
     throw new Refusal('invalid_request', `${spanProblems[problem].field}: ${spanProblems[problem].message}`);

@@ -1,37 +1,19 @@
-import {
-  openStates,
-  type Day,
-  type DistributionListQuery,
-  type DistributionRow,
-  type Page,
-} from '@tenon/domain';
-import { sql } from 'kysely';
+import type { DistributionListQuery, DistributionRow, Page } from '@tenon/domain';
 import { folded, matching, pageOf } from '../db/lists';
-import type { OrgScope } from '../db/owned';
-import { isPresent } from '../monitoring/counting';
+import { tallyDistributions } from '../monitoring/figures';
+import type { DayScope } from '../monitoring/scope';
+import { isItsVersion } from '../templates/versions';
 
-export function listDistributions(
-  { db, orgId }: OrgScope,
+export async function listDistributions(
+  scope: DayScope,
   query: DistributionListQuery,
-  today: Day,
 ): Promise<Page<DistributionRow>> {
-  const counts = sql<DistributionRow['counts']>`(
-    select json_build_object(
-      'todo', count(*) filter (where state = 'todo'),
-      'inProgress', count(*) filter (where state in ('inProgress', 'reopened')),
-      'submitted', count(*) filter (where state = 'submitted'),
-      'validated', count(*) filter (where state = 'validated'),
-      'late', count(*) filter (where state = any(${openStates}) and activities.due_date < ${today}))
-    from activities join enrollments on enrollments.id = enrollment_id
-    where distribution_id = distributions.id and enrollments.cohort_id = distributions.cohort_id
-      and not activities.withdrawn and ${isPresent(today)})`;
+  const { db, orgId } = scope;
   const distributions = db
     .selectFrom('distributions')
-    .innerJoin('templateVersions', (join) =>
-      join.onRef('templateVersions.id', '=', 'templateId').onRef('version', '=', 'templateVersion'),
-    )
+    .innerJoin('templateVersions', (join) => join.on(isItsVersion))
     .select(['distributions.id', 'cohortId', 'templateId', 'templateVersion', 'dueDate', 'withdrawn'])
-    .select(['stamp as rev', 'title', 'kind', 'place', counts.as('counts')])
+    .select(['stamp as rev', 'title', 'kind', 'place'])
     .where((row) =>
       row.and({ 'distributions.orgId': orgId, cohortId: query.cohortId, withdrawn: query.withdrawn }),
     )
@@ -39,5 +21,10 @@ export function listDistributions(
     .orderBy(query.sort === 'title' ? folded('title') : 'dueDate', query.order)
     .orderBy('dueDate')
     .orderBy('distributions.id');
-  return pageOf(distributions, query);
+  const { items, total } = await pageOf(distributions, query);
+  const tallyOf = await tallyDistributions(
+    scope,
+    items.map(({ id }) => id),
+  );
+  return { items: items.map((item) => ({ ...item, tally: tallyOf(item.id) })), total };
 }

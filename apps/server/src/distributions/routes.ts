@@ -2,6 +2,7 @@ import {
   activitySchema,
   adminDistributionSchema,
   assignmentEditSchema,
+  distributionEditSchema,
   distributionInputSchema,
   distributionListQuerySchema,
   distributionRowSchema,
@@ -11,6 +12,7 @@ import {
 } from '@tenon/domain';
 import { admins } from '../auth/access';
 import type { Api } from '../http/api';
+import { dayScope } from '../monitoring/scope';
 import { todayFor } from '../organizations/read';
 import type { Services } from '../services';
 import { distribute } from './assign';
@@ -19,7 +21,7 @@ import { listDistributions } from './list';
 
 export function distributionRoutes(api: Api, { db, writeSynced, now }: Services): void {
   const response = { 200: adminDistributionSchema };
-  const editing = { params: idParamsSchema, body: assignmentEditSchema };
+  const params = idParamsSchema;
 
   api.get(
     '/admin/distributions',
@@ -31,10 +33,7 @@ export function distributionRoutes(api: Api, { db, writeSynced, now }: Services)
         response: { 200: pageSchema(distributionRowSchema) },
       },
     },
-    async ({ caller, query }) => {
-      const scope = { db, orgId: caller.orgId };
-      return listDistributions(scope, query, await todayFor(scope, now()));
-    },
+    async ({ caller, query }) => listDistributions(await dayScope({ db, now }, caller.orgId), query),
   );
 
   api.post(
@@ -70,7 +69,12 @@ export function distributionRoutes(api: Api, { db, writeSynced, now }: Services)
     '/admin/distributions/:id',
     {
       config: admins,
-      schema: { summary: 'Move a due date or withdraw, for the cohort', ...editing, response },
+      schema: {
+        summary: 'Move a due date or withdraw, for the cohort',
+        params,
+        body: distributionEditSchema,
+        response,
+      },
     },
     ({ caller, params, body }) =>
       writeSynced(caller.orgId, (write) => editDistribution(write, params.id, body)),
@@ -82,7 +86,8 @@ export function distributionRoutes(api: Api, { db, writeSynced, now }: Services)
       config: admins,
       schema: {
         summary: 'Move a due date or withdraw, for one apprentice',
-        ...editing,
+        params,
+        body: assignmentEditSchema,
         response: { 200: activitySchema },
       },
     },

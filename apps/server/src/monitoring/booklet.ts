@@ -12,7 +12,7 @@ import { anyOf, fieldsOf } from '../db/columns';
 import { pageOf } from '../db/lists';
 import { findOwned, type OrgScope } from '../db/owned';
 import { readFramework } from '../frameworks/read';
-import { loadTemplates } from '../templates/versions';
+import { isItsVersion, loadTemplates } from '../templates/versions';
 import { personIn } from './counting';
 import type { DayScope } from './scope';
 
@@ -30,9 +30,7 @@ export async function readBookletReport(scope: DayScope, enrollmentId: string): 
       .execute(),
     db
       .selectFrom('activities')
-      .innerJoin('templateVersions', (join) =>
-        join.onRef('templateVersions.id', '=', 'templateId').onRef('version', '=', 'templateVersion'),
-      )
+      .innerJoin('templateVersions', (join) => join.on(isItsVersion))
       .select(['activities.id', 'dueDate', 'state', 'withdrawn', 'title', 'kind', 'place'])
       .where('enrollmentId', '=', enrollmentId)
       .orderBy('dueDate')

@@ -5,6 +5,7 @@ import {
   type CohortReport,
   type DistributionFigures,
 } from '@tenon/domain';
+import { isItsVersion } from '../templates/versions';
 import { countPeople, tallyDistributions } from './figures';
 import { countByFilter } from './grid';
 import type { DayScope } from './scope';
@@ -16,9 +17,7 @@ export async function readDistributionFigures(
 ): Promise<DistributionFigures[]> {
   const distributions = await scope.db
     .selectFrom('distributions')
-    .innerJoin('templateVersions', (join) =>
-      join.onRef('templateVersions.id', '=', 'templateId').onRef('version', '=', 'templateVersion'),
-    )
+    .innerJoin('templateVersions', (join) => join.on(isItsVersion))
     .select(['distributions.id', 'title', 'kind', 'place', 'dueDate', 'withdrawn'])
     .where('cohortId', '=', cohortId)
     .orderBy('dueDate')

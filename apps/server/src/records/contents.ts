@@ -21,6 +21,7 @@ import { readFramework } from '../frameworks/read';
 import { Refusal } from '../http/refusal';
 import { readOrganization } from '../organizations/read';
 import type { Services } from '../services';
+import { isItsVersion } from '../templates/versions';
 
 type Training = Enrollment & Omit<Cohort, 'id'>;
 export type RecordedActivity = Pick<Activity, 'state' | 'withdrawn' | 'validatedBy' | 'validatedAt'> &
@@ -63,11 +64,9 @@ async function findEndedTraining(db: Db, userId: string, today: Day, id?: string
 function readActivities(db: Db, enrollmentId: string): Promise<RecordedActivity[]> {
   return db
     .selectFrom('activities')
-    .innerJoin('templateVersions', (join) =>
-      join.onRef('templateVersions.id', '=', 'templateId').onRef('version', '=', 'templateVersion'),
-    )
+    .innerJoin('templateVersions', (join) => join.on(isItsVersion))
     .select(['title', 'place', 'state', 'withdrawn', 'validatedBy', 'validatedAt'])
-    .where('enrollmentId', '=', enrollmentId)
+    .where((row) => row.and({ enrollmentId, withdrawn: false }))
     .orderBy('validatedAt')
     .orderBy('dueDate')
     .execute();

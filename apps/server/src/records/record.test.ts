@@ -40,6 +40,20 @@ test('the record opens the day after the training ends, and only to its apprenti
   expect(await refusal(classmate, { enrollmentId: enrollment.id })).toBe('not_found');
 });
 
+test('it leaves out an activity that was withdrawn before its validation arrived', async () => {
+  const center = await createCenter(server);
+  const { admin, apprentice, tutor, enrollment, today } = center;
+  const { activity, template } = await center.distribute();
+  const [{ record }] = await apprentice.push(
+    activityChange(activity, 'submit', { answers: { hardest: 'Nights' } }),
+  );
+  await admin.patch(`/admin/activities/${activity.id}`, { withdrawn: true });
+  await tutor.push(activityChange(record, 'validate'));
+  await endOn(center, enrollment, addDays(today, -1));
+
+  expect((await recordOf(apprentice)).join()).not.toContain(template.title);
+});
+
 test('its address is of no use to anyone else', async () => {
   const { admin, apprentice, tutor, addPerson } = await endedCenter();
   const { url, fileId } = await apprentice.post('/record');

@@ -1,9 +1,13 @@
 import { templateKey, type Activity, type Template } from '@tenon/domain';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/connect';
 import { prepared } from '../db/prepared';
 
 type Usage = Pick<Activity, 'templateId' | 'templateVersion'>;
+
+/** Joins `templateVersions` to an activity or a distribution. */
+export const isItsVersion: RawBuilder<SqlBool> = sql`(template_versions.id, version) = (template_id, template_version)`;
 
 // Versions never change, so a copy cannot go stale. It expires only so that a restored backup is noticed.
 const recent = new LRUCache<string, Template>({

@@ -11,6 +11,7 @@ import {
 import { sql } from 'kysely';
 import { anyOf, fieldsOf } from '../../db/columns';
 import type { Db } from '../../db/connect';
+import { isItsVersion } from '../../templates/versions';
 import type { Subscriber } from './links';
 
 export interface FeedEvent extends DayRange {
@@ -37,8 +38,10 @@ function bookletsOf(db: Db, { id }: Subscriber) {
   return db
     .selectFrom('memberships')
     .innerJoin('enrollments', 'enrollments.id', 'memberships.enrollmentId')
+    .innerJoin('users', 'users.id', 'apprenticeId')
     .where('memberships.userId', '=', id)
-    .where('active', '=', true);
+    .where('active', '=', true)
+    .where('deleted', '=', false);
 }
 
 export async function readHighlightEvents(db: Db, subscriber: Subscriber): Promise<FeedEvent[]> {
@@ -69,11 +72,8 @@ export async function readHighlightEvents(db: Db, subscriber: Subscriber): Promi
 /** For someone who follows several apprentices, what they all owe on one day is one event. */
 export async function readDueEvents(db: Db, subscriber: Subscriber): Promise<FeedEvent[]> {
   const dues = await bookletsOf(db, subscriber)
-    .innerJoin('users', 'users.id', 'apprenticeId')
     .innerJoin('activities', 'activities.enrollmentId', 'enrollments.id')
-    .innerJoin('templateVersions', (join) =>
-      join.onRef('templateVersions.id', '=', 'templateId').onRef('version', '=', 'templateVersion'),
-    )
+    .innerJoin('templateVersions', (join) => join.on(isItsVersion))
     .select([
       'title',
       'dueDate',

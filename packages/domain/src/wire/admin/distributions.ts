@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../../limits';
+import { tallySchema } from '../../monitoring';
 import { daySchema, idSchema } from '../../records/fields';
 import { templateSchema } from '../../records/templates';
 import { baseRevField, listQuerySchema, revField } from '../lists';
@@ -40,14 +41,8 @@ export type DistributionListQuery = z.infer<typeof distributionListQuerySchema>;
 
 export const distributionRowSchema = adminDistributionSchema.extend({
   ...templateSchema.pick({ title: true, kind: true, place: true }).shape,
-  /** Its activities by group, without those withdrawn or whose apprentice has left. Late ones are also in their group. */
-  counts: z.object({
-    todo: z.int(),
-    inProgress: z.int(),
-    submitted: z.int(),
-    validated: z.int(),
-    late: z.int(),
-  }),
+  /** Of its activities, without those withdrawn or whose apprentice has left. */
+  tally: tallySchema,
 });
 export type DistributionRow = z.infer<typeof distributionRowSchema>;
 
@@ -58,3 +53,6 @@ export const assignmentEditSchema = z.object({
   withdrawn: z.boolean().optional(),
 });
 export type AssignmentEdit = z.infer<typeof assignmentEditSchema>;
+
+export const distributionEditSchema = distributionInputSchema.partial().extend(assignmentEditSchema.shape);
+export type DistributionEdit = z.infer<typeof distributionEditSchema>;

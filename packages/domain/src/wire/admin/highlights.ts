@@ -34,7 +34,7 @@ export const highlightInputSchema = contentSchema.extend({ cohortId: idSchema })
 export type HighlightInput = z.infer<typeof highlightInputSchema>;
 
 export const highlightEditSchema = z
-  .object({ ...contentFields, weekdays: weekdaysSchema.nullable(), ...baseRevField })
+  .object({ ...contentFields, cohortId: idSchema, weekdays: weekdaysSchema.nullable(), ...baseRevField })
   .partial();
 export type HighlightEdit = z.infer<typeof highlightEditSchema>;
 

@@ -1,5 +1,5 @@
 import { Box, Group, Progress, Text } from '@mantine/core';
-import { progressOf, type DistributionRow } from '@tenon/domain';
+import { completionIn, type DistributionRow } from '@tenon/domain';
 import { Clock, EyeSlash } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +14,8 @@ export function DistributionProgress({ distribution }: { distribution: Distribut
       </ToneChip>
     );
   }
-  const { todo, inProgress, submitted, validated, late } = distribution.counts;
-  const { done, total, percent } = progressOf(validated, todo + inProgress + submitted + validated);
+  const { late } = distribution.tally;
+  const { done, total, percent } = completionIn(distribution.tally);
   return (
     <Group gap="sm" style={{ rowGap: 4 }}>
       <Box w={140}>
