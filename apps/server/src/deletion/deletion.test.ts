@@ -10,7 +10,9 @@ import { pagesOf } from '../../../../test/support/pdf';
 import { photoOf } from '../../../../test/support/photo';
 import { allRows } from '../../../../test/support/rows';
 import { startTestServer } from '../../../../test/support/server';
+import { whileCommitIsSlow } from '../../../../test/support/slowWrite';
 import { Engine } from '../../../mobile/src/sync/engine';
+import { erasePerson } from './erasePerson';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -127,14 +129,50 @@ test('nothing more enters an erased apprentice’s booklet', async () => {
   expect(results.map(({ reason }) => reason)).toEqual(['not_found', 'not_found', 'not_found']);
   expect((await uploadPhoto(tutor, activity)).status).toBe(404);
 
-  expect((await admin.send('PATCH', `/admin/enrollments/${enrollment.id}`, { endedOn: null })).status).toBe(
-    404,
+  await expect(admin.patch(`/admin/enrollments/${enrollment.id}`, { endedOn: null })).rejects.toThrow(
+    'wrong_state',
   );
   const next = await admin.post('/admin/cohorts', { ...cohort, name: 'Second year' });
   await expect(enroll(apprentice, { cohortId: next.id })).rejects.toThrow('not_found');
   await admin.post('/admin/distributions', { cohortId: cohort.id, templateId: template.id, dueDate: today });
   await admin.patch(`/admin/distributions/${distribution.id}`, { withdrawn: false });
   expect((await tutor.get('/sync')).activities).toBeUndefined();
+});
+
+test('a photo that is on its way during the deletion is not kept', async () => {
+  const { orgId, apprentice, tutor, enrollment, distribute } = await createCenter(server);
+  const { activity } = await distribute();
+
+  const upload = await whileCommitIsSlow(
+    server.services,
+    orgId,
+    (write) => erasePerson(server.services, write, apprentice.id),
+    () => uploadPhoto(tutor, activity),
+  );
+  expect(upload.status).toBe(404);
+  expect(await tablesHolding(enrollment.id)).not.toContain('files');
+});
+
+test('an erased booklet leaves calendars, is handed to nobody, and lets its people go', async () => {
+  const { admin, apprentice, tutor, enrollment, addPerson, distribute, today } = await createCenter(server);
+  const { activity } = await distribute({}, addDays(today, -5));
+  const [{ record }] = await apprentice.push(
+    activityChange(activity, 'submit', { answers: { hardest: 'Nights' } }),
+  );
+  await tutor.push(activityChange(record, 'validate'));
+  const successor = await addPerson('tutor', 'Inès Moreau');
+  const pair = (tutorIds) => admin.patch(`/admin/enrollments/${enrollment.id}`, { tutorIds, company: '' });
+  await erase(admin, apprentice);
+
+  expect(String(await tutor.get((await tutor.post('/calendar-feed')).url))).not.toContain('VEVENT');
+  expect(await admin.post('/admin/enrollments/handover', { fromId: tutor.id, toId: successor.id })).toEqual({
+    count: 0,
+  });
+  await expect(pair([successor.id])).rejects.toThrow('wrong_state');
+  await pair([]);
+  expect(await admin.patch(`/admin/users/${tutor.id}`, { role: 'referent' })).toMatchObject({
+    role: 'referent',
+  });
 });
 
 test('an erased tutor is unpaired, and what they assessed stays under “Deleted user”', async () => {

@@ -6,7 +6,7 @@ import { Refusal } from '../http/refusal';
 import type { SyncedWrite } from '../sync/writeSynced';
 import { alignMemberships } from './memberships';
 
-/** Puts one referent or tutor in another's place, and returns for how many apprentices. */
+/** Puts one referent or tutor in another's place, and returns for how many apprentices. Erased ones go to nobody. */
 export async function handOver(write: SyncedWrite, { fromId, toId, cohortId }: Handover): Promise<number> {
   const { db, orgId, stamp } = write;
   if (cohortId) await findOpenCohort(write, cohortId);
@@ -29,6 +29,7 @@ export async function handOver(write: SyncedWrite, { fromId, toId, cohortId }: H
     )
     .set({ stamp })
     .where('cohortId', 'in', openCohorts)
+    .where(sql<boolean>`(select not deleted from users where id = apprentice_id)`)
     .where(sql.val(fromId), '=', sql<string>`any(${seats})`)
     .returning('id')
     .execute();

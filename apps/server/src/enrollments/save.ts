@@ -1,11 +1,14 @@
 import {
   enrollmentSchema,
-  type Day,
   type AdminEnrollment,
+  type Cohort,
+  type Day,
+  type Enrollment,
   type EnrollmentEdit,
   type EnrollmentInput,
 } from '@tenon/domain';
 import { findOpenCohort } from '../cohorts/save';
+import { changesTo } from '../db/changes';
 import { fieldsOf } from '../db/columns';
 import { findOwned } from '../db/owned';
 import { catchUp } from '../distributions/assign';
@@ -15,6 +18,30 @@ import { alignMemberships, checkRoles } from './memberships';
 
 const enrollmentFields = [...fieldsOf(enrollmentSchema), 'stamp as rev'] as const;
 
+function checkEarlyEnd({ startDate, endDate }: Cohort, endedOn?: Day | null): void {
+  if (endedOn && (endedOn < startDate || endedOn > endDate)) {
+    throw new Refusal(
+      'invalid_request',
+      `endedOn: expected a day of the training, from ${startDate} to ${endDate}.`,
+    );
+  }
+}
+
+/** People can leave an erased booklet, which frees them to change roles. Nothing else about it changes. */
+function checkErasedBooklet(
+  current: Enrollment,
+  { tutorIds = [], referentIds = [], ...facts }: Partial<Enrollment>,
+): void {
+  const onlyUnpairs =
+    tutorIds.every((id) => current.tutorIds.includes(id)) &&
+    referentIds.every((id) => current.referentIds.includes(id));
+  if (!onlyUnpairs || Object.keys(facts).length > 0)
+    throw new Refusal(
+      'wrong_state',
+      'This apprentice has been deleted. People can only be unpaired from them.',
+    );
+}
+
 /** Enrolls apprentices, and gives them what their cohorts were given before they joined. */
 export async function createEnrollments(
   write: SyncedWrite,
@@ -22,8 +49,10 @@ export async function createEnrollments(
   today: Day,
 ): Promise<AdminEnrollment[]> {
   if (inputs.length === 0) return [];
-  for (const cohortId of new Set(inputs.map((input) => input.cohortId)))
-    await findOpenCohort(write, cohortId);
+  for (const cohortId of new Set(inputs.map((input) => input.cohortId))) {
+    const cohort = await findOpenCohort(write, cohortId);
+    for (const input of inputs) if (input.cohortId === cohortId) checkEarlyEnd(cohort, input.endedOn);
+  }
   await checkRoles(write, inputs);
   const enrollments = await write.db
     .insertInto('enrollments')
@@ -48,17 +77,14 @@ export async function editEnrollment(
   today: Day,
 ): Promise<AdminEnrollment> {
   const current = await findOwned(write, 'enrollments', id, baseRev);
-  const { startDate, endDate } = await findOwned(write, 'cohorts', current.cohortId);
-  if (edit.endedOn && (edit.endedOn < startDate || edit.endedOn > endDate)) {
-    throw new Refusal(
-      'invalid_request',
-      `endedOn: expected a day of the training, from ${startDate} to ${endDate}.`,
-    );
-  }
-  await checkRoles(write, [{ ...current, ...edit }]);
+  const change = changesTo(current, edit, ['cohortId', 'apprenticeId']);
+  checkEarlyEnd(await findOwned(write, 'cohorts', current.cohortId), change.endedOn);
+  const apprentice = await findOwned(write, 'users', current.apprenticeId);
+  if (apprentice.deleted) checkErasedBooklet(current, change);
+  else await checkRoles(write, [{ ...current, ...change }]);
   const enrollment = await write.db
     .updateTable('enrollments')
-    .set({ ...edit, stamp: write.stamp })
+    .set({ ...change, stamp: write.stamp })
     .where('id', '=', id)
     .returning(enrollmentFields)
     .executeTakeFirstOrThrow();

@@ -17,15 +17,18 @@ export const enrollmentInputSchema = z.object({
   tutorIds: supervisorIdsSchema.default([]),
   referentIds: supervisorIdsSchema.default([]),
   company: companySchema.default(''),
+  endedOn: daySchema.nullish(),
 });
 export type EnrollmentInput = z.infer<typeof enrollmentInputSchema>;
 
 export const enrollmentEditSchema = z.object({
   ...baseRevField,
+  cohortId: idSchema.optional(),
+  apprenticeId: idSchema.optional(),
   tutorIds: supervisorIdsSchema.optional(),
   referentIds: supervisorIdsSchema.optional(),
   company: companySchema.optional(),
-  endedOn: daySchema.nullable().optional(),
+  endedOn: daySchema.nullish(),
 });
 export type EnrollmentEdit = z.infer<typeof enrollmentEditSchema>;
 
