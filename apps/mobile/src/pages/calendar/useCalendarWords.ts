@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { FailureCode } from '@tenon/api-client';
 import {
   daysIn,
@@ -12,6 +13,7 @@ import {
   type DayRange,
   type Highlight,
 } from '@tenon/domain';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/useDates';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -36,12 +38,20 @@ interface CalendarWords {
 /** French writes months and weekdays in lower case, except at the start. */
 const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
+// A highlight is named on each of its days, and translating it every time slows a change of month.
+const labelled = weakMapMemoize(
+  (
+    t: TFunction,
+    label: `kinds.${Highlight['kind']}` | `marks.${DueActivity['mark']}`,
+    value: string,
+  ): string => t('calendar.labelled', { label: t(`calendar.${label}`), value }),
+);
+
 export function useCalendarWords(): CalendarWords {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const dates = useDates();
   const today = useToday();
-  const labelled = (label: string, value: string): string => t('calendar.labelled', { label, value });
 
   const words: CalendarWords = {
     title: (highlight) => highlightTitle(highlight, language),
@@ -65,9 +75,9 @@ export function useCalendarWords(): CalendarWords {
         ...highlights.map((highlight) =>
           hasDefaultTitle(highlight)
             ? words.title(highlight)
-            : labelled(t(`calendar.kinds.${highlight.kind}`), highlight.title),
+            : labelled(t, `kinds.${highlight.kind}`, highlight.title),
         ),
-        ...dues.map(({ mark, template }) => labelled(t(`calendar.marks.${mark}`), template.title)),
+        ...dues.map(({ mark, template }) => labelled(t, `marks.${mark}`, template.title)),
       ];
       return [words.day(day), ...(parts.length > 0 ? parts : [t('calendar.nothingPlanned')])].join('. ');
     },
