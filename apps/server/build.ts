@@ -6,7 +6,7 @@ const manifest = JSON.parse(await readFile('package.json', 'utf8')) as {
 };
 
 await build({
-  entryPoints: ['src/main.ts', 'src/createOrganization.ts', 'src/imports/opener/*Opener.ts'],
+  entryPoints: ['src/main.ts', 'src/createOrganization.ts', 'src/imports/previewProcess.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

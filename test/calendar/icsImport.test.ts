@@ -2,7 +2,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { readCalendarFile } from '../../apps/server/src/calendar/ics/read';
 import { allDay, event, icsFile, lesson } from './icsFiles';
 
-const read = (file, setting = {}) =>
+const read = async (file, setting = {}) =>
   readCalendarFile(Buffer.from(file), { timeZone: 'Europe/Paris', ...setting }, 'en');
 const rowsOf = async (file, setting) =>
   (await read(file, setting)).rows.map(({ title, kind, start, end }) => `${start} ${end} ${kind} ${title}`);
@@ -143,8 +143,9 @@ test('a repeat that is too long, or that never reaches a day, refuses the file',
   await expect(repeating('FREQ=DAILY;INTERVAL=7;BYDAY=TU;COUNT=5')).rejects.toThrow('on line 3');
 });
 
-test('a file in another encoding is read, with a warning about its accents', async () => {
-  const { rows, problems } = await read(Buffer.from(icsFile(lesson('Réunion', '20270111')), 'latin1'));
-  expect(rows).toMatchObject([{ start: '2027-01-11' }]);
-  expect(problems[0].message).toContain('not in UTF-8');
+test.each(['utf8', 'latin1', 'utf16le'])('a file in %s keeps its accents', async (encoding) => {
+  for (const title of ['Réunion', 'Fête du Travail', 'Jour de Noël']) {
+    const file = Buffer.from(icsFile(lesson(title, '20270111')), encoding);
+    expect(await read(file)).toMatchObject({ rows: [{ title }], problems: [] });
+  }
 });

@@ -208,7 +208,7 @@ describe.concurrent('refusing', () => {
       'a workbook with a cell in its far corner',
       editSheet(small, (xml) => xml.replace('</sheetData>', farCell)),
       413,
-      'unpacked',
+      'too much time or memory',
     ],
     [
       'an .xls workbook',

@@ -11,21 +11,25 @@ import {
   rosterPreviewSchema,
   rosterResultSchema,
 } from '@tenon/domain';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { admins } from '../auth/access';
 import type { Api } from '../http/api';
 import { sendCsv } from '../http/csv';
 import { readUpload } from '../http/upload';
 import type { Services } from '../services';
-import { applyFramework, previewFramework } from './framework/importFramework';
+import { applyFramework } from './framework/apply';
 import { modelFiles } from './modelFiles';
 import { applyRoster } from './roster/apply';
-import { previewRoster } from './roster/preview';
 
 const consumes = ['multipart/form-data'];
 
+function sendJson(reply: FastifyReply, json: Buffer): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(json);
+}
+
 export function importRoutes(api: Api, services: Services): void {
-  const { db, writeSynced } = services;
+  const { previewer, writeSynced } = services;
 
   api.post(
     '/admin/imports/roster/preview',
@@ -36,12 +40,11 @@ export function importRoutes(api: Api, services: Services): void {
         consumes,
         response: { 200: rosterPreviewSchema },
       },
-      // Checking tens of thousands of rows again, all at once, would hold up other requests.
-      serializerCompiler: () => JSON.stringify,
     },
-    async (request) => {
-      const { content, fields } = await readUpload(request, rosterChoicesSchema, limits.importBytes);
-      return previewRoster({ db, orgId: request.caller.orgId }, content, fields);
+    async (request, reply) => {
+      const upload = await readUpload(request, rosterChoicesSchema, limits.importBytes);
+      const json = await previewer.preview({ kind: 'roster', orgId: request.caller.orgId, ...upload });
+      return sendJson(reply, json);
     },
   );
 
@@ -69,9 +72,10 @@ export function importRoutes(api: Api, services: Services): void {
         response: { 200: frameworkPreviewSchema },
       },
     },
-    async (request) => {
-      const { content, fields } = await readUpload(request, frameworkChoicesSchema, limits.importBytes);
-      return previewFramework({ db, orgId: request.caller.orgId }, content, fields);
+    async (request, reply) => {
+      const upload = await readUpload(request, frameworkChoicesSchema, limits.importBytes);
+      const json = await previewer.preview({ kind: 'framework', orgId: request.caller.orgId, ...upload });
+      return sendJson(reply, json);
     },
   );
 

@@ -1,8 +1,7 @@
-import { isUtf8 } from 'node:buffer';
-import { setImmediate } from 'node:timers/promises';
 import { clipTo, limits, overlaps, type CalendarPreview, type Language } from '@tenon/domain';
 import type ICAL from 'ical.js';
 import { Refusal } from '../../http/refusal';
+import { decodeText } from '../../imports/decodeText';
 import { isCancelled, readEntries, type Entry } from './entries';
 import { foldOccurrences } from './fold';
 import { caveatOf, occurrencesOf, type Occurrence, type Setting } from './occurrences';
@@ -10,37 +9,27 @@ import { RunawayRepeat } from './repeats';
 import { timesOf } from './times';
 import { EventFault, importWords, type Fault } from './words';
 
-const longestReadMs = 20_000;
-
 /** Some tools fold a long line in the middle of a letter. This moves the fold to just after it. */
 function mendFolds(content: Buffer): Buffer {
   return Buffer.from(content.toString('latin1').replace(/(\r?\n[ \t])([\x80-\xbf]+)/g, '$2$1'), 'latin1');
 }
 
 /** Reads an iCalendar file as highlights, and says what it leaves out. */
-export async function readCalendarFile(
-  content: Buffer,
-  setting: Setting,
-  language: Language,
-): Promise<CalendarPreview> {
+export function readCalendarFile(content: Buffer, setting: Setting, language: Language): CalendarPreview {
   const say = importWords[language];
-  const bytes = mendFolds(content);
-  const text = new TextDecoder().decode(bytes);
-  if (!/^\s*BEGIN:V(CALENDAR|EVENT)/i.test(text)) throw new Refusal('unreadable_file', say.notCalendar);
+  const text = decodeText(mendFolds(content));
+  if (!text || !/^\s*BEGIN:V(CALENDAR|EVENT)/i.test(text))
+    throw new Refusal('unreadable_file', say.notCalendar);
 
   const problems: CalendarPreview['problems'] = [];
   const report = ({ line, title }: Entry, fault: Fault): void =>
     void problems.push({ line, message: say.about(title, say.faults[fault]) });
-  const deadline = AbortSignal.timeout(longestReadMs);
-  /** Between events, other requests get their turn and the limits are checked. */
-  async function pause(eventCount: number): Promise<void> {
-    await setImmediate();
+  function checkLimit(eventCount: number): void {
     if (eventCount > limits.importRows) throw new Refusal('too_large', say.tooMany);
-    if (deadline.aborted) throw new Refusal('unreadable_file', say.tooSlow);
   }
 
   const entries: Entry[] = [];
-  for (const entry of readEntries(text)) await pause(entries.push(entry));
+  for (const entry of readEntries(text)) checkLimit(entries.push(entry));
 
   const occurrences: Occurrence[] = [];
   const replacedByUid = new Map<unknown, ICAL.Time[]>();
@@ -72,7 +61,7 @@ export async function readCalendarFile(
         throw new Refusal('unreadable_file', say.impossibleRepeat(entry.line));
       report(entry, error instanceof EventFault ? error.fault : 'unreadable');
     }
-    await pause(occurrences.length);
+    checkLimit(occurrences.length);
   }
 
   const { training } = setting;
@@ -81,7 +70,6 @@ export async function readCalendarFile(
   if (cancelled > 0) problems.push({ message: say.cancelled(cancelled) });
   if (inside.length < occurrences.length)
     problems.push({ message: say.outside(occurrences.length - inside.length) });
-  if (!isUtf8(bytes)) problems.push({ message: say.notUtf8 });
   if (!/END:VCALENDAR/i.test(text)) problems.push({ message: say.cutShort });
   if (rows.length + problems.length === 0) problems.push({ message: say.noEvents });
   return { rows: training ? clipTo(training, rows) : rows, problems };

@@ -1,38 +1,27 @@
 import {
+  calendarChoicesSchema,
   calendarPreviewSchema,
-  idSchema,
-  languageSchema,
   limits,
   planAdditions,
-  trainingOf,
+  type CalendarChoices,
   type CalendarPreview,
 } from '@tenon/domain';
 import { z } from 'zod';
 import { admins } from '../../auth/access';
-import { findOwned, type OrgScope } from '../../db/owned';
 import type { Api } from '../../http/api';
 import { readUpload, type Upload } from '../../http/upload';
-import { readOrganization } from '../../organizations/read';
 import type { Services } from '../../services';
 import { editCalendar } from '../edit';
 import { readHighlights } from '../read';
-import { readCalendarFile } from './read';
 
-const choicesSchema = z.object({ cohortId: idSchema.optional(), language: languageSchema.optional() });
 const consumes = ['multipart/form-data'];
 
-async function preview(
-  scope: OrgScope,
-  { fields, content }: Upload<z.infer<typeof choicesSchema>>,
-): Promise<CalendarPreview> {
-  const { timeZone, language } = await readOrganization(scope);
-  const training = fields.cohortId
-    ? trainingOf(await findOwned(scope, 'cohorts', fields.cohortId))
-    : undefined;
-  return readCalendarFile(content, { timeZone, training }, fields.language ?? language);
-}
+export function calendarImportRoutes(api: Api, { db, previewer, writeSynced }: Services): void {
+  async function preview(orgId: string, upload: Upload<CalendarChoices>): Promise<CalendarPreview> {
+    const json = await previewer.preview({ kind: 'calendar', orgId, ...upload });
+    return JSON.parse(json.toString()) as CalendarPreview;
+  }
 
-export function calendarImportRoutes(api: Api, { db, writeSynced }: Services): void {
   api.post(
     '/admin/imports/calendar/preview',
     {
@@ -46,10 +35,7 @@ export function calendarImportRoutes(api: Api, { db, writeSynced }: Services): v
       },
     },
     async (request) =>
-      preview(
-        { db, orgId: request.caller.orgId },
-        await readUpload(request, choicesSchema, limits.importBytes),
-      ),
+      preview(request.caller.orgId, await readUpload(request, calendarChoicesSchema, limits.importBytes)),
   );
 
   api.post(
@@ -67,11 +53,11 @@ export function calendarImportRoutes(api: Api, { db, writeSynced }: Services): v
       const { orgId } = request.caller;
       const upload = await readUpload(
         request,
-        choicesSchema.required({ cohortId: true }),
+        calendarChoicesSchema.required({ cohortId: true }),
         limits.importBytes,
       );
       const { cohortId } = upload.fields;
-      const read = await preview({ db, orgId }, upload);
+      const read = await preview(orgId, upload);
       const { highlights, rev } = await readHighlights({ db, orgId }, cohortId);
       const edit = planAdditions(highlights, read.rows);
       await writeSynced(orgId, (write) => editCalendar(write, cohortId, { ...edit, baseRev: rev }));

@@ -1,13 +1,11 @@
 import { limits, type Language } from '@tenon/domain';
 
 const en = {
-  notCalendar: 'This is not an iCalendar file. Export the calendar as .ics (UTF-8) and choose that file.',
+  notCalendar: 'This is not an iCalendar file. Export the calendar as .ics and choose that file.',
   tooMany: `A file may hold at most ${limits.importRows.toLocaleString('en')} events, repeats included.`,
   impossibleRepeat: (line: number): string =>
     `The repeat of the event on line ${line} never reaches a next day. Correct or remove that event.`,
-  tooSlow: 'This file takes too long to read. Export only the dates of the training.',
   noEvents: 'This calendar holds no events. Export it again, with the dates of the training.',
-  notUtf8: 'This file is not in UTF-8, so accented letters may be wrong. Export it again as UTF-8.',
   cutShort: 'The file stops before its end, so events may be missing. Export it again.',
   cancelled: (count: number): string => `Cancelled events left out: ${count}.`,
   outside: (count: number): string =>
@@ -32,15 +30,12 @@ export const importWords: Record<Language, typeof en> = {
   en,
   fr: {
     notCalendar:
-      'Ce fichier n’est pas au format iCalendar. Exportez le calendrier en .ics (UTF-8) et choisissez ce fichier.',
+      'Ce fichier n’est pas au format iCalendar. Exportez le calendrier en .ics et choisissez ce fichier.',
     tooMany: `Un fichier peut contenir au plus ${limits.importRows.toLocaleString('fr')} événements, répétitions comprises.`,
     impossibleRepeat: (line) =>
       `La répétition de l’événement de la ligne ${line} n’aboutit à aucun jour. Corrigez ou supprimez cet événement.`,
-    tooSlow: 'Ce fichier est trop long à lire. N’exportez que les dates de la formation.',
     noEvents:
       'Ce calendrier ne contient aucun événement. Exportez-le de nouveau, sur les dates de la formation.',
-    notUtf8:
-      'Ce fichier n’est pas en UTF-8 : les accents peuvent être faux. Exportez-le de nouveau en UTF-8.',
     cutShort: 'Le fichier est incomplet : il manque peut-être des événements. Exportez-le de nouveau.',
     cancelled: (count) => `Événements annulés, non repris : ${count}.`,
     outside: (count) => `Événements hors des dates de la promotion, non repris : ${count}.`,

@@ -11,7 +11,7 @@ export function labelKey(label: string): string {
 }
 
 /** The file's skills, block by block, each once. */
-export async function readOutline(table: Table<FrameworkField>, language: Language): Promise<ListedSkill[]> {
+export function readOutline(table: Table<FrameworkField>, language: Language): ListedSkill[] {
   const { fields, problems } = table;
   const report = (...problem: Parameters<typeof importProblem>): unknown =>
     problems.push(importProblem(...problem));
@@ -19,7 +19,7 @@ export async function readOutline(table: Table<FrameworkField>, language: Langua
     if (table.lines.length > 0) report('no_skill_column');
     return [];
   }
-  let listed = await (fields.includes('parentId') ? readTree(table) : readList(table));
+  let listed = fields.includes('parentId') ? readTree(table) : readList(table);
   if (listed.length > 0 && listed.every(({ block }) => !block)) {
     report('no_blocks', undefined, { value: onlyBlock[language] });
     listed = listed.map((row) => ({ ...row, block: onlyBlock[language] }));

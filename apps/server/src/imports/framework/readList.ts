@@ -40,7 +40,7 @@ function outlineHeadings({ lines, fields }: Table<FrameworkField>): (code: strin
 }
 
 /** Reads a list in which a block is named on its skills' lines, on the first of them, or on a line above them. */
-export async function readList(table: Table<FrameworkField>): Promise<ListedSkill[]> {
+export function readList(table: Table<FrameworkField>): ListedSkill[] {
   const { fields } = table;
   const blockField = (['block', 'blockCode'] as const).find((field) => fields.includes(field));
   const rows: ListedSkill[] = [];
@@ -48,7 +48,7 @@ export async function readList(table: Table<FrameworkField>): Promise<ListedSkil
   const isOutlineHeading = outlineHeadings(table);
   let block = '';
 
-  await eachLine(table, ({ line, cells, texts, get, report }) => {
+  eachLine(table, ({ line, cells, texts, get, report }) => {
     let skills = cells.flatMap((cell, index) => (fields[index] === 'skill' ? skillsIn(cell) : []));
     let named = blockField ? get(blockField) : '';
     const code = get('blockCode');

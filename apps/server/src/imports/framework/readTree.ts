@@ -16,10 +16,10 @@ const deepest = 20;
  * Reads a tree whose lines name their parents. Its leaves are the skills, and the path to each is its block.
  * The line that stands for the framework itself gives the table its title.
  */
-export async function readTree(table: Table<FrameworkField>): Promise<ListedSkill[]> {
+export function readTree(table: Table<FrameworkField>): ListedSkill[] {
   const nodes: Node[] = [];
   const rootIds = new Set(['']);
-  await eachLine(table, ({ line, get, report }) => {
+  eachLine(table, ({ line, get, report }) => {
     if (!get('skill')) return report('missing_skill');
     if (/^(1|true|yes|vrai|oui)$/i.test(get('isFramework'))) {
       table.title = get('skill');

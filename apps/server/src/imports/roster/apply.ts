@@ -66,7 +66,7 @@ async function savePeople(
   { caller, people, problems }: { caller: Caller; people: RosterPerson[]; problems: ImportProblem[] },
 ): Promise<Plan[]> {
   const directory = await readDirectory(write, people);
-  const plans = await planRoster(people, directory, await readCohorts(write), problems);
+  const plans = planRoster(people, directory, await readCohorts(write), problems);
 
   const newcomers = plans.filter(({ account }) => !account).map(({ person }) => person);
   for (const { user } of await inviteUsers(services, write, newcomers, caller)) {

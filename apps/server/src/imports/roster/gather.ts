@@ -1,6 +1,5 @@
 import { foldText, importProblem, type ImportProblem, type RosterPerson } from '@tenon/domain';
 import type { OrgScope } from '../../db/owned';
-import { inTurns } from '../table/pace';
 import { nameKey } from './contacts';
 import type { Mention, RosterLine } from './readLines';
 
@@ -39,7 +38,7 @@ const differ = (one: string, other: string, keyOf: (text: string) => string): bo
   Boolean(one && other) && one !== other && keyOf(one) !== keyOf(other);
 
 /** Makes one person of all the mentions of an address. A person's own line counts before their mentions on others. */
-export async function gatherPeople(lines: RosterLine[], problems: ImportProblem[]): Promise<ListedPerson[]> {
+export function gatherPeople(lines: RosterLine[], problems: ImportProblem[]): ListedPerson[] {
   const people = new Map<string, ListedPerson>();
   const report = (...problem: Parameters<typeof importProblem>): undefined =>
     void problems.push(importProblem(...problem));
@@ -78,9 +77,8 @@ export async function gatherPeople(lines: RosterLine[], problems: ImportProblem[
     return owner;
   }
 
-  const owners: (ListedPerson | undefined)[] = [];
-  await inTurns(lines, ({ person }) => owners.push(person && addOwner(person)));
-  await inTurns(lines, ({ person, supervisors, incomplete }, index) => {
+  const owners = lines.map(({ person }) => person && addOwner(person));
+  lines.forEach(({ person, supervisors, incomplete }, index) => {
     const owner = owners[index];
     if (person && !owner) return;
     const added = supervisors.flatMap(

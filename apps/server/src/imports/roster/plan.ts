@@ -7,7 +7,6 @@ import {
   type RosterChange,
   type RosterPerson,
 } from '@tenon/domain';
-import { inTurns } from '../table/pace';
 import type { KnownCohort } from './cohorts';
 import type { Account, Directory } from './directory';
 
@@ -68,12 +67,12 @@ function changesOf(
 }
 
 /** Compares people with what the organization has. Those who can't be imported go to `problems`. */
-export async function planRoster<Person extends RosterPerson>(
+export function planRoster<Person extends RosterPerson>(
   people: Person[],
   directory: Directory,
   cohorts: KnownCohort[],
   problems: ImportProblem[],
-): Promise<Plan<Person>[]> {
+): Plan<Person>[] {
   const closedIds = new Set(cohorts.filter(({ closed }) => closed).map(({ id }) => id));
   const listed = new Map(people.toReversed().map((person) => [person.email, person]));
 
@@ -87,7 +86,7 @@ export async function planRoster<Person extends RosterPerson>(
   }
 
   const plans: Plan<Person>[] = [];
-  await inTurns(people, (given) => {
+  people.forEach((given) => {
     const { email, line } = given;
     const refuse = (code: ImportProblemCode, values: ImportProblem['values']): unknown =>
       problems.push(importProblem(code, line, values));

@@ -47,12 +47,12 @@ export async function previewRoster(
   const sheetRole = roleOf(description.sheet);
   const defaultRole = choices.role ?? (sheetRole && sheetRole !== 'admin' ? sheetRole : 'apprentice');
 
-  const lines = await readRosterLines(table, defaultRole);
+  const lines = readRosterLines(table, defaultRole);
   await findMissingAddresses(scope, lines);
-  const people = await gatherPeople(lines, problems);
+  const people = gatherPeople(lines, problems);
   const cohorts = await readCohorts(scope);
   const { placed, missingCohorts } = placeInCohorts(people, cohorts, choices, problems);
-  const plans = await planRoster(placed, await readDirectory(scope, placed), cohorts, problems);
+  const plans = planRoster(placed, await readDirectory(scope, placed), cohorts, problems);
 
   const rows = withNames(plans, lines, table).map(({ person, account, changes }) => {
     if (!account) return { ...person, status: 'new' as const, changes: [] };

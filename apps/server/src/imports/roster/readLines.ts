@@ -58,7 +58,7 @@ function personOf(entry: RosterEntry, contacts: Contact[], defaultRole: Role): R
 }
 
 /** What each line says, taken alone. */
-export async function readRosterLines(table: Table<RosterField>, defaultRole: Role): Promise<RosterLine[]> {
+export function readRosterLines(table: Table<RosterField>, defaultRole: Role): RosterLine[] {
   const { fields, headers, problems } = table;
   const [own] = slotsOf('self', fields, headers);
   const seats = (['tutor', 'referent'] as const).flatMap((role) =>
@@ -70,7 +70,7 @@ export async function readRosterLines(table: Table<RosterField>, defaultRole: Ro
   }
 
   const lines: RosterLine[] = [];
-  await eachLine(table, (entry) => {
+  eachLine(table, (entry) => {
     const person = own && personOf(entry, contactsIn(entry.cells, own, 'self'), defaultRole);
     if (own && !person) return;
     if (person && fields.includes('role') && !entry.get('role'))

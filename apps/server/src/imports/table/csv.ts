@@ -1,5 +1,6 @@
 import { importProblem, limits } from '@tenon/domain';
 import Papa from 'papaparse';
+import { decodeText } from '../decodeText';
 import { bestOf } from './cells';
 import { refuseFile } from './refusals';
 import { headLength, mostLines, type Line } from './sheet';
@@ -41,8 +42,9 @@ function withoutEmptyTail(text: string, separator: string): string {
   return text.slice(0, end).trimEnd();
 }
 
-export function parseCsv(raw: string, rate: Rate): Line[] {
-  if (/^\s*(<(\?xml|!doctype|html|table)|{\\rtf)/i.test(raw)) throw refuseFile('format');
+export function parseCsv(content: Buffer, rate: Rate, encoding?: string): Line[] {
+  const raw = decodeText(content, encoding);
+  if (raw === null || /^\s*(<(\?xml|!doctype|html|table)|{\\rtf)/i.test(raw)) throw refuseFile('format');
   const [hint = '', stated] = /^"?sep=([,;\t|]).*/i.exec(raw) ?? [];
   const text = raw
     .slice(hint.length)

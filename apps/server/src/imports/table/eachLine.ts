@@ -1,6 +1,5 @@
 import { importProblem, type ImportField, type ImportProblem, type ImportProblemCode } from '@tenon/domain';
 import { cleanCell, columnName, longestCell, oneLine } from './cells';
-import { inTurns } from './pace';
 import type { Table } from './readTable';
 import type { Line } from './sheet';
 
@@ -43,15 +42,15 @@ function flawOf(
 }
 
 /** Hands each sound line to `read`, and adds the others to the table's problems. */
-export async function eachLine<Field extends ImportField>(
+export function eachLine<Field extends ImportField>(
   table: Table<Field>,
   read: (entry: Entry<Field>) => void,
-): Promise<void> {
+): void {
   const { lines, fields, headers, problems } = table;
   const repeatsHeader = (cells: string[]): boolean =>
     cells.some(Boolean) && cells.every((cell, index) => !fields[index] || oneLine(cell) === headers[index]);
 
-  await inTurns(lines, (line) => {
+  lines.forEach((line) => {
     const cells = fields.map((field, index) => (field ? cleanCell(line.cells[index] ?? '') : ''));
     const flaw = line.problem ?? flawOf(line, cells, table);
     if (flaw) problems.push(flaw);

@@ -8,12 +8,12 @@ import {
   type TableChoices,
 } from '@tenon/domain';
 import { Refusal } from '../../http/refusal';
-import { openFile } from '../opener/openFile';
 import { bestOf, cleanCell, oneLine, wordsOf } from './cells';
 import { parseCsv } from './csv';
 import { findHeader } from './header';
 import { refuseFile } from './refusals';
 import type { Column, Line, Mapping, Vocabulary } from './sheet';
+import { isWorkbook, parseWorkbook } from './workbook';
 
 export interface Table<Field> extends Mapping<Field> {
   headers: string[];
@@ -68,9 +68,9 @@ export async function readTable<Field extends ImportField>(
   choices: TableChoices<Field>,
   vocabulary: Vocabulary<Field>,
 ): Promise<Table<Field>> {
-  const opened = await openFile(content, choices.encoding);
-  const sheets =
-    'text' in opened ? [{ name: '', lines: parseCsv(opened.text, vocabulary.rate) }] : opened.sheets;
+  const sheets = isWorkbook(content)
+    ? await parseWorkbook(content)
+    : [{ name: '', lines: parseCsv(content, vocabulary.rate, choices.encoding) }];
   const candidates = sheets.map((sheet) => {
     if (sheet.lines.some(({ cells }) => cells.length > limits.importColumns)) throw refuseFile('columns');
     const header = findHeader(sheet, vocabulary, choices.headerLine);

@@ -94,6 +94,12 @@ export const holidaysQuerySchema = holidayRegionsQuerySchema
   });
 export type HolidaysQuery = z.infer<typeof holidaysQuerySchema>;
 
+export const calendarChoicesSchema = z.object({
+  cohortId: idSchema.optional(),
+  language: languageSchema.optional(),
+});
+export type CalendarChoices = z.infer<typeof calendarChoicesSchema>;
+
 export const calendarPreviewSchema = z.object({
   rows: z.array(highlightSchema.omit({ id: true, cohortId: true })),
   problems: z.array(z.object({ line: z.int().optional(), message: z.string() })),

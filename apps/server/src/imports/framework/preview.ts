@@ -1,17 +1,7 @@
-import {
-  importProblem,
-  limits,
-  type Framework,
-  type FrameworkChoices,
-  type FrameworkImport,
-  type FrameworkPreview,
-} from '@tenon/domain';
+import { importProblem, limits, type FrameworkChoices, type FrameworkPreview } from '@tenon/domain';
 import type { OrgScope } from '../../db/owned';
 import { readFramework } from '../../frameworks/read';
-import { createFramework, editFramework } from '../../frameworks/save';
-import { Refusal } from '../../http/refusal';
 import { readOrganization } from '../../organizations/read';
-import type { SyncedWrite } from '../../sync/writeSynced';
 import { inLineOrder } from '../table/eachLine';
 import { readTable } from '../table/readTable';
 import { isOverLimit, mergeRows } from './merge';
@@ -26,7 +16,7 @@ export async function previewFramework(
 ): Promise<FrameworkPreview> {
   const current = choices.frameworkId ? await readFramework(scope, choices.frameworkId) : undefined;
   const table = await readTable(content, choices, frameworkVocabulary);
-  const rows = await readOutline(table, (await readOrganization(scope)).language);
+  const rows = readOutline(table, (await readOrganization(scope)).language);
   const { statuses, absent, blocks } = mergeRows(rows, current?.blocks ?? [], true);
   const fits = !isOverLimit(blocks);
   if (!fits)
@@ -39,16 +29,4 @@ export async function previewFramework(
     absent,
     rev: current?.rev,
   };
-}
-
-export async function applyFramework(write: SyncedWrite, input: FrameworkImport): Promise<Framework> {
-  const { rows, frameworkId, title, baseRev, archiveAbsent } = input;
-  const current = frameworkId ? await readFramework(write, frameworkId) : undefined;
-  const { blocks } = mergeRows(rows, current?.blocks ?? [], archiveAbsent);
-  if (isOverLimit(blocks)) {
-    throw new Refusal('too_large', `A framework holds at most ${limits.skillsPerFramework} skills.`);
-  }
-  return current
-    ? editFramework(write, current.id, { title: title ?? current.title, blocks, baseRev })
-    : createFramework(write, { title: title!, blocks });
 }

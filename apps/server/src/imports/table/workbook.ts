@@ -1,6 +1,9 @@
+import { limits } from '@tenon/domain';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-import { serveOneFile, type OpenReply, type OpenRequest } from './protocol';
+import { Refusal } from '../../http/refusal';
+import { refuseFile } from './refusals';
+import { mostLines, type Sheet } from './sheet';
 
 /**
  * The library gives an empty cell for a formula that failed or was never worked out.
@@ -38,13 +41,13 @@ function textOf(cell: unknown): string {
   return cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '') : String(cell ?? '');
 }
 
-async function openWorkbook({ content, maxBytes, maxRows }: OpenRequest): Promise<OpenReply> {
+async function readSheets(content: Buffer): Promise<Sheet[]> {
   let unpacked = 0;
   const files = unzipSync(content, {
     filter: ({ name, size, originalSize }) =>
-      /\.(xml|rels)$/.test(name) && (unpacked += Math.max(size, originalSize)) <= maxBytes,
+      /\.(xml|rels)$/.test(name) && (unpacked += Math.max(size, originalSize)) <= limits.importBytes,
   });
-  if (unpacked > maxBytes) return { failure: 'size' };
+  if (unpacked > limits.importBytes) throw refuseFile('size');
 
   const parts = new Map(
     Object.entries(files).map(([name, xml]) => [name, showFormulaErrors(strFromU8(xml))]),
@@ -58,10 +61,19 @@ async function openWorkbook({ content, maxBytes, maxRows }: OpenRequest): Promis
     );
     return { name: sheet, lines };
   });
-  if (sheets.some(({ lines }) => lines.length > maxRows)) return { failure: 'rows' };
+  if (sheets.some(({ lines }) => lines.length > mostLines)) throw refuseFile('rows');
   // As in a CSV file, an empty cell counts for a byte.
   const cells = sheets.flatMap(({ lines }) => lines).reduce((sum, line) => sum + line.cells.length, 0);
-  return cells > maxBytes ? { failure: 'size' } : { sheets };
+  if (cells > limits.importBytes) throw refuseFile('size');
+  return sheets;
 }
 
-serveOneFile(openWorkbook);
+export function isWorkbook(content: Buffer): boolean {
+  return content.toString('latin1', 0, 4) === 'PK\x03\x04';
+}
+
+export function parseWorkbook(content: Buffer): Promise<Sheet[]> {
+  return readSheets(content).catch((error: unknown) => {
+    throw error instanceof Refusal ? error : refuseFile('format');
+  });
+}
