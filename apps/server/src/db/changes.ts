@@ -14,7 +14,6 @@ export function changesTo<Edit extends object, Fixed extends keyof Edit & string
     Object.entries(edit).filter(([field, value]) => !isDeepStrictEqual(value, row[field as keyof Edit])),
   );
   const moved = fixed.find((field) => field in changes);
-  if (moved)
-    throw new Refusal('invalid_request', `${moved}: this cannot change. Create a new record instead.`);
+  if (moved) throw new Refusal('wrong_state', `${moved}: this cannot change. Create a new record instead.`);
   return changes as Partial<Edit>;
 }
