@@ -126,6 +126,22 @@ test('a long import that was interrupted, then sent twice at once, makes each pe
   expect((await admin.get('/admin/cohorts')).items).toMatchObject([{ apprenticeCount: 120 }]);
 });
 
+test('one import creates up to 100 cohorts, and past that writes nothing', async () => {
+  const { admin } = await createOrganization(server);
+  const rows = [
+    { email: 'first.of.many@example.org', displayName: 'Ada', role: 'apprentice', cohort: 'Class 0' },
+  ];
+  const cohorts = Array.from({ length: 101 }, (_, n) => ({ name: `Class ${n}`, ...dates }));
+
+  await expect(apply(admin, { rows }, cohorts)).rejects.toThrow(/cohorts: .*100/);
+  expect(await apply(admin, { rows }, cohorts.slice(0, 100))).toEqual({
+    ...nothing,
+    cohortsCreated: 100,
+    invited: 1,
+    enrolled: 1,
+  });
+});
+
 test.each(['en', 'fr'])('every column of the model file is recognized (%s)', async (language) => {
   const { admin } = await createOrganization(server);
   const { table } = await preview(

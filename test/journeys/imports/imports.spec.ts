@@ -85,3 +85,21 @@ test('a long import whose connection drops goes on from where it stopped', async
   await expect(figure(page, 'People invited')).toContainText('211');
   expect((await center.admin.get('/admin/cohorts')).items).toMatchObject([{ apprenticeCount: 201 }]);
 });
+
+test('a file that names more than 100 new cohorts is stopped at its preview', async ({
+  center,
+  openConsole,
+}) => {
+  const page = await openConsole(center.admin);
+  await expect(page.getByRole('navigation')).toBeVisible();
+  await page.goto('users/import');
+  const lines = Array.from({ length: 101 }, (_, n) => [
+    `A ${n}`,
+    `a${n}@${center.orgId}.example.org`,
+    `Class ${n}`,
+  ]);
+  await dropFile(page, 'classes.csv', asCsv([['Name', 'E-mail', 'Cohort'], ...lines]));
+  await press(page, 'Preview');
+  await expect(page.getByText('The file names more than 100 new cohorts.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Import 101 people' })).toBeDisabled();
+});
