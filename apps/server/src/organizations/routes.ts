@@ -2,7 +2,7 @@ import { adminOrganizationSchema, organizationEditSchema, setupSchema } from '@t
 import { admins } from '../auth/access';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
-import { editSettings, readSettings } from './settings';
+import { editOrganization, readAdminOrganization } from './settings';
 import { readSetup } from './setup';
 
 export function organizationRoutes(api: Api, { db, writeSynced }: Services): void {
@@ -11,7 +11,7 @@ export function organizationRoutes(api: Api, { db, writeSynced }: Services): voi
   api.get(
     '/admin/organization',
     { config: admins, schema: { summary: 'Read the organization’s settings', response } },
-    ({ caller }) => readSettings({ db, orgId: caller.orgId }),
+    ({ caller }) => readAdminOrganization({ db, orgId: caller.orgId }),
   );
 
   api.patch(
@@ -20,7 +20,7 @@ export function organizationRoutes(api: Api, { db, writeSynced }: Services): voi
       config: admins,
       schema: { summary: 'Change the organization’s settings', body: organizationEditSchema, response },
     },
-    ({ caller, body }) => writeSynced(caller.orgId, (write) => editSettings(write, body)),
+    ({ caller, body }) => writeSynced(caller.orgId, (write) => editOrganization(write, body)),
   );
 
   api.get(

@@ -4,7 +4,7 @@ import type { OrgScope } from '../db/owned';
 import { Refusal } from '../http/refusal';
 import type { SyncedWrite } from '../sync/writeSynced';
 
-export function readSettings({ db, orgId }: OrgScope): Promise<AdminOrganization> {
+export function readAdminOrganization({ db, orgId }: OrgScope): Promise<AdminOrganization> {
   return db
     .selectFrom('organizations')
     .select([...fieldsOf(organizationSchema), 'stamp as rev'])
@@ -12,11 +12,11 @@ export function readSettings({ db, orgId }: OrgScope): Promise<AdminOrganization
     .executeTakeFirstOrThrow();
 }
 
-export async function editSettings(
+export async function editOrganization(
   write: SyncedWrite,
   { baseRev, ...edit }: OrganizationEdit,
 ): Promise<AdminOrganization> {
-  const current = await readSettings(write);
+  const current = await readAdminOrganization(write);
   if (baseRev !== undefined && baseRev !== current.rev)
     throw new Refusal('edit_conflict', 'Someone else has changed the settings since you loaded them.');
   await write.db

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { logoSvg } from '@tenon/brand';
 import type { Language } from '@tenon/domain';
+import sharp from 'sharp';
 import type { RecordContents } from '../contents';
 import { drawFacts, drawLetterhead, drawScale, drawStatement, drawTotals } from './opening';
 import { drawActivities, drawSkills } from './sections';
@@ -18,11 +19,8 @@ function drawFooters(sheet: Sheet, title: string, say: Wording): void {
 }
 
 export async function drawRecord(contents: RecordContents, language: Language): Promise<Buffer> {
-  // Loaded on demand: they are large, and a record is asked for once in a training.
-  const [{ default: PdfDocument }, { default: sharp }] = await Promise.all([
-    import('pdfkit'),
-    import('sharp'),
-  ]);
+  // Loaded on demand: it is large, and a record is asked for once in a training.
+  const { default: PdfDocument } = await import('pdfkit');
   const logo = await sharp(Buffer.from(logoSvg)).resize(320).png().toBuffer();
   const say = wordingOf(contents, language);
   const title = `${say.title} · ${say.nameOf(contents.training.apprenticeId)}`;
