@@ -2,6 +2,7 @@ import { limits } from '@tenon/domain';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createCenter, createOrganization, simpleTemplate } from '../support/center';
 import { ratingChange } from '../support/changes';
+import { multipart } from '../support/http';
 import { followChanges } from '../support/pulls';
 import { startTestServer } from '../support/server';
 
@@ -62,6 +63,20 @@ describe('refusals', async () => {
       );
     },
   );
+
+  test('a wrong field is named once and in one way, in JSON, in an upload or in a change', async () => {
+    const messageOf = async (path, body) => (await admin.send('POST', `/admin/${path}`, body)).body.message;
+    expect(await messageOf('cohorts')).toMatch(/^name: [^;]+; startDate: [^;]+; endDate: [^;]+$/);
+    expect(await messageOf('distributions', { ...distribution, dueDate: 'soon' })).toMatch(
+      /^dueDate: [^;]+$/,
+    );
+    expect(await messageOf('imports/roster/preview', multipart('Email', { role: 'chef' }))).toMatch(
+      /^role: /,
+    );
+    expect(await center.tutor.push(ratingChange(enrollment, center.skills[0], 9))).toMatchObject([
+      { message: expect.stringMatching(/^payload\.level: /) },
+    ]);
+  });
 
   const question = { id: 'a', type: 'text', label: 'A' };
   const tooMany = (limit, make) => Array.from({ length: limit + 1 }, (_, index) => make(String(index)));

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { photoIdsIn } from './activities/answers';
 import { applyAction } from './activities/applyAction';
 import { activityAsSeenBy } from './activities/rights';
@@ -17,6 +16,7 @@ import {
   type ChangeTo,
   type RejectionReason,
 } from './wire/changes';
+import { describeIssues } from './wire/errors';
 
 type AppliedStatus = 'accepted' | 'conflict';
 
@@ -73,7 +73,7 @@ export function receiptKey(userId: string, clientId: string): string {
 export function checkChanges({ changes }: ChangesRequest): CheckedChange[] {
   return changes.map((change) => {
     const { data, error } = changeSchema.safeParse(change);
-    return data ?? { ...change, entity: 'malformed', problem: z.prettifyError(error) };
+    return data ?? { ...change, entity: 'malformed', problem: describeIssues(error.issues) };
   });
 }
 

@@ -56,6 +56,12 @@ export async function createHttpApp(services: Services): Promise<Api> {
     done();
   });
 
+  // So that a request with no body is told which fields it lacks.
+  api.addHook('preValidation', (request, _reply, done) => {
+    request.body ??= {};
+    done();
+  });
+
   guardRoutes(api, services);
   await describeApi(api);
   await serveConsole(api);

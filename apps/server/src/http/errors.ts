@@ -1,16 +1,16 @@
+import { describeIssues } from '@tenon/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseDown } from '../db/errors';
 import { Refusal } from './refusal';
 
-const problemsShown = 5;
-
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validation) {
-    const problems = error.validation.slice(0, problemsShown).map(({ instancePath, message }) => {
-      return `${instancePath.slice(1).replaceAll('/', '.') || error.validationContext}: ${message}`;
-    });
-    return new Refusal('invalid_request', problems.join('; '));
+    const issues = error.validation.map(({ instancePath, message }) => ({
+      path: instancePath.match(/[^/]+/g) ?? [String(error.validationContext)],
+      message,
+    }));
+    return new Refusal('invalid_request', describeIssues(issues));
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new Refusal(
@@ -18,7 +18,11 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
       `This request may hold at most ${request.routeOptions.bodyLimit / 2 ** 20} MB.`,
     );
   }
-  if (error.statusCode === 415) return new Refusal('unsupported_media_type', error.message);
+  if (error.statusCode === 415)
+    return new Refusal(
+      'unsupported_media_type',
+      'Send JSON as application/json, and a file as multipart/form-data.',
+    );
   if (error.statusCode && error.statusCode < 500) return new Refusal('invalid_request', error.message);
   request.log.error(
     { err: error },

@@ -1,5 +1,6 @@
+import { describeIssues } from '@tenon/domain';
 import type { FastifyError, FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { Refusal } from './refusal';
 
 export interface Upload<Fields> {
@@ -28,6 +29,6 @@ export async function readUpload<Fields>(
   const content = values.get('file');
   if (!Buffer.isBuffer(content)) throw new Refusal('invalid_request', 'file: the request holds no file.');
   const { data: fields, error } = fieldsSchema.safeParse(Object.fromEntries(values));
-  if (error) throw new Refusal('invalid_request', z.prettifyError(error));
+  if (error) throw new Refusal('invalid_request', describeIssues(error.issues));
   return { fields, content };
 }

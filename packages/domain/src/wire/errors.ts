@@ -33,3 +33,16 @@ export type ErrorCode = keyof typeof errorStatuses;
 
 export const errorBodySchema = z.object({ error: z.string(), message: z.string() });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
+
+const fieldsNamed = 5;
+
+/** What is wrong with an input, as `field: problem`, for its first few wrong fields. */
+export function describeIssues(issues: { path: PropertyKey[]; message?: string }[]): string {
+  const problems = new Map<string, string>();
+  for (const { path, message } of issues) {
+    const field = path.join('.');
+    if (!problems.has(field)) problems.set(field, `${field}: ${message}`);
+    if (problems.size === fieldsNamed) break;
+  }
+  return [...problems.values()].join('; ');
+}
