@@ -1,17 +1,42 @@
+import { modals } from '@mantine/modals';
+import { notifications } from '@mantine/notifications';
 import { failureCodeOf, type SessionEnd } from '@tenon/api-client';
-import type { SignedIn } from '@tenon/domain';
+import type { SignedIn, User } from '@tenon/domain';
 import { api } from '../api/api';
 import { client, holdSession, refreshPath } from '../api/client';
-import { sessionSlice } from './session';
+import { hasUnsavedEdits } from '../components/forms/UnsavedGuard';
+import { sessionSlice, type Ending } from './session';
 import { store } from './store';
 
 const { sessionChanged } = sessionSlice.actions;
 
-function endSession(reason?: SessionEnd): void {
+/** Tabs share one cookie, so each tells the others whose it now is. */
+const tabs = new BroadcastChannel('tenon.session');
+tabs.onmessage = ({ data: userId }) => {
+  const { session } = store.getState();
+  const replaced = 'user' in session && session.user.id !== userId;
+  if (replaced) closeSession({ left: true });
+  if (replaced || session.status === 'lapsed') void resumeSession();
+};
+
+function dropToken(): void {
   client.abandonCalls();
   holdSession(null);
-  store.dispatch(sessionChanged({ status: 'signedOut', reason }));
+}
+
+/** Leaves nothing of this admin's on screen or in memory. */
+export function closeSession(ending: Ending = {}): void {
+  dropToken();
+  modals.closeAll();
+  notifications.clean();
+  store.dispatch(sessionChanged({ status: 'signedOut', ...ending }));
   store.dispatch(api.util.resetApiState());
+}
+
+function loseSession(user: User, reason: SessionEnd): void {
+  if (reason !== 'unauthorized' || !hasUnsavedEdits()) return closeSession({ reason });
+  dropToken();
+  store.dispatch(sessionChanged({ status: 'lapsed', user }));
 }
 
 /** Posts to a route that answers with an access token and its user, and opens the console as them. */
@@ -21,8 +46,9 @@ export async function openSession(url: string, data: object): Promise<void> {
     url,
     data,
   });
-  holdSession({ accessToken, onEnd: endSession });
+  holdSession({ accessToken, onEnd: (reason) => loseSession(user, reason) });
   store.dispatch(sessionChanged({ status: 'signedIn', user }));
+  tabs.postMessage(user.id);
 }
 
 /** Picks up the session in the browser's cookie. A server that does not answer is not a sign-out. */
@@ -33,12 +59,12 @@ export async function resumeSession(): Promise<void> {
     const code = failureCodeOf(error);
     if (['no_network', 'bad_reply', 'unavailable'].includes(code))
       store.dispatch(sessionChanged({ status: 'unreachable', code }));
-    else endSession();
+    else closeSession();
   }
 }
 
 /** Only the server can remove the cookie, so this fails when it cannot be reached. */
 export async function signOut(): Promise<void> {
   await client.call({ method: 'POST', url: '/auth/console/logout', data: {} });
-  endSession();
+  closeSession({ left: true });
 }

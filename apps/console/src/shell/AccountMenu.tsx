@@ -4,7 +4,8 @@ import { languages, type User } from '@tenon/domain';
 import { Devices, Lock, LogoutCurve, TickCircle } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { mayLeave } from '../components/forms/UnsavedGuard';
+import { confirmDiscard } from '../components/confirm';
+import { hasUnsavedEdits } from '../components/forms/UnsavedGuard';
 import { notifyFailure } from '../components/notify';
 import { PersonAvatar } from '../components/Person';
 import { chooseLanguage } from '../i18n/setup';
@@ -14,7 +15,7 @@ import { signOut } from '../redux/signIn';
 import classes from './Shell.module.css';
 
 async function leave(): Promise<void> {
-  if (await mayLeave()) await signOut().catch(notifyFailure);
+  if (!hasUnsavedEdits() || (await confirmDiscard())) await signOut().catch(notifyFailure);
 }
 
 export function AccountMenu({

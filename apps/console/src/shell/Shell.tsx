@@ -7,19 +7,20 @@ import { Outlet } from 'react-router';
 import { OrganizationContext, useOrganizationQuery } from '../api/organization';
 import { Notice } from '../components/Notice';
 import { Loaded } from '../components/states';
+import { SignInAgainDialog } from '../pages/auth/SignInAgainDialog';
 import { keepFresh } from '../redux/keepFresh';
 import { AccountMenu } from './AccountMenu';
 import classes from './Shell.module.css';
 import { Sidebar } from './Sidebar';
 
-export function Shell({ user }: { user: User }): ReactNode {
+export function Shell({ user, lapsed }: { user: User; lapsed: boolean }): ReactNode {
   const { t } = useTranslation();
   const { online } = useNetwork();
   const organization = useOrganizationQuery();
-  useEffect(() => keepFresh(), []);
+  useEffect(() => (lapsed ? undefined : keepFresh()), [lapsed]);
 
   return (
-    <div className={classes.shell}>
+    <div className={classes.shell} inert={lapsed}>
       <a href="#page" className={classes.skip}>
         {t('shell.skip')}
       </a>
@@ -40,6 +41,7 @@ export function Shell({ user }: { user: User }): ReactNode {
           )}
         </Loaded>
       </main>
+      {lapsed && <SignInAgainDialog email={user.email} />}
     </div>
   );
 }

@@ -15,15 +15,16 @@ export function SignedInGate(): ReactNode {
     case 'unreachable':
       return <ErrorState error={session} onRetry={resumeSession} />;
     case 'signedOut':
-      return <Navigate to="/sign-in" state={{ from: { pathname, search } }} replace />;
+      return <Navigate to="/sign-in" state={session.left ? null : { from: { pathname, search } }} replace />;
     case 'signedIn':
-      return <Shell user={session.user} />;
+    case 'lapsed':
+      return <Shell user={session.user} lapsed={session.status === 'lapsed'} />;
   }
 }
 
 export function SignedOutGate(): ReactNode {
-  const { status } = useSession();
+  const session = useSession();
   const state = useLocation().state as { from?: To } | null;
-  if (status === 'resuming') return null;
-  return status === 'signedIn' ? <Navigate to={state?.from ?? '/'} replace /> : <Outlet />;
+  if (session.status === 'resuming') return null;
+  return 'user' in session ? <Navigate to={state?.from ?? '/'} replace /> : <Outlet />;
 }

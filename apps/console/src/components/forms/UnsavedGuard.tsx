@@ -6,8 +6,8 @@ import { confirmDiscard } from '../confirm';
 let guardsMounted = 0;
 
 /** For the ways of leaving that the router does not see, such as signing out. */
-export async function mayLeave(): Promise<boolean> {
-  return guardsMounted === 0 || confirmDiscard();
+export function hasUnsavedEdits(): boolean {
+  return guardsMounted > 0;
 }
 
 /** While this is mounted, leaving the page asks first. */

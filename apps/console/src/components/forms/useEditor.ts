@@ -1,5 +1,6 @@
 import { useForm, type UseFormReturnType } from '@mantine/form';
 import isEqual from 'fast-deep-equal';
+import { useCallbackRef } from '@mantine/hooks';
 import { useEffect, useEffectEvent, useState, type FormEvent } from 'react';
 import { flushSync } from 'react-dom';
 import type { z } from 'zod';
@@ -18,7 +19,8 @@ interface EditorOptions<Values, Input, Saved> {
   confirmSave?(input: Input, loaded: Values): Promise<boolean>;
   /** Brings the first wrong field on screen, in a form that shows only some. */
   reveal?(path: string): void;
-  onSaved?(saved: Saved): void;
+  /** The form stays busy until this settles, so that a slow next page does not invite a second save. */
+  onSaved?(saved: Saved): void | Promise<void>;
   rules?: RuleWords;
   failures?: FailureWords;
 }
@@ -37,12 +39,13 @@ export interface Editor<Values> extends EditorStatus {
 
 /**
  * A form that creates or edits a record. It follows the record until it is edited, and from then on keeps what
- * was typed. If someone else saved in the meantime, saving asks whose version to keep.
+ * was typed. If someone else changed its fields in the meantime, saving asks whose version to keep.
  */
 export function useEditor<Values extends object, Input, Saved>(
   options: EditorOptions<Values, Input, Saved>,
 ): Editor<Values> {
   const { schema, values, rev } = options;
+  const save = useCallbackRef(options.save);
   const validate = zodErrors(schema, options.rules);
   const form: UseFormReturnType<Values> = useForm<Values>({
     initialValues: values,
@@ -64,26 +67,28 @@ export function useEditor<Values extends object, Input, Saved>(
   const followRecord = useEffectEvent(() => {
     // Just after a save, the record on screen is older than the form.
     if (rev === undefined || rev < (baseRev ?? 0)) return;
-    form.setInitialValues(values);
-    form.setValues(values);
-    setBaseRev(rev);
+    if (!dirty) {
+      form.setInitialValues(values);
+      form.setValues(values);
+    }
+    // A `rev` also moves for what this form does not edit, such as an apprentice's draft. That is no conflict.
+    if (isEqual(values, form.getInitialValues())) setBaseRev(rev);
   });
-  useEffect(() => {
-    if (!dirty) followRecord();
-  }, [rev, dirty]);
+  useEffect(() => followRecord(), [rev, dirty]);
 
   async function saveOver(expectedRev: number | undefined): Promise<void> {
     const sent = form.getValues();
     try {
-      const saved = await options.save(schema.parse(sent), expectedRev);
+      const saved = await save(schema.parse(sent), expectedRev);
       // The guard must be gone before `onSaved` navigates.
       flushSync(() => {
         form.setInitialValues(sent);
         setBaseRev((saved as { rev?: number } | undefined)?.rev);
-        setSaving(false);
       });
-      options.onSaved?.(saved);
+      await options.onSaved?.(saved);
     } catch (error) {
+      // The shell asks to sign in again, after which this would no longer be true.
+      if (codeOf(error) === 'unauthorized') return;
       if (codeOf(error) !== 'edit_conflict') return setFailure(describeFailure(error, options.failures));
       const kept = await askWhoseVersion();
       if (kept === 'mine') await saveOver(undefined);

@@ -11,7 +11,7 @@ export function Pager({ list, total }: { list: ListState; total: number }): Reac
 
   // Removing rows can leave the address on a page that no longer exists.
   useEffect(() => {
-    if (page > lastPage) list.update({});
+    if (page > lastPage) list.update({ page: lastPage }, { replace: true });
   }, [list, page, lastPage]);
 
   if (lastPage <= 1) return null;

@@ -9,7 +9,7 @@ export interface ListState<Filter extends string = never> {
   /** Ready to be a list route's query string. */
   params: ListParams<Filter>;
   /** Any change but the page's goes back to the first page. `undefined` clears a filter. */
-  update(changes: Partial<ListParams<Filter>>): void;
+  update(changes: Partial<ListParams<Filter>>, options?: { replace: boolean }): void;
   /** Whether a search or a filter hides some rows. */
   narrowed: boolean;
   showAll(): void;
@@ -32,14 +32,14 @@ export function useListState<Filter extends string = never>({
   const chosen = Object.fromEntries(filters.map((name) => [name, address.get(name) ?? undefined]));
   const narrowing = ['search', ...filters];
 
-  function update(changes: object): void {
+  function update(changes: object, { replace } = { replace: !('page' in changes) }): void {
     // The browser's address is ahead of React's when two changes come in a row.
     const next = new URLSearchParams(window.location.search);
     for (const [name, value] of Object.entries({ page: undefined, ...changes })) {
       if (value) next.set(name, String(value));
       else next.delete(name);
     }
-    setAddress(next, { replace: !('page' in changes), preventScrollReset: true });
+    setAddress(next, { replace, preventScrollReset: true });
   }
 
   return {

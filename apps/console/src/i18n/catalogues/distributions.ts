@@ -56,7 +56,14 @@ export const distributions = defineCatalogue({
       },
       done: 'Activity withdrawn',
     },
-    restore: { cohort: 'Restore for everyone', apprentice: 'Restore', done: 'Activity restored' },
+    restore: {
+      cohort: 'Restore for everyone',
+      apprentice: 'Restore',
+      question: 'Restore {{title}}?',
+      effect:
+        'It returns to every booklet of the cohort, even those from which it was withdrawn one by one. If its due date has passed, it shows as late at once.',
+      done: 'Activity restored',
+    },
   },
   fr: {
     activity: 'Activité',
@@ -113,6 +120,13 @@ export const distributions = defineCatalogue({
       },
       done: 'Activité retirée',
     },
-    restore: { cohort: 'Rétablir pour tous', apprentice: 'Rétablir', done: 'Activité rétablie' },
+    restore: {
+      cohort: 'Rétablir pour tous',
+      apprentice: 'Rétablir',
+      question: 'Rétablir {{title}} ?',
+      effect:
+        'L’activité revient dans tous les livrets de la promotion, même ceux dont elle avait été retirée un par un. Si son échéance est passée, elle apparaît aussitôt en retard.',
+      done: 'Activité rétablie',
+    },
   },
 });

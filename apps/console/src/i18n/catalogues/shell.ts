@@ -15,6 +15,7 @@ export const shell = defineCatalogue({
     },
     language: 'Language',
     signOut: 'Sign out',
+    signInAgain: 'Your unsaved changes are still here. Sign in again as {{email}}, then save them.',
     offline: 'You are offline. What you see may be out of date, and saving needs a connection.',
     noConnection: 'No connection',
     loadFailed: 'This could not be loaded',
@@ -25,7 +26,7 @@ export const shell = defineCatalogue({
     },
     crash: {
       title: 'This page could not be shown',
-      hint: 'Check your connection, then reload. What you saved is safe.',
+      hint: 'Tenon may have just been updated, or the connection was lost. Reload the page. What you saved is safe.',
       reload: 'Reload',
     },
   },
@@ -43,6 +44,7 @@ export const shell = defineCatalogue({
     },
     language: 'Langue',
     signOut: 'Se déconnecter',
+    signInAgain: 'Vos modifications sont toujours là. Reconnectez-vous avec {{email}}, puis enregistrez-les.',
     offline: 'Vous êtes hors ligne. L’affichage peut dater, et il faut une connexion pour enregistrer.',
     noConnection: 'Pas de connexion',
     loadFailed: 'Le chargement a échoué',
@@ -53,7 +55,7 @@ export const shell = defineCatalogue({
     },
     crash: {
       title: 'Cette page n’a pas pu s’afficher',
-      hint: 'Vérifiez votre connexion, puis rechargez. Ce que vous avez enregistré est conservé.',
+      hint: 'Tenon vient peut-être d’être mis à jour, ou la connexion a été perdue. Rechargez la page. Ce que vous avez enregistré est conservé.',
       reload: 'Recharger',
     },
   },

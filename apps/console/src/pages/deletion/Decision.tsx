@@ -1,17 +1,20 @@
 import { Button } from '@mantine/core';
 import type { AdminDeletionRequest } from '@tenon/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExecuteDeletionMutation } from '../../api/deletionRequests';
 import { confirm } from '../../components/confirm';
 import { notifyOutcome } from '../../components/notify';
 import { Consequences } from './Consequences';
-import { RejectDialog } from './RejectDialog';
 
-export function Decision({ request }: { request: AdminDeletionRequest }): ReactNode {
+interface DecisionProps {
+  request: AdminDeletionRequest;
+  onReject(): void;
+}
+
+export function Decision({ request, onReject }: DecisionProps): ReactNode {
   const { t } = useTranslation();
   const [execute, { isLoading }] = useExecuteDeletionMutation();
-  const [rejecting, setRejecting] = useState(false);
 
   async function approve(): Promise<void> {
     const confirmed = await confirm({
@@ -25,13 +28,12 @@ export function Decision({ request }: { request: AdminDeletionRequest }): ReactN
 
   return (
     <>
-      <Button size="xs" variant="default" onClick={() => setRejecting(true)}>
+      <Button size="xs" variant="default" onClick={onReject}>
         {t('deletion.reject.action')}
       </Button>
       <Button size="xs" loading={isLoading} onClick={approve}>
         {t('deletion.execute.action')}
       </Button>
-      {rejecting && <RejectDialog request={request} onClose={() => setRejecting(false)} />}
     </>
   );
 }

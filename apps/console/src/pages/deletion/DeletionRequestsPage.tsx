@@ -11,9 +11,11 @@ import { PageHeader } from '../../components/PageHeader';
 import { Person } from '../../components/Person';
 import { DataTable, type Column } from '../../components/table/DataTable';
 import { useListState } from '../../components/table/useListState';
+import { useRowDialog } from '../../components/table/useRowDialog';
 import { ToneChip } from '../../components/ToneChip';
 import { useFormat } from '../../i18n/useFormat';
 import { Decision } from './Decision';
+import { RejectDialog } from './RejectDialog';
 
 const stateLooks = {
   pending: { tone: 'pending', icon: Clock },
@@ -29,6 +31,7 @@ export default function DeletionRequestsPage(): ReactNode {
   const dayOf = (instant: string): string => format.day(dayIn(timeZone, new Date(instant)));
   const list = useListState({ filters: ['state'] });
   const requests = useDeletionRequestsQuery(list.params);
+  const rejecting = useRowDialog(requests);
 
   const columns: Column<AdminDeletionRequest>[] = [
     {
@@ -79,7 +82,11 @@ export default function DeletionRequestsPage(): ReactNode {
             onChange={(state) => list.update({ state })}
           />
         }
-        rowActions={(request) => request.state === 'pending' && <Decision request={request} />}
+        rowActions={(request) =>
+          request.state === 'pending' && (
+            <Decision request={request} onReject={() => rejecting.open(request)} />
+          )
+        }
         empty={
           <EmptyState
             icon={ShieldTick}
@@ -89,6 +96,7 @@ export default function DeletionRequestsPage(): ReactNode {
           />
         }
       />
+      {rejecting.row && <RejectDialog request={rejecting.row} onClose={rejecting.close} />}
     </>
   );
 }

@@ -1,13 +1,14 @@
 import { Anchor, Checkbox, Text } from '@mantine/core';
 import { useMediaQuery, useSet } from '@mantine/hooks';
 import type { AdminUser } from '@tenon/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { userFilters, useUsersQuery } from '../../api/users';
 import { Person } from '../../components/Person';
 import { DataTable, type Column } from '../../components/table/DataTable';
 import { useListState } from '../../components/table/useListState';
+import { useRowDialog } from '../../components/table/useRowDialog';
 import { EditUserDialog } from './EditUserDialog';
 import { LastSync, PairedWith } from './facts';
 import { SelectionBar } from './SelectionBar';
@@ -22,7 +23,7 @@ export function UsersTable(): ReactNode {
   const shown = query.data?.items ?? [];
   const wide = useMediaQuery('(min-width: 80em)', true);
   const selection = useSet<string>();
-  const [edited, setEdited] = useState<AdminUser>();
+  const editing = useRowDialog(query);
 
   // Only invitations are acted on in bulk.
   function selector(label: string, users: AdminUser[]): ReactNode {
@@ -86,15 +87,10 @@ export function UsersTable(): ReactNode {
         searchLabel={t('common.people.search')}
         toolbar={<UserFilters list={list} />}
         empty={null}
-        rowActions={(user) => <UserMenu user={user} onEdit={() => setEdited(user)} />}
+        rowActions={(user) => <UserMenu user={user} onEdit={() => editing.open(user)} />}
       />
       {selection.size > 0 && <SelectionBar selection={selection} params={list.params} />}
-      {edited && (
-        <EditUserDialog
-          user={shown.find(({ id }) => id === edited.id) ?? edited}
-          onClose={() => setEdited(undefined)}
-        />
-      )}
+      {editing.row && <EditUserDialog user={editing.row} onClose={editing.close} />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { FilterChips } from '../../../components/FilterChips';
 import { PlaceChip } from '../../../components/PlaceChip';
 import { DataTable, type Column } from '../../../components/table/DataTable';
 import { useListState } from '../../../components/table/useListState';
+import { useRowDialog } from '../../../components/table/useRowDialog';
 import { Titled } from '../../../components/Titled';
 import { useFormat } from '../../../i18n/useFormat';
 import { monitoringPaths } from '../../monitoring/paths';
@@ -17,6 +18,7 @@ import { CohortActions, useCohort } from '../cohortTab';
 import { AssignmentMenu } from './AssignmentMenu';
 import { DistributeDialog } from './DistributeDialog';
 import { DistributionProgress } from './DistributionProgress';
+import { MoveDueDateDialog } from './MoveDueDateDialog';
 
 export default function ActivitiesTab(): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +28,7 @@ export default function ActivitiesTab(): ReactNode {
   const query = useDistributionsQuery({ ...list.params, cohortId: cohort.id });
   const [edit] = useEditDistributionMutation();
   const [distributing, dialog] = useDisclosure();
+  const moving = useRowDialog(query);
 
   const columns: Column<DistributionRow>[] = [
     {
@@ -64,7 +67,11 @@ export default function ActivitiesTab(): ReactNode {
         columns={columns}
         rowLink={({ id }) => monitoringPaths.distribution(id)}
         rowActions={
-          cohort.closed ? undefined : (row) => <AssignmentMenu scope="cohort" assignment={row} edit={edit} />
+          cohort.closed
+            ? undefined
+            : (row) => (
+                <AssignmentMenu scope="cohort" assignment={row} edit={edit} onMove={() => moving.open(row)} />
+              )
         }
         toolbar={
           <FilterChips
@@ -88,6 +95,9 @@ export default function ActivitiesTab(): ReactNode {
         }
       />
       {distributing && <DistributeDialog cohort={cohort} onClose={dialog.close} />}
+      {moving.row && (
+        <MoveDueDateDialog scope="cohort" assignment={moving.row} edit={edit} onClose={moving.close} />
+      )}
     </>
   );
 }

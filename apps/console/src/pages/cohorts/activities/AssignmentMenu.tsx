@@ -1,24 +1,23 @@
 import { Menu } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { CalendarEdit, Eye, EyeSlash } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../../../components/confirm';
 import { notifyOutcome } from '../../../components/notify';
 import { RowMenu } from '../../../components/RowMenu';
-import { MoveDueDateDialog, type AssignmentProps } from './MoveDueDateDialog';
+import type { AssignmentProps } from './MoveDueDateDialog';
 
 interface AssignmentMenuProps extends AssignmentProps {
   editable?: boolean;
+  onMove(): void;
   /** Other items, shown first. */
   children?: ReactNode;
 }
 
 /** Moves, withdraws or restores an activity, for a cohort or for one apprentice. */
-export function AssignmentMenu({ editable = true, children, ...props }: AssignmentMenuProps): ReactNode {
-  const { scope, assignment, edit } = props;
+export function AssignmentMenu(props: AssignmentMenuProps): ReactNode {
+  const { scope, assignment, edit, editable = true, onMove, children } = props;
   const { t } = useTranslation();
-  const [moving, dialog] = useDisclosure();
   const { id, title, withdrawn } = assignment;
 
   async function withdraw(): Promise<void> {
@@ -30,29 +29,34 @@ export function AssignmentMenu({ editable = true, children, ...props }: Assignme
     });
     if (agreed) await notifyOutcome(edit({ id, withdrawn: true }), t('distributions.withdraw.done'));
   }
-  const restore = () => notifyOutcome(edit({ id, withdrawn: false }), t('distributions.restore.done'));
+
+  async function restore(): Promise<void> {
+    const words = t('distributions.restore', { returnObjects: true, title });
+    if (
+      scope === 'apprentice' ||
+      (await confirm({ title: words.question, body: words.effect, confirmLabel: words.cohort }))
+    )
+      await notifyOutcome(edit({ id, withdrawn: false }), words.done);
+  }
 
   return (
-    <>
-      <RowMenu name={title}>
-        {children}
-        {editable && withdrawn && (
-          <Menu.Item leftSection={<Eye size={18} aria-hidden />} onClick={restore}>
-            {t(`distributions.restore.${scope}`)}
+    <RowMenu name={title}>
+      {children}
+      {editable && withdrawn && (
+        <Menu.Item leftSection={<Eye size={18} aria-hidden />} onClick={restore}>
+          {t(`distributions.restore.${scope}`)}
+        </Menu.Item>
+      )}
+      {editable && !withdrawn && (
+        <>
+          <Menu.Item leftSection={<CalendarEdit size={18} aria-hidden />} onClick={onMove}>
+            {t('distributions.move.action')}
           </Menu.Item>
-        )}
-        {editable && !withdrawn && (
-          <>
-            <Menu.Item leftSection={<CalendarEdit size={18} aria-hidden />} onClick={dialog.open}>
-              {t('distributions.move.action')}
-            </Menu.Item>
-            <Menu.Item color="late" leftSection={<EyeSlash size={18} aria-hidden />} onClick={withdraw}>
-              {t('distributions.withdraw.action')}
-            </Menu.Item>
-          </>
-        )}
-      </RowMenu>
-      {moving && <MoveDueDateDialog {...props} onClose={dialog.close} />}
-    </>
+          <Menu.Item color="late" leftSection={<EyeSlash size={18} aria-hidden />} onClick={withdraw}>
+            {t('distributions.withdraw.action')}
+          </Menu.Item>
+        </>
+      )}
+    </RowMenu>
   );
 }

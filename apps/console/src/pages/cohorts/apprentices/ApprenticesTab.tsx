@@ -7,12 +7,15 @@ import { EmptyState } from '../../../components/EmptyState';
 import { FilterChips } from '../../../components/FilterChips';
 import { DataTable } from '../../../components/table/DataTable';
 import { useListState } from '../../../components/table/useListState';
+import { useRowDialog } from '../../../components/table/useRowDialog';
 import { monitoringPaths } from '../../monitoring/paths';
 import { CohortActions, useCohort } from '../cohortTab';
 import { ImportButton } from '../../imports/ImportButton';
+import { EarlyEndDialog } from './EarlyEndDialog';
 import { EnrollDialog } from './EnrollDialog';
 import { EnrollmentMenu } from './EnrollmentMenu';
 import { HandoverDialog } from './HandoverDialog';
+import { PairingDialog } from './PairingDialog';
 import { useEnrollmentColumns } from './useEnrollmentColumns';
 
 export default function ApprenticesTab(): ReactNode {
@@ -23,6 +26,8 @@ export default function ApprenticesTab(): ReactNode {
   const columns = useEnrollmentColumns();
   const [dialog, setDialog] = useState<'enroll' | 'handover' | null>(null);
   const close = () => setDialog(null);
+  const pairing = useRowDialog(query);
+  const ending = useRowDialog(query);
 
   const addButtons = !cohort.closed && (
     <>
@@ -43,7 +48,13 @@ export default function ApprenticesTab(): ReactNode {
         query={query}
         columns={columns}
         rowLink={({ id }) => monitoringPaths.booklet(id)}
-        rowActions={cohort.closed ? undefined : (enrollment) => <EnrollmentMenu enrollment={enrollment} />}
+        rowActions={
+          cohort.closed
+            ? undefined
+            : (enrollment) => (
+                <EnrollmentMenu enrollment={enrollment} onPair={pairing.open} onEnd={ending.open} />
+              )
+        }
         toolbar={
           <>
             <FilterChips
@@ -76,6 +87,8 @@ export default function ApprenticesTab(): ReactNode {
       />
       {dialog === 'enroll' && <EnrollDialog cohortId={cohort.id} onClose={close} />}
       {dialog === 'handover' && <HandoverDialog cohortId={cohort.id} onClose={close} />}
+      {pairing.row && <PairingDialog enrollment={pairing.row} onClose={pairing.close} />}
+      {ending.row && <EarlyEndDialog enrollment={ending.row} onClose={ending.close} />}
     </>
   );
 }

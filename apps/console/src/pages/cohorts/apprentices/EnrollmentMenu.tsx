@@ -1,7 +1,7 @@
 import { Menu } from '@mantine/core';
 import type { EnrollmentRow } from '@tenon/domain';
 import { CalendarRemove, Edit2, TaskSquare, UserRemove } from 'iconsax-reactjs';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useDeleteEnrollmentMutation } from '../../../api/enrollments';
@@ -9,18 +9,16 @@ import { confirm } from '../../../components/confirm';
 import { notifyOutcome } from '../../../components/notify';
 import { RowMenu } from '../../../components/RowMenu';
 import { monitoringPaths } from '../../monitoring/paths';
-import { EarlyEndDialog } from './EarlyEndDialog';
-import { PairingDialog } from './PairingDialog';
 
-const choices = [
-  { name: 'pairing', Icon: Edit2, Dialog: PairingDialog },
-  { name: 'earlyEnd', Icon: CalendarRemove, Dialog: EarlyEndDialog },
-] as const;
+interface EnrollmentMenuProps {
+  enrollment: EnrollmentRow;
+  onPair(enrollment: EnrollmentRow): void;
+  onEnd(enrollment: EnrollmentRow): void;
+}
 
-export function EnrollmentMenu({ enrollment }: { enrollment: EnrollmentRow }): ReactNode {
+export function EnrollmentMenu({ enrollment, onPair, onEnd }: EnrollmentMenuProps): ReactNode {
   const { t } = useTranslation();
   const [deleteEnrollment] = useDeleteEnrollmentMutation();
-  const [chosen, setChosen] = useState<(typeof choices)[number] | null>(null);
   const name = enrollment.apprentice.displayName;
   // The booklet of a deleted user no longer changes.
   if (!name) return null;
@@ -39,30 +37,24 @@ export function EnrollmentMenu({ enrollment }: { enrollment: EnrollmentRow }): R
   }
 
   return (
-    <>
-      <RowMenu name={name}>
-        <Menu.Item
-          component={Link}
-          to={monitoringPaths.booklet(enrollment.id)}
-          leftSection={<TaskSquare size={18} aria-hidden />}
-        >
-          {t('enrollments.booklet')}
-        </Menu.Item>
-        {choices.map((choice) => (
-          <Menu.Item
-            key={choice.name}
-            leftSection={<choice.Icon size={18} aria-hidden />}
-            onClick={() => setChosen(choice)}
-          >
-            {t(`enrollments.${choice.name}.action`)}
-          </Menu.Item>
-        ))}
-        <Menu.Divider />
-        <Menu.Item color="late" leftSection={<UserRemove size={18} aria-hidden />} onClick={remove}>
-          {t('enrollments.remove.action')}
-        </Menu.Item>
-      </RowMenu>
-      {chosen && <chosen.Dialog enrollment={enrollment} onClose={() => setChosen(null)} />}
-    </>
+    <RowMenu name={name}>
+      <Menu.Item
+        component={Link}
+        to={monitoringPaths.booklet(enrollment.id)}
+        leftSection={<TaskSquare size={18} aria-hidden />}
+      >
+        {t('enrollments.booklet')}
+      </Menu.Item>
+      <Menu.Item leftSection={<Edit2 size={18} aria-hidden />} onClick={() => onPair(enrollment)}>
+        {t('enrollments.pairing.action')}
+      </Menu.Item>
+      <Menu.Item leftSection={<CalendarRemove size={18} aria-hidden />} onClick={() => onEnd(enrollment)}>
+        {t('enrollments.earlyEnd.action')}
+      </Menu.Item>
+      <Menu.Divider />
+      <Menu.Item color="late" leftSection={<UserRemove size={18} aria-hidden />} onClick={remove}>
+        {t('enrollments.remove.action')}
+      </Menu.Item>
+    </RowMenu>
   );
 }

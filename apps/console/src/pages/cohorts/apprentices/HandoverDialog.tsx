@@ -22,7 +22,7 @@ export function HandoverDialog({ cohortId, onClose }: { cohortId: string; onClos
     values: nobody,
     rules: { toId: t('enrollments.handover.samePerson') },
     save: (people) => handOver(everywhere ? people : { ...people, cohortId }).unwrap(),
-    onSaved({ count }) {
+    onSaved({ count }): void {
       if (count === 0) return form.setFieldError('fromId', t('enrollments.handover.nobody'));
       notifyDone(t('enrollments.handover.done', { count }));
       onClose();

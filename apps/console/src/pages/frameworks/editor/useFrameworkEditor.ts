@@ -45,9 +45,9 @@ export function useFrameworkEditor(
     },
     save: (input, baseRev) =>
       (framework ? edit({ ...input, id: framework.id, baseRev }) : create(input)).unwrap(),
-    onSaved({ id }) {
+    async onSaved({ id }) {
       notifyDone(t('frameworks.editor.saved'));
-      if (!framework) void navigate(`/frameworks/${id}`, { replace: true });
+      if (!framework) await navigate(`/frameworks/${id}`, { replace: true });
     },
   });
 }

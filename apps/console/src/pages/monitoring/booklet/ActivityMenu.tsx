@@ -1,4 +1,5 @@
 import { Menu } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import type { ActivityReport } from '@tenon/domain';
 import { Chart } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useEditActivityMutation } from '../../../api/monitoring';
 import { AssignmentMenu } from '../../cohorts/activities/AssignmentMenu';
+import { MoveDueDateDialog } from '../../cohorts/activities/MoveDueDateDialog';
 import { monitoringPaths } from '../paths';
 import { useBooklet } from './useBooklet';
 
@@ -16,15 +18,20 @@ export function ActivityMenu({
   const { t } = useTranslation();
   const [edit] = useEditActivityMutation();
   const editable = !useBooklet().cohort.closed && activity.state !== 'validated';
+  const [moving, dialog] = useDisclosure();
+  const assigned = { scope: 'apprentice', assignment: { ...activity, title }, edit } as const;
   return (
-    <AssignmentMenu scope="apprentice" assignment={{ ...activity, title }} edit={edit} editable={editable}>
-      <Menu.Item
-        component={Link}
-        to={monitoringPaths.distribution(activity.distributionId)}
-        leftSection={<Chart size={18} aria-hidden />}
-      >
-        {t('booklet.compare')}
-      </Menu.Item>
-    </AssignmentMenu>
+    <>
+      <AssignmentMenu {...assigned} editable={editable} onMove={dialog.open}>
+        <Menu.Item
+          component={Link}
+          to={monitoringPaths.distribution(activity.distributionId)}
+          leftSection={<Chart size={18} aria-hidden />}
+        >
+          {t('booklet.compare')}
+        </Menu.Item>
+      </AssignmentMenu>
+      {moving && <MoveDueDateDialog {...assigned} onClose={dialog.close} />}
+    </>
   );
 }

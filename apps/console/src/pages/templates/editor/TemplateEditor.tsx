@@ -49,14 +49,14 @@ export function TemplateEditor({
     reveal: (path) => setOpenId(editor.form.values.questions[Number(path.split('.')[1])]?.id ?? openId),
     save: (input, baseRev) =>
       (template ? edit({ ...input, id: template.id, baseRev }) : create(input)).unwrap(),
-    onSaved({ id, version }) {
+    async onSaved({ id, version }) {
       notifyDone(
         t(
           template && version > template.version ? 'templates.editor.savedVersion' : 'templates.editor.saved',
           { version },
         ),
       );
-      if (!template) void navigate(`/templates/${id}`, { replace: true });
+      if (!template) await navigate(`/templates/${id}`, { replace: true });
     },
   });
   const { form } = editor;

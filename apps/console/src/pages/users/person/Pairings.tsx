@@ -1,7 +1,7 @@
 import { Anchor, Button, Text, Title } from '@mantine/core';
 import type { EnrollmentRow } from '@tenon/domain';
 import { Profile2User } from 'iconsax-reactjs';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useEnrollmentsQuery } from '../../../api/enrollments';
@@ -9,15 +9,15 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Person } from '../../../components/Person';
 import { DataTable, type Column } from '../../../components/table/DataTable';
 import { useListState } from '../../../components/table/useListState';
+import { useRowDialog } from '../../../components/table/useRowDialog';
 import { PairingDialog } from '../../cohorts/apprentices/PairingDialog';
 
 /** The booklets that someone is in, in any seat. */
 export function Pairings({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation();
-  const list = useListState();
+  const list = useListState({ sort: 'apprentice' });
   const query = useEnrollmentsQuery({ ...list.params, userId });
-  const [editedId, setEditedId] = useState<string>();
-  const edited = query.data?.items.find(({ id }) => id === editedId);
+  const pairing = useRowDialog(query);
 
   const names = (people: EnrollmentRow['tutors']): ReactNode => (
     <Text size="sm" c={people.length === 0 ? 'dimmed' : undefined}>
@@ -28,6 +28,7 @@ export function Pairings({ userId }: { userId: string }): ReactNode {
   const columns: Column<EnrollmentRow>[] = [
     {
       header: t('terms.role.apprentice'),
+      sort: 'apprentice',
       cell: ({ apprentice, company }) => <Person name={apprentice.displayName} detail={company} />,
     },
     {
@@ -49,11 +50,12 @@ export function Pairings({ userId }: { userId: string }): ReactNode {
       </Title>
       <DataTable
         label={t('users.pairings.title')}
+        searchLabel={t('enrollments.search')}
         list={list}
         query={query}
         columns={columns}
-        rowActions={({ id }) => (
-          <Button variant="default" size="sm" onClick={() => setEditedId(id)}>
+        rowActions={(enrollment) => (
+          <Button variant="default" size="sm" onClick={() => pairing.open(enrollment)}>
             {t('users.pairings.change')}
           </Button>
         )}
@@ -69,7 +71,7 @@ export function Pairings({ userId }: { userId: string }): ReactNode {
           </EmptyState>
         }
       />
-      {edited && <PairingDialog enrollment={edited} onClose={() => setEditedId(undefined)} />}
+      {pairing.row && <PairingDialog enrollment={pairing.row} onClose={pairing.close} />}
     </>
   );
 }
