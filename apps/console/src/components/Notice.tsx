@@ -1,6 +1,6 @@
 import { Alert } from '@mantine/core';
 import { tones, type Tone } from '@tenon/brand';
-import { InfoCircle, type Icon } from 'iconsax-reactjs';
+import { Danger, InfoCircle, type Icon } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 
 interface NoticeProps {
@@ -10,7 +10,8 @@ interface NoticeProps {
 }
 
 /** A tinted line of advice, or with the `late` tone, an error. */
-export function Notice({ tone = 'center', icon: Glyph = InfoCircle, children }: NoticeProps): ReactNode {
+export function Notice({ tone = 'center', icon, children }: NoticeProps): ReactNode {
+  const Glyph = icon ?? (tone === 'late' ? Danger : InfoCircle);
   return (
     <Alert
       color={tone}

@@ -1,6 +1,10 @@
 import { Group, Text } from '@mantine/core';
+import type { Tone } from '@tenon/brand';
+import type { Icon } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
+import { useFormat } from '../i18n/useFormat';
 import { Card } from './Card';
+import { IconSquare } from './IconSquare';
 
 interface StatCardProps {
   value: ReactNode;
@@ -25,4 +29,15 @@ export function StatCard({ value, label, figure }: StatCardProps): ReactNode {
       </Group>
     </Card>
   );
+}
+
+export interface CountCardProps {
+  label: string;
+  count: number;
+  icon: Icon;
+  tone: Tone;
+}
+
+export function CountCard({ label, count, ...square }: CountCardProps): ReactNode {
+  return <StatCard label={label} value={useFormat().number(count)} figure={<IconSquare {...square} />} />;
 }

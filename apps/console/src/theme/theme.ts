@@ -34,8 +34,6 @@ function focusMenuButton(): void {
   if (buttonId) document.getElementById(buttonId)?.focus({ preventScroll: true });
 }
 
-const dialog = { padding: 'lg', overlayProps: { color: colors.text, backgroundOpacity: 0.45 } };
-
 /** Every tone is a color: `color="late"`, `c="done"`. */
 export const theme: MantineThemeOverride = createTheme({
   colors: {
@@ -75,7 +73,6 @@ export const theme: MantineThemeOverride = createTheme({
       classNames: { root: classes.button },
     },
     Checkbox: { defaultProps: { radius: 6 }, classNames: { input: classes.box } },
-    Drawer: { defaultProps: { ...dialog, position: 'right' }, classNames: { title: classes.dialogTitle } },
     Input: { classNames: { wrapper: classes.inputWrapper, input: classes.input } },
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
@@ -91,7 +88,12 @@ export const theme: MantineThemeOverride = createTheme({
       },
     },
     Modal: {
-      defaultProps: { ...dialog, centered: true, radius: radii.sheet },
+      defaultProps: {
+        padding: 'lg',
+        overlayProps: { color: colors.text, backgroundOpacity: 0.45 },
+        centered: true,
+        radius: radii.sheet,
+      },
       classNames: { title: classes.dialogTitle },
     },
     Notification: { classNames: { root: classes.notification, description: classes.notificationText } },

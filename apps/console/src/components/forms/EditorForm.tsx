@@ -1,5 +1,4 @@
 import { Stack } from '@mantine/core';
-import { Danger } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { Notice } from '../Notice';
 import { UnsavedGuard } from './UnsavedGuard';
@@ -15,11 +14,7 @@ interface EditorFormProps {
 
 /** The form element of a `useEditor`, which guards unsaved edits and shows a failed save. */
 export function EditorForm({ editor, header, footer, children }: EditorFormProps): ReactNode {
-  const failure = editor.failure && (
-    <Notice tone="late" icon={Danger}>
-      {editor.failure}
-    </Notice>
-  );
+  const failure = editor.failure && <Notice tone="late">{editor.failure}</Notice>;
   return (
     <form noValidate onSubmit={editor.submit}>
       {editor.dirty && <UnsavedGuard />}

@@ -6,20 +6,12 @@ import {
   type SelectProps,
 } from '@mantine/core';
 import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
-import type { Page, Role, User } from '@tenon/domain';
+import type { Role, User } from '@tenon/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../api/api';
 import { describeFailure } from '../../api/failures';
+import { useUsersQuery } from '../../api/users';
 import { Person } from '../Person';
-
-const { usePeopleMatchingQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    peopleMatching: build.query<Page<User>, { role: Role; search: string }>({
-      query: (params) => ({ url: '/admin/users', params: { ...params, pageSize: 20 } }),
-    }),
-  }),
-});
 
 interface PeopleProps {
   role: Role;
@@ -38,7 +30,7 @@ function usePeopleSearch({ role, known = [], withDisabledAccounts }: PeopleProps
     chosen.some(({ displayName }) => displayName === typed) ? '' : typed,
     200,
   );
-  const { data, error, isFetching } = usePeopleMatchingQuery({ role, search });
+  const { data, error, isFetching } = useUsersQuery({ role, search, pageSize: 20 });
   const found = new Map(
     data?.items
       .filter(({ status }) => withDisabledAccounts || status !== 'disabled')

@@ -87,10 +87,8 @@ export const calendar = defineCatalogue({
     import: {
       open: 'Import .ics',
       title: 'Import a calendar',
-      drop: 'Drop an .ics file here, or choose one',
       sources:
-        'From a timetable tool, Google, Outlook, Apple or a holiday feed. You check it before anything is added.',
-      another: 'Choose another file',
+        'An .ics file from a timetable tool, Google, Outlook, Apple or a holiday feed. You check it before anything is added.',
       tooLarge:
         'A file can be at most {{megabytes}} MB and hold {{events, number}} events, repeats included.',
       line: 'Line {{line}}: {{message}}',
@@ -190,10 +188,8 @@ export const calendar = defineCatalogue({
     import: {
       open: 'Importer un .ics',
       title: 'Importer un calendrier',
-      drop: 'Déposez un fichier .ics ici, ou choisissez-en un',
       sources:
-        'Depuis un logiciel d’emploi du temps, Google, Outlook, Apple ou un calendrier de jours fériés. Vous vérifiez tout avant l’ajout.',
-      another: 'Choisir un autre fichier',
+        'Un fichier .ics d’un logiciel d’emploi du temps, de Google, d’Outlook, d’Apple ou d’un calendrier de jours fériés. Vous vérifiez tout avant l’ajout.',
       tooLarge:
         'Un fichier peut peser au plus {{megabytes}} Mo et contenir {{events, number}} événements, répétitions comprises.',
       line: 'Ligne {{line}} : {{message}}',

@@ -1,7 +1,6 @@
 import { Button, Text } from '@mantine/core';
 import { colors } from '@tenon/brand';
 import type { Problem, Remedy } from '@tenon/sign-in';
-import { Danger } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
@@ -16,7 +15,7 @@ export function ProblemNotice({
   const { t } = useTranslation();
   const { name, remedy, minutes } = problem;
   return (
-    <Notice tone="late" icon={Danger}>
+    <Notice tone="late">
       <Text size="sm" fw={600}>
         {t(`signIn.problems.${name}.title`)}
       </Text>

@@ -49,7 +49,6 @@ export function CopyDialog({ edits, onClose }: PlannerDialogProps): ReactNode {
           <Checkbox
             label={t('calendar.copy.shift')}
             description={t('calendar.copy.shiftHint')}
-            radius="sm"
             checked={shift}
             onChange={() => setShiftChosen(!shift)}
           />

@@ -63,7 +63,7 @@ export function Planner({ calendar, distributions }: PlannerProps): ReactNode {
             {t('calendar.import.open')}
           </Button>
           <Button
-            leftSection={<Add size={18} aria-hidden />}
+            leftSection={<Add size={20} aria-hidden />}
             onClick={() => setTask({ name: 'highlight', highlight: blank })}
           >
             {t('calendar.form.add')}

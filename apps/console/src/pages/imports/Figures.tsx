@@ -1,12 +1,9 @@
 import { SimpleGrid } from '@mantine/core';
-import type { Tone } from '@tenon/brand';
 import { importStatuses, type ImportProblem, type ImportStatus } from '@tenon/domain';
-import { AddCircle, Edit2, TickCircle, type Icon } from 'iconsax-reactjs';
+import { AddCircle, Edit2, TickCircle } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconSquare } from '../../components/IconSquare';
-import { StatCard } from '../../components/StatCard';
-import { useFormat } from '../../i18n/useFormat';
+import { CountCard, type CountCardProps } from '../../components/StatCard';
 import { isError, severityLooks } from './Problems';
 
 export const statusLooks = {
@@ -15,19 +12,11 @@ export const statusLooks = {
   unchanged: { tone: 'other', icon: TickCircle },
 } as const;
 
-interface Figure {
-  label: string;
-  value: number;
-  tone: Tone;
-  icon: Icon;
-}
-
-export function Figures({ figures }: { figures: Figure[] }): ReactNode {
-  const format = useFormat();
+export function Figures({ figures }: { figures: CountCardProps[] }): ReactNode {
   return (
     <SimpleGrid cols={{ base: 2, md: 4 }}>
-      {figures.map(({ label, value, ...look }) => (
-        <StatCard key={label} label={label} value={format.number(value)} figure={<IconSquare {...look} />} />
+      {figures.map((figure) => (
+        <CountCard key={figure.label} {...figure} />
       ))}
     </SimpleGrid>
   );
@@ -45,13 +34,13 @@ export function PreviewFigures({
   const figures = importStatuses.map((status) => ({
     ...statusLooks[status],
     label: t(`imports.counts.${status}`),
-    value: rows.filter((row) => row.status === status).length,
+    count: rows.filter((row) => row.status === status).length,
   }));
   return (
     <Figures
       figures={[
         ...figures,
-        { ...severityLooks.error, label: t('imports.counts.wrong'), value: wrongLines.size },
+        { ...severityLooks.error, label: t('imports.counts.wrong'), count: wrongLines.size },
       ]}
     />
   );

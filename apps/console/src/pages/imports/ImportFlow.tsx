@@ -1,5 +1,4 @@
 import { limits } from '@tenon/domain';
-import { Danger } from 'iconsax-reactjs';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../api/failures';
@@ -40,7 +39,7 @@ export function ImportFlow({ source, parent, choices, review, result }: ImportFl
         <Steps current={step} />
       </PageHeader>
       {failure && (
-        <Notice tone="late" icon={Danger}>
+        <Notice tone="late">
           {describeFailure(failure, {
             too_large: t('imports.file.tooLarge', { ...fileLimits, columns: limits.importColumns }),
             unreadable_file: t('imports.file.unreadable'),

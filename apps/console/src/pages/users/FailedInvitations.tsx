@@ -1,5 +1,4 @@
 import { Anchor } from '@mantine/core';
-import { Danger } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -12,7 +11,7 @@ export function FailedInvitations(): ReactNode {
   const count = useUsersQuery({ invitation: 'failed', pageSize: 1 }).data?.total;
   if (!count) return null;
   return (
-    <Notice tone="late" icon={Danger}>
+    <Notice tone="late">
       {t('invitations.failed', { count })}{' '}
       <Anchor component={Link} to="?invitation=failed" inherit c="late" underline="always">
         {t('invitations.showFailed')}

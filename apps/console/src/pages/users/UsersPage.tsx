@@ -16,7 +16,7 @@ export default function UsersPage(): ReactNode {
     <>
       <PageHeader title={t('shell.nav.users')} subtitle={t('users.subtitle')}>
         <ImportButton kind="roster" />
-        <Button leftSection={<Add size={18} aria-hidden />} onClick={invitation.open}>
+        <Button leftSection={<Add size={20} aria-hidden />} onClick={invitation.open}>
           {t('users.invite')}
         </Button>
       </PageHeader>

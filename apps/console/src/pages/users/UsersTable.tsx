@@ -33,7 +33,6 @@ export function UsersTable(): ReactNode {
       ids.length > 0 && (
         <Checkbox
           aria-label={label}
-          radius={6}
           checked={all}
           indeterminate={!all && ids.some((id) => selection.has(id))}
           onChange={() => ids.forEach((id) => (all ? selection.delete(id) : selection.add(id)))}

@@ -1,13 +1,11 @@
-import { Stack, Text } from '@mantine/core';
-import { Dropzone } from '@mantine/dropzone';
+import { Stack } from '@mantine/core';
 import { limits } from '@tenon/domain';
-import { Import } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreviewCalendarMutation } from '../../../api/calendar';
 import { describeFailure } from '../../../api/failures';
 import { Dialog } from '../../../components/Dialog';
-import { IconSquare } from '../../../components/IconSquare';
+import { FileDrop } from '../../../components/FileDrop';
 import { Notice } from '../../../components/Notice';
 import { useCohort } from '../../cohorts/cohortTab';
 import type { PlannerDialogProps } from '../usePlannerEdits';
@@ -34,21 +32,11 @@ export function ImportDialog(props: PlannerDialogProps): ReactNode {
         {preview ? (
           <ImportPreview {...props} preview={preview} onStartAgain={reset} />
         ) : (
-          <Dropzone
-            multiple={false}
-            useFsAccessApi={false}
-            loading={isLoading}
-            inputProps={{ 'aria-label': t('calendar.import.drop') }}
-            onDrop={([file]) => file && void read({ file, cohortId, language })}
-          >
-            <Stack align="center" ta="center" gap={6} py="xl">
-              <IconSquare icon={Import} size={52} />
-              <Text fw={600}>{t('calendar.import.drop')}</Text>
-              <Text size="sm" c="dimmed" maw="26rem">
-                {t('calendar.import.sources')}
-              </Text>
-            </Stack>
-          </Dropzone>
+          <FileDrop
+            hint={t('calendar.import.sources')}
+            reading={isLoading}
+            onFile={(file) => read({ file, cohortId, language })}
+          />
         )}
       </Stack>
     </Dialog>

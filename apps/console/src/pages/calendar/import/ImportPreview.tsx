@@ -53,7 +53,6 @@ export function ImportPreview({ preview, edits, onStartAgain, onClose }: ImportP
                 <Table.Tr key={index}>
                   <Table.Td>
                     <Checkbox
-                      radius="sm"
                       label={row.title}
                       description={isKnown(row) && t('calendar.import.known')}
                       disabled={isKnown(row)}
@@ -82,7 +81,7 @@ export function ImportPreview({ preview, edits, onStartAgain, onClose }: ImportP
       )}
       <AdditionButtons drafts={rows.filter(({ skipped }) => !skipped)} edits={edits} onClose={onClose}>
         <Button variant="subtle" mr="auto" onClick={onStartAgain}>
-          {t('calendar.import.another')}
+          {t('imports.file.another')}
         </Button>
       </AdditionButtons>
     </>

@@ -15,7 +15,6 @@ export function AbsentSkills({ absent, archive, onChange }: AbsentSkillsProps): 
   return (
     <div>
       <Checkbox
-        radius={5}
         label={t('frameworkImport.archive', { count: absent.length })}
         description={t('frameworkImport.archiveHint')}
         checked={archive}

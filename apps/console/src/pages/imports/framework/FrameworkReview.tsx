@@ -41,7 +41,7 @@ export function FrameworkReview({
   onSaved,
 }: FrameworkReviewProps): ReactNode {
   const { t } = useTranslation();
-  const frameworks = useFrameworksQuery({ pageSize: 1000 }).data?.items ?? [];
+  const frameworks = useFrameworksQuery({ pageSize: 1_000 }).data?.items ?? [];
   const [save, { isLoading }] = useImportFrameworkMutation();
   const [archive, setArchive] = useState(false);
   const { rows, problems, absent, rev } = preview;

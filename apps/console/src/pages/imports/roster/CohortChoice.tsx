@@ -9,7 +9,7 @@ import type { CohortGroup } from './useCohortDrafts';
 
 export function CohortChoice({ group, showErrors }: { group: CohortGroup; showErrors: boolean }): ReactNode {
   const { t } = useTranslation();
-  const cohorts = useCohortsQuery({ pageSize: 1000, closed: 'false' }).data?.items ?? [];
+  const cohorts = useCohortsQuery({ pageSize: 1_000, closed: 'false' }).data?.items ?? [];
   const { draft, edit } = group;
   const errors = showErrors ? group.errors : {};
   const title = group.name || t('rosterImport.cohorts.unnamed');

@@ -28,7 +28,7 @@ export function RosterDone({ results, problems, cohortId }: RosterDoneProps): Re
   const figures = counts.map(({ name, ...look }) => ({
     ...look,
     label: t(`rosterImport.done.${name}`),
-    value: results.reduce((sum, result) => sum + result[name], 0),
+    count: results.reduce((sum, result) => sum + result[name], 0),
   }));
   const leftOut = [...problems, ...results.flatMap((result) => result.problems)].filter(isError);
 

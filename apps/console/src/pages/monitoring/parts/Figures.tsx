@@ -1,11 +1,10 @@
 import { RingProgress, SimpleGrid, Text } from '@mantine/core';
-import { colors, tones, type Tone } from '@tenon/brand';
+import { colors, tones } from '@tenon/brand';
 import { completionIn, type Progress, type Tally } from '@tenon/domain';
-import { Clock, Send2, Sms, type Icon } from 'iconsax-reactjs';
+import { Clock, Send2, Sms } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconSquare } from '../../../components/IconSquare';
-import { StatCard } from '../../../components/StatCard';
+import { CountCard, StatCard } from '../../../components/StatCard';
 import { useFormat } from '../../../i18n/useFormat';
 
 export function ShareFigure({ label, progress }: { label: string; progress: Progress }): ReactNode {
@@ -32,22 +31,9 @@ export function ShareFigure({ label, progress }: { label: string; progress: Prog
   return <StatCard label={label} value={t('monitoring.share', { ...progress })} figure={ring} />;
 }
 
-function CountFigure({
-  label,
-  count,
-  ...square
-}: {
-  label: string;
-  count: number;
-  icon: Icon;
-  tone: Tone;
-}): ReactNode {
-  return <StatCard label={label} value={useFormat().number(count)} figure={<IconSquare {...square} />} />;
-}
-
 export function TutorsFigure({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
-  return <CountFigure label={t('monitoring.figures.tutorsToJoin')} count={count} icon={Sms} tone="pending" />;
+  return <CountCard label={t('monitoring.figures.tutorsToJoin')} count={count} icon={Sms} tone="pending" />;
 }
 
 /** The three figures that head every view, and a fourth of the view's own. */
@@ -56,8 +42,8 @@ export function Figures({ tally, children }: { tally: Tally; children: ReactNode
   return (
     <SimpleGrid type="container" cols={{ base: 1, '30rem': 2, '62rem': 4 }} spacing="sm">
       <ShareFigure label={t('monitoring.figures.validated')} progress={completionIn(tally)} />
-      <CountFigure label={t('monitoring.figures.late')} count={tally.late} icon={Clock} tone="late" />
-      <CountFigure
+      <CountCard label={t('monitoring.figures.late')} count={tally.late} icon={Clock} tone="late" />
+      <CountCard
         label={t('monitoring.figures.submitted')}
         count={tally.submitted}
         icon={Send2}

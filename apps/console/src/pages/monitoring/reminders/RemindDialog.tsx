@@ -42,7 +42,6 @@ export function RemindDialog({ within, onClose }: { within: RemindScope; onClose
         <Text size="sm">{t('reminders.intro')}</Text>
         <Checkbox
           label={t('reminders.alsoValidation')}
-          radius={6}
           checked={about === 'lateOrToValidate'}
           onChange={({ target }) => setAbout(target.checked ? 'lateOrToValidate' : 'late')}
         />
