@@ -2,6 +2,8 @@ import { Text } from '@mantine/core';
 import { modals } from '@mantine/modals';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import type { FailureWords } from '../api/failures';
+import { notifyOutcome } from './notify';
 
 interface Question {
   title: string;
@@ -35,6 +37,21 @@ function ask(question: Question): Promise<'confirmed' | 'declined' | 'dismissed'
 
 export async function confirm(question: Question): Promise<boolean> {
   return (await ask(question)) === 'confirmed';
+}
+
+/** Says what an action will do, runs it if the admin agrees, and resolves to whether it was done. */
+export async function confirmAndRun(
+  words: { question: string; effect: ReactNode; action: string; done: string },
+  run: () => { unwrap(): Promise<unknown> },
+  { destructive, failures }: { destructive?: boolean; failures?: FailureWords } = {},
+): Promise<boolean> {
+  const agreed = await confirm({
+    title: words.question,
+    body: words.effect,
+    confirmLabel: words.action,
+    destructive,
+  });
+  return agreed && notifyOutcome(run(), words.done, failures);
 }
 
 export function confirmDiscard(): Promise<boolean> {

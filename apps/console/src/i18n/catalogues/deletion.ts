@@ -15,13 +15,14 @@ export const deletion = defineCatalogue({
     },
     file: {
       action: 'Request data deletion',
-      title: 'File a deletion request for {{name}}?',
-      body: 'This is for someone who asked outside the app. They see the request in their Profile, and nothing is erased until you approve it.',
+      question: 'File a deletion request for {{name}}?',
+      effect:
+        'This is for someone who asked outside the app. They see the request in their Profile, and nothing is erased until you approve it.',
       done: 'The request has been filed.',
     },
     execute: {
       action: 'Approve',
-      title: 'Erase {{name}}’s data?',
+      question: 'Erase {{name}}’s data?',
       erased: 'This erases, on the server and on every phone at its next sync:',
       kept: 'This stays, under “Deleted user”:',
       warning: 'It cannot be undone. Export first whatever you are required to keep.',
@@ -60,13 +61,14 @@ export const deletion = defineCatalogue({
     },
     file: {
       action: 'Demander la suppression',
-      title: 'Déposer une demande de suppression pour {{name}}\u00a0?',
-      body: 'Pour une personne qui en a fait la demande hors de l’application. Elle la verra dans son Profil, et rien n’est effacé sans votre accord.',
+      question: 'Déposer une demande de suppression pour {{name}}\u00a0?',
+      effect:
+        'Pour une personne qui en a fait la demande hors de l’application. Elle la verra dans son Profil, et rien n’est effacé sans votre accord.',
       done: 'La demande a été déposée.',
     },
     execute: {
       action: 'Approuver',
-      title: 'Effacer les données de {{name}}\u00a0?',
+      question: 'Effacer les données de {{name}}\u00a0?',
       erased: 'Seront effacés, sur le serveur et sur chaque téléphone à sa prochaine synchronisation\u00a0:',
       kept: 'Resteront, sous «\u00a0Utilisateur supprimé\u00a0»\u00a0:',
       warning: 'C’est définitif. Exportez d’abord ce que vous devez conserver.',

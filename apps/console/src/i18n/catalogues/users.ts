@@ -38,8 +38,9 @@ export const users = defineCatalogue({
     andOthers_other: '{{names}} and {{count}} others',
     disable: {
       action: 'Disable account',
-      title: 'Disable {{name}}?',
-      body: 'They are signed out everywhere, and any code that they were sent stops working. Their booklets and messages are kept, and you can enable them again.',
+      question: 'Disable {{name}}?',
+      effect:
+        'They are signed out everywhere, and any code that they were sent stops working. Their booklets and messages are kept, and you can enable them again.',
       done: 'The account of {{name}} is disabled',
       hint: 'They cannot sign in. Their booklets and messages are kept.',
     },
@@ -90,8 +91,9 @@ export const users = defineCatalogue({
     andOthers_other: '{{names}} et {{count}} autres',
     disable: {
       action: 'Désactiver le compte',
-      title: 'Désactiver {{name}}\u00a0?',
-      body: 'Cette personne sera déconnectée partout, et ses codes ne fonctionneront plus. Ses livrets et ses messages sont conservés, et vous pourrez réactiver son compte.',
+      question: 'Désactiver {{name}}\u00a0?',
+      effect:
+        'Cette personne sera déconnectée partout, et ses codes ne fonctionneront plus. Ses livrets et ses messages sont conservés, et vous pourrez réactiver son compte.',
       done: 'Compte désactivé pour {{name}}',
       hint: 'Cette personne ne peut plus se connecter. Ses livrets et ses messages sont conservés.',
     },

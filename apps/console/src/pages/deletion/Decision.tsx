@@ -3,8 +3,7 @@ import type { AdminDeletionRequest } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExecuteDeletionMutation } from '../../api/deletionRequests';
-import { confirm } from '../../components/confirm';
-import { notifyOutcome } from '../../components/notify';
+import { confirmAndRun } from '../../components/confirm';
 import { Consequences } from './Consequences';
 
 interface DecisionProps {
@@ -16,15 +15,12 @@ export function Decision({ request, onReject }: DecisionProps): ReactNode {
   const { t } = useTranslation();
   const [execute, { isLoading }] = useExecuteDeletionMutation();
 
-  async function approve(): Promise<void> {
-    const confirmed = await confirm({
-      title: t('deletion.execute.title', { name: request.displayName }),
-      body: <Consequences role={request.role} />,
-      confirmLabel: t('deletion.execute.confirm'),
+  const words = t('deletion.execute', { returnObjects: true, name: request.displayName });
+  const effect = <Consequences role={request.role} />;
+  const approve = () =>
+    confirmAndRun({ ...words, effect, action: words.confirm }, () => execute(request.id), {
       destructive: true,
     });
-    if (confirmed) await notifyOutcome(execute(request.id), t('deletion.execute.done'));
-  }
 
   return (
     <>
@@ -32,7 +28,7 @@ export function Decision({ request, onReject }: DecisionProps): ReactNode {
         {t('deletion.reject.action')}
       </Button>
       <Button size="xs" loading={isLoading} onClick={approve}>
-        {t('deletion.execute.action')}
+        {words.action}
       </Button>
     </>
   );

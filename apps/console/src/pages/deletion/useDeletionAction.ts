@@ -2,8 +2,7 @@ import { Trash, type Icon } from 'iconsax-reactjs';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { useFileDeletionMutation } from '../../api/deletionRequests';
-import { confirm } from '../../components/confirm';
-import { notifyOutcome } from '../../components/notify';
+import { confirmAndRun } from '../../components/confirm';
 
 /** Files a request for someone who asked outside the app, and leads to where it is decided. */
 export function useDeletionAction(
@@ -13,18 +12,13 @@ export function useDeletionAction(
   const { t } = useTranslation();
   const navigate = useNavigate();
   const [file] = useFileDeletionMutation();
-  const label = t('deletion.file.action');
+  const words = t('deletion.file', { returnObjects: true, name });
 
   async function run(): Promise<boolean> {
-    const question = {
-      title: t('deletion.file.title', { name }),
-      body: t('deletion.file.body'),
-      confirmLabel: label,
-    };
-    const filed = (await confirm(question)) && (await notifyOutcome(file(userId), t('deletion.file.done')));
+    const filed = await confirmAndRun(words, () => file(userId));
     if (filed) await navigate('/deletion-requests');
     return filed;
   }
 
-  return { label, icon: Trash, run };
+  return { label: words.action, icon: Trash, run };
 }

@@ -4,8 +4,7 @@ import { ExportCurve, Trash } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteFrameworkMutation } from '../../api/frameworks';
-import { confirm } from '../../components/confirm';
-import { notifyOutcome } from '../../components/notify';
+import { confirmAndRun } from '../../components/confirm';
 import { RowMenu } from '../../components/RowMenu';
 import { useFrameworkExport } from './useFrameworkExport';
 
@@ -14,18 +13,12 @@ export function FrameworkMenu({ framework }: { framework: FrameworkSummary }): R
   const exportFramework = useFrameworkExport();
   const [deleteFramework] = useDeleteFrameworkMutation();
 
-  async function remove(): Promise<void> {
-    const words = t('frameworks.delete', { returnObjects: true, title: framework.title });
-    if (
-      await confirm({
-        title: words.question,
-        body: words.effect,
-        confirmLabel: t('common.delete'),
-        destructive: true,
-      })
-    )
-      await notifyOutcome(deleteFramework(framework.id), words.done, { in_use: words.inUse });
-  }
+  const words = t('frameworks.delete', { returnObjects: true, title: framework.title });
+  const remove = () =>
+    confirmAndRun({ ...words, action: t('common.delete') }, () => deleteFramework(framework.id), {
+      destructive: true,
+      failures: { in_use: words.inUse },
+    });
 
   return (
     <RowMenu name={framework.title}>

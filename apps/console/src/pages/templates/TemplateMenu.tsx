@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useEditTemplateMutation } from '../../api/templates';
-import { confirm } from '../../components/confirm';
+import { confirmAndRun } from '../../components/confirm';
 import { notifyOutcome } from '../../components/notify';
 import { RowMenu } from '../../components/RowMenu';
 
@@ -19,10 +19,7 @@ export function TemplateMenu({ template, ...button }: TemplateMenuProps): ReactN
   const { id, title, archived } = template;
   const words = t('templates.archive', { returnObjects: true, title });
 
-  async function archive(): Promise<void> {
-    if (await confirm({ title: words.question, body: words.effect, confirmLabel: words.action }))
-      await notifyOutcome(edit({ id, archived: true }), words.done);
-  }
+  const archive = () => confirmAndRun(words, () => edit({ id, archived: true }));
   const restore = () => notifyOutcome(edit({ id, archived: false }), words.undone);
 
   return (

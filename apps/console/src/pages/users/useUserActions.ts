@@ -6,7 +6,7 @@ import {
   useResendInvitationsMutation,
   useRevokeInvitationsMutation,
 } from '../../api/users';
-import { confirm } from '../../components/confirm';
+import { confirmAndRun } from '../../components/confirm';
 import { notifyOutcome } from '../../components/notify';
 import { useDeletionAction } from '../deletion/useDeletionAction';
 
@@ -24,17 +24,15 @@ export function useInvitationActions(userIds: string[]): Record<'resend' | 'revo
   const count = userIds.length;
 
   function action(name: 'resend' | 'revoke', icon: Icon): Action {
-    const label = t(`invitations.${name}.action`, { count });
-    const question = {
-      title: t(`invitations.${name}.title`, { count }),
-      body: t(`invitations.${name}.body`),
-      confirmLabel: label,
-      destructive: name === 'revoke',
+    const words = {
+      question: t(`invitations.${name}.question`, { count }),
+      effect: t(`invitations.${name}.effect`),
+      action: t(`invitations.${name}.action`, { count }),
+      done: t(`invitations.${name}.done`, { count }),
     };
-    const run = async (): Promise<boolean> =>
-      (await confirm(question)) &&
-      notifyOutcome({ resend, revoke }[name](userIds), t(`invitations.${name}.done`, { count }));
-    return { label, icon, run };
+    const run = () =>
+      confirmAndRun(words, () => ({ resend, revoke })[name](userIds), { destructive: name === 'revoke' });
+    return { label: words.action, icon, run };
   }
 
   return { resend: action('resend', Send2), revoke: action('revoke', CloseCircle) };
@@ -51,19 +49,11 @@ function useAccessActions({ id, displayName: name, status, invitation }: AdminUs
       notifyOutcome(edit({ id, status: 'active' }), t('users.enable.done', { name }));
     return [{ label: t('users.enable.action'), icon: TickCircle, run }];
   }
-  const label = t('users.disable.action');
-  const question = {
-    title: t('users.disable.title', { name }),
-    body: t('users.disable.body'),
-    confirmLabel: label,
-    destructive: true,
-  };
+  const words = t('users.disable', { returnObjects: true, name });
   const disable: Action = {
-    label,
+    label: words.action,
     icon: Slash,
-    run: async () =>
-      (await confirm(question)) &&
-      notifyOutcome(edit({ id, status: 'disabled' }), t('users.disable.done', { name })),
+    run: () => confirmAndRun(words, () => edit({ id, status: 'disabled' }), { destructive: true }),
   };
   if (status === 'active') return [disable];
   return invitation === 'revoked' ? [resend, disable] : [resend, revoke, disable];

@@ -2,7 +2,7 @@ import { Menu } from '@mantine/core';
 import { CalendarEdit, Eye, EyeSlash } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../../components/confirm';
+import { confirmAndRun } from '../../../components/confirm';
 import { notifyOutcome } from '../../../components/notify';
 import { RowMenu } from '../../../components/RowMenu';
 import type { AssignmentProps } from './MoveDueDateDialog';
@@ -20,23 +20,19 @@ export function AssignmentMenu(props: AssignmentMenuProps): ReactNode {
   const { t } = useTranslation();
   const { id, title, withdrawn } = assignment;
 
-  async function withdraw(): Promise<void> {
-    const agreed = await confirm({
-      title: t('distributions.withdraw.question', { title }),
-      body: t(`distributions.withdraw.effect.${scope}`),
-      confirmLabel: t('distributions.withdraw.action'),
+  function withdraw(): Promise<boolean> {
+    const words = t('distributions.withdraw', { returnObjects: true, title });
+    return confirmAndRun({ ...words, effect: words.effect[scope] }, () => edit({ id, withdrawn: true }), {
       destructive: true,
     });
-    if (agreed) await notifyOutcome(edit({ id, withdrawn: true }), t('distributions.withdraw.done'));
   }
 
-  async function restore(): Promise<void> {
+  function restore(): Promise<boolean> {
     const words = t('distributions.restore', { returnObjects: true, title });
-    if (
-      scope === 'apprentice' ||
-      (await confirm({ title: words.question, body: words.effect, confirmLabel: words.cohort }))
-    )
-      await notifyOutcome(edit({ id, withdrawn: false }), words.done);
+    const run = () => edit({ id, withdrawn: false });
+    return scope === 'cohort'
+      ? confirmAndRun({ ...words, action: words.cohort }, run)
+      : notifyOutcome(run(), words.done);
   }
 
   return (

@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useDeleteEnrollmentMutation } from '../../../api/enrollments';
-import { confirm } from '../../../components/confirm';
-import { notifyOutcome } from '../../../components/notify';
+import { confirmAndRun } from '../../../components/confirm';
 import { RowMenu } from '../../../components/RowMenu';
 import { monitoringPaths } from '../../monitoring/paths';
 
@@ -23,18 +22,12 @@ export function EnrollmentMenu({ enrollment, onPair, onEnd }: EnrollmentMenuProp
   // The booklet of a deleted user no longer changes.
   if (!name) return null;
 
-  async function remove(): Promise<void> {
-    const words = t('enrollments.remove', { returnObjects: true, name });
-    if (
-      await confirm({
-        title: words.question,
-        body: words.effect,
-        confirmLabel: words.action,
-        destructive: true,
-      })
-    )
-      await notifyOutcome(deleteEnrollment(enrollment.id), words.done, { in_use: words.hasWork });
-  }
+  const words = t('enrollments.remove', { returnObjects: true, name });
+  const remove = () =>
+    confirmAndRun(words, () => deleteEnrollment(enrollment.id), {
+      destructive: true,
+      failures: { in_use: words.hasWork },
+    });
 
   return (
     <RowMenu name={name}>

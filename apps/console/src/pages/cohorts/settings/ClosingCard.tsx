@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditCohortMutation } from '../../../api/cohorts';
 import { Card } from '../../../components/Card';
-import { confirm } from '../../../components/confirm';
-import { notifyOutcome } from '../../../components/notify';
+import { confirmAndRun } from '../../../components/confirm';
 import { useCohort } from '../cohortTab';
 
 export function ClosingCard(): ReactNode {
@@ -14,10 +13,7 @@ export function ClosingCard(): ReactNode {
   const [edit, { isLoading }] = useEditCohortMutation();
   const words = t(closed ? 'cohorts.reopen' : 'cohorts.close', { returnObjects: true, name });
 
-  async function toggle(): Promise<void> {
-    if (await confirm({ title: words.question, body: words.effect, confirmLabel: words.action }))
-      await notifyOutcome(edit({ id, closed: !closed }), words.done);
-  }
+  const toggle = () => confirmAndRun(words, () => edit({ id, closed: !closed }));
 
   return (
     <Card title={words.title} icon={closed ? Unlock : Lock1}>

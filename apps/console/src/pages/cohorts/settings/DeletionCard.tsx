@@ -6,8 +6,7 @@ import { useNavigate } from 'react-router';
 import { useDeleteCohortMutation } from '../../../api/cohorts';
 import { useEnrollmentsQuery } from '../../../api/enrollments';
 import { Card } from '../../../components/Card';
-import { confirm } from '../../../components/confirm';
-import { notifyOutcome } from '../../../components/notify';
+import { confirmAndRun } from '../../../components/confirm';
 import { useCohort } from '../cohortTab';
 
 /** Shown only while the cohort has no apprentices. */
@@ -21,14 +20,8 @@ export function DeletionCard(): ReactNode {
   const words = t('cohorts.delete', { returnObjects: true, name });
 
   async function remove(): Promise<void> {
-    const question = {
-      title: words.question,
-      body: words.effect,
-      confirmLabel: words.action,
-      destructive: true,
-    };
-    if (!(await confirm(question))) return;
-    if (await notifyOutcome(deleteCohort(id), words.done)) await navigate('/cohorts', { replace: true });
+    if (await confirmAndRun(words, () => deleteCohort(id), { destructive: true }))
+      await navigate('/cohorts', { replace: true });
   }
 
   return (
