@@ -1,5 +1,5 @@
 import { csv, workbook } from '../../imports/files';
-import { choose, dropFile, figure, press } from '../../support/browser/controls';
+import { choose, dropFile, figure, heading, press } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { createOrganization } from '../../support/center';
 import { asCsv, rosterRows } from './roster';
@@ -81,6 +81,9 @@ test('a long import whose connection drops goes on from where it stopped', async
   });
   await press(page, 'Import 211 people');
   await expect(page.getByRole('alert')).toHaveText('200 of 211 people saved');
+  await page.getByRole('link', { name: 'Settings' }).click();
+  await expect(heading(page, 'Stop the import?')).toBeVisible();
+  await press(page, 'Cancel');
   await press(page, 'Resume');
   await expect(figure(page, 'People invited')).toContainText('211');
   expect((await center.admin.get('/admin/cohorts')).items).toMatchObject([{ apprenticeCount: 201 }]);

@@ -11,15 +11,15 @@ export function hasUnsavedEdits(): boolean {
 }
 
 /** While this is mounted, leaving the page asks first. */
-export function UnsavedGuard(): ReactNode {
+export function UnsavedGuard({ ask = confirmDiscard }: { ask?(): Promise<boolean> }): ReactNode {
   const blocker = useBlocker(
     ({ currentLocation, nextLocation }) => currentLocation.pathname !== nextLocation.pathname,
   );
   useWindowEvent('beforeunload', (event) => event.preventDefault());
   useEffect(() => {
     if (blocker.state !== 'blocked') return;
-    void confirmDiscard().then((discard) => (discard ? blocker.proceed() : blocker.reset()));
-  }, [blocker]);
+    void ask().then((leave) => (leave ? blocker.proceed() : blocker.reset()));
+  }, [blocker, ask]);
   useEffect(() => {
     guardsMounted += 1;
     return () => void (guardsMounted -= 1);

@@ -53,6 +53,12 @@ export const rosterImport = defineCatalogue({
       kept: 'What is saved stays saved, and nobody will be invited twice.',
       resume: 'Resume',
     },
+    stop: {
+      question: 'Stop the import?',
+      effect:
+        'The people already saved stay, and get their invitations. Import the file again to add the others.',
+      action: 'Stop and leave',
+    },
     done: {
       title: 'Your list is imported',
       hint: 'Invitations go out by e-mail. The Users page shows who has accepted theirs.',
@@ -118,6 +124,12 @@ export const rosterImport = defineCatalogue({
       stopped: 'L’import a été interrompu',
       kept: 'Ce qui est enregistré le reste, et personne ne sera invité deux fois.',
       resume: 'Reprendre',
+    },
+    stop: {
+      question: 'Arrêter l’import ?',
+      effect:
+        'Les personnes déjà enregistrées le restent et reçoivent leur invitation. Réimportez le fichier pour ajouter les autres.',
+      action: 'Arrêter et quitter',
     },
     done: {
       title: 'Votre liste est importée',

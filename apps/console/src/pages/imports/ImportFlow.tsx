@@ -18,10 +18,13 @@ interface ImportFlowProps {
   review(goBack: () => void): ReactNode;
   /** Takes the place of everything else once there is one. */
   result: ReactNode;
+  /** Asks before leaving, when the usual question about unsaved changes would not be true. */
+  confirmLeaving?(): Promise<boolean>;
 }
 
 /** The steps that both kinds of import go through. */
-export function ImportFlow({ source, parent, choices, review, result }: ImportFlowProps): ReactNode {
+export function ImportFlow(props: ImportFlowProps): ReactNode {
+  const { source, parent, choices, review, result, confirmLeaving } = props;
   const { t } = useTranslation();
   const { kind, read, failure } = source;
   const [chosenStep, setStep] = useState<Step>('columns');
@@ -30,7 +33,7 @@ export function ImportFlow({ source, parent, choices, review, result }: ImportFl
 
   return (
     <>
-      {read && !result && <UnsavedGuard />}
+      {read && !result && <UnsavedGuard ask={confirmLeaving} />}
       <PageHeader
         title={t(`${kind}Import.title`)}
         parents={[parent]}

@@ -9,7 +9,7 @@ import { RosterDone } from './RosterDone';
 import { RosterProgress } from './RosterProgress';
 import { RosterReview } from './RosterReview';
 import { useCohortDrafts } from './useCohortDrafts';
-import { useRosterRun } from './useRosterRun';
+import { confirmStopping, useRosterRun } from './useRosterRun';
 
 export default function RosterImportPage(): ReactNode {
   const { t } = useTranslation();
@@ -49,6 +49,7 @@ export default function RosterImportPage(): ReactNode {
         />
       }
       review={review}
+      confirmLeaving={run ? confirmStopping : undefined}
       result={
         preview &&
         run?.left.length === 0 && (

@@ -1,6 +1,6 @@
 import { Button, Stack } from '@mantine/core';
 import { limits, type RosterPreview } from '@tenon/domain';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
@@ -23,9 +23,7 @@ interface RosterReviewProps {
 
 export function RosterReview({ preview, drafts, reading, onBack, onImport }: RosterReviewProps): ReactNode {
   const { t } = useTranslation();
-  const { groups, rows, cohorts } = drafts;
-  // Typing a cohort's name must not wait for the table.
-  const shownRows = useDeferredValue(rows);
+  const { groups, rows } = drafts;
   const [showErrors, setShowErrors] = useState(false);
   // The cohorts' own card asks about these two.
   const problems = preview.problems.filter(({ code }) => code !== 'unknown_cohort' && code !== 'no_cohort');
@@ -36,7 +34,8 @@ export function RosterReview({ preview, drafts, reading, onBack, onImport }: Ros
   const upToDate = toSave.length === 0 && rows.length > 0;
 
   function submit(): void {
-    if (cohorts) return onImport({ rows: toSave, cohorts });
+    const roster = drafts.toRoster();
+    if (roster) return onImport(roster);
     flushSync(() => setShowErrors(true));
     document.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
   }
@@ -62,7 +61,7 @@ export function RosterReview({ preview, drafts, reading, onBack, onImport }: Ros
         </Card>
       )}
       <Problems problems={problems} hint={t('imports.problems.hint')} />
-      <RosterTable rows={shownRows} />
+      <RosterTable rows={rows} />
       <ActionBar
         onBack={onBack}
         summary={

@@ -1,16 +1,17 @@
 import type { FormErrors } from '@mantine/form';
+import { useDebouncedValue } from '@mantine/hooks';
 import {
   cohortInputSchema,
   foldText,
   type RosterChoices,
-  type RosterImport,
   type RosterPreview,
   type RosterRow,
 } from '@tenon/domain';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { zodErrors } from '../../../components/forms/zodErrors';
 import type { ImportFile } from '../useImportFile';
+import type { Roster } from './useRosterRun';
 
 interface CohortDraft {
   /** `new`, `none` or a cohort's id. Null until the admin has chosen. */
@@ -32,10 +33,10 @@ export interface CohortGroup {
 
 export interface CohortDrafts {
   groups: CohortGroup[];
-  /** The preview's rows, each with the cohort that the admin gave it. */
+  /** The preview's rows, each with the cohort that the admin gave it. They follow once typing pauses. */
   rows: RosterRow[];
-  /** Null while a group has errors. */
-  cohorts: RosterImport['cohorts'] | null;
+  /** What there is to save, or null while a group has errors. */
+  toRoster(): Roster | null;
 }
 
 /** Puts apprentices in the cohorts to be created, given as pairs of the file's name and the admin's. */
@@ -92,13 +93,18 @@ export function useCohortDrafts({
   });
 
   const created = groups.filter(({ draft }) => draft.destination === 'new');
-  const isValid = groups.every(({ errors }) => Object.keys(errors).length === 0);
+  const names = JSON.stringify(created.map(({ name, draft }) => [name, draft.name.trim()]));
+  const [pausedNames] = useDebouncedValue(names, 300);
+  const rows = read?.preview.rows;
   return {
     groups,
-    rows: inNewCohorts(
-      read?.preview.rows ?? [],
-      created.map(({ name, draft }) => [name, draft.name.trim()]),
-    ),
-    cohorts: isValid ? created.map(({ draft }) => cohortInputSchema.parse(draft)) : null,
+    rows: useMemo(() => inNewCohorts(rows ?? [], JSON.parse(pausedNames)), [rows, pausedNames]),
+    toRoster() {
+      if (!rows || groups.some(({ errors }) => Object.keys(errors).length > 0)) return null;
+      return {
+        rows: inNewCohorts(rows, JSON.parse(names)).filter(({ status }) => status !== 'unchanged'),
+        cohorts: created.map(({ draft }) => cohortInputSchema.parse(draft)),
+      };
+    },
   };
 }

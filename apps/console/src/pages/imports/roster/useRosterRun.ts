@@ -1,6 +1,8 @@
 import { rosterBatches, type RosterImport, type RosterResult, type RosterRow } from '@tenon/domain';
-import { useState } from 'react';
+import { t } from 'i18next';
+import { useEffect, useRef, useState } from 'react';
 import { client } from '../../../api/client';
+import { confirm } from '../../../components/confirm';
 import { isError } from '../Problems';
 
 const peoplePerRequest = 200;
@@ -32,14 +34,30 @@ function asPreviewed({ rows, cohorts }: Roster, isFirst: boolean): RosterResult 
   };
 }
 
+export function confirmStopping(): Promise<boolean> {
+  const words = t('rosterImport.stop', { returnObjects: true });
+  return confirm({
+    title: words.question,
+    body: words.effect,
+    confirmLabel: words.action,
+    destructive: true,
+  });
+}
+
 /** Sends a roster part by part. A part that failed can be sent again, as the server only writes what differs. */
 export function useRosterRun(): { run: RosterRun | null; start(roster: Roster): void; resume(): void } {
   const [run, setRun] = useState<RosterRun | null>(null);
+  // Once its page is gone, nobody would see it fail.
+  const onScreen = useRef(false);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
 
   async function advance({ failure: lastFailure, ...from }: RosterRun): Promise<void> {
     setRun(from);
     const [data, ...left] = from.left;
-    if (!data) return;
+    if (!data || !onScreen.current) return;
     try {
       const answer = await client.call<RosterResult>({ method: 'POST', url: '/admin/imports/roster', data });
       const result =
