@@ -53,7 +53,7 @@ test('the checklist leads from an empty organization to a running cohort', async
   await invite('apprentice', 'Léa Martin');
   await expect(field('terms.role.apprentice')).toHaveValue('Léa Martin');
   await invite('tutor', 'Marc Lefèvre');
-  await choose('enrollments.seats.referent', 'Nadia Benali');
+  await choose('terms.roles.referent', 'Nadia Benali');
   await fill('enrollments.company', 'Maison Lefèvre');
   await says('enrollments.enroll.another').click();
   await press('enrollments.enroll.submit');
@@ -61,7 +61,7 @@ test('the checklist leads from an empty organization to a running cohort', async
   await expect(page.getByRole('dialog')).toContainText('Nadia Benali');
   await press('common.cancel');
   await expect(
-    page.getByRole('row', { name: /Léa Martin.*Maison Lefèvre Marc Lefèvre Nadia Benali Invited/ }),
+    page.getByRole('row', { name: /Léa Martin.*Maison Lefèvre Marc Lefèvre Nadia Benali Not joined yet/ }),
   ).toBeVisible();
 
   await takeStep('distribution');

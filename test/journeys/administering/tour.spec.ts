@@ -102,7 +102,7 @@ for (const language of tourLanguages) {
     await says('common.unsaved.discard').click();
 
     await press('cohorts.tabs.apprentices');
-    await look('apprentices', says('enrollments.seats.tutor'));
+    await look('apprentices', says('terms.roles.tutor'));
     await page.getByRole('searchbox').fill(apprentice.displayName);
     await expect(page).toHaveURL(/search=/);
     await act(apprentice.displayName, 'enrollments.pairing.action');

@@ -14,9 +14,9 @@ export const answers = defineCatalogue({
     required: 'Obligatoire',
     unanswered: 'Pas de réponse',
     noQuestions: 'Ce formulaire ne contient aucune question.',
-    chosen: 'Choisi :',
+    chosen: 'Choisi :',
     outOfFive: '{{step}} sur 5',
     blank: { text: 'Une réponse rédigée', date: 'Une date', photo: 'Une photo' },
-    photo: { enlarge: 'Agrandir la photo : {{label}}', failed: 'La photo n’a pas pu être chargée.' },
+    photo: { enlarge: 'Agrandir la photo : {{label}}', failed: 'La photo n’a pas pu être chargée.' },
   },
 });

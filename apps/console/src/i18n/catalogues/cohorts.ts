@@ -6,8 +6,8 @@ export const cohorts = defineCatalogue({
     subtitle: 'Groups of apprentices who share dates, a framework and activities',
     new: 'New cohort',
     search: 'Search cohorts',
+    seeAll: 'See the cohorts',
     dates: 'Dates',
-    status: 'Status',
     noFramework: 'No framework',
     filters: { open: 'Open', closed: 'Closed' },
     phase: { upcoming: 'Upcoming', running: 'Running', ended: 'Ended', closed: 'Closed' },
@@ -62,8 +62,8 @@ export const cohorts = defineCatalogue({
     subtitle: 'Des groupes d’apprentis qui partagent des dates, un référentiel et des activités',
     new: 'Nouvelle promotion',
     search: 'Rechercher une promotion',
+    seeAll: 'Voir les promotions',
     dates: 'Dates',
-    status: 'Statut',
     noFramework: 'Aucun référentiel',
     filters: { open: 'Ouvertes', closed: 'Clôturées' },
     phase: { upcoming: 'À venir', running: 'En cours', ended: 'Terminée', closed: 'Clôturée' },
@@ -95,7 +95,7 @@ export const cohorts = defineCatalogue({
       action: 'Clôturer la promotion',
       question: 'Clôturer {{name}} ?',
       effect:
-        'Ses livrets passent en lecture seule et chaque apprenti peut télécharger son attestation. Les modifications encore en attente sur un téléphone sont acceptées. Vous pouvez la rouvrir à tout moment.',
+        'Ses livrets passent en lecture seule et chaque apprenti peut télécharger son relevé d’apprentissage. Les modifications encore en attente sur un téléphone sont acceptées. Vous pouvez la rouvrir à tout moment.',
       done: 'Promotion clôturée',
     },
     reopen: {
@@ -103,7 +103,7 @@ export const cohorts = defineCatalogue({
       action: 'Rouvrir la promotion',
       question: 'Rouvrir {{name}} ?',
       effect:
-        'Une fois la promotion rouverte, ses livrets peuvent de nouveau être remplis et les attestations ne sont disponibles qu’après la date de fin.',
+        'Une fois la promotion rouverte, ses livrets peuvent de nouveau être remplis et les relevés d’apprentissage ne sont disponibles qu’après la date de fin.',
       done: 'Promotion rouverte',
     },
     delete: {

@@ -16,6 +16,7 @@ export const common = defineCatalogue({
     save: 'Save',
     saved: 'Changes saved',
     notSaved: 'Not saved',
+    status: 'Status',
     move: 'Move: {{name}}',
     remove: 'Remove: {{name}}',
     sortable: {
@@ -68,6 +69,7 @@ export const common = defineCatalogue({
     save: 'Enregistrer',
     saved: 'Modifications enregistrées',
     notSaved: 'Non enregistré',
+    status: 'Statut',
     move: 'Déplacer : {{name}}',
     remove: 'Retirer : {{name}}',
     sortable: {

@@ -4,11 +4,10 @@ export const deletion = defineCatalogue({
   en: {
     subtitle:
       'People ask from the phone app, or you file a request for them from Users. Nothing is erased until you approve.',
-    search: 'Search by name or e-mail',
     all: 'All',
     states: { pending: 'Pending', done: 'Erased', rejected: 'Rejected' },
     pendingCount: '{{count}} pending',
-    columns: { person: 'Person', requested: 'Requested', state: 'Status' },
+    columns: { person: 'Person', requested: 'Requested' },
     none: {
       title: 'No deletion requests',
       hint: 'When someone asks for their data to be deleted, the request waits here for your decision.',
@@ -50,33 +49,32 @@ export const deletion = defineCatalogue({
   fr: {
     subtitle:
       'Les demandes viennent de l’application, ou de vous depuis Utilisateurs. Rien n’est effacé sans votre accord.',
-    search: 'Rechercher un nom ou un e-mail',
     all: 'Toutes',
     states: { pending: 'En attente', done: 'Effacée', rejected: 'Refusée' },
     pendingCount: '{{count}} en attente',
-    columns: { person: 'Personne', requested: 'Demande', state: 'État' },
+    columns: { person: 'Personne', requested: 'Demande' },
     none: {
       title: 'Aucune demande de suppression',
       hint: 'Lorsqu’une personne demande la suppression de ses données, sa demande attend ici votre décision.',
     },
     file: {
       action: 'Demander la suppression',
-      question: 'Déposer une demande de suppression pour {{name}}\u00a0?',
+      question: 'Déposer une demande de suppression pour {{name}} ?',
       effect:
         'Pour une personne qui en a fait la demande hors de l’application. Elle la verra dans son Profil, et rien n’est effacé sans votre accord.',
       done: 'La demande a été déposée.',
     },
     execute: {
       action: 'Approuver',
-      question: 'Effacer les données de {{name}}\u00a0?',
-      erased: 'Seront effacés, sur le serveur et sur chaque téléphone à sa prochaine synchronisation\u00a0:',
-      kept: 'Resteront, sous «\u00a0Utilisateur supprimé\u00a0»\u00a0:',
+      question: 'Effacer les données de {{name}} ?',
+      erased: 'Seront effacés, sur le serveur et sur chaque téléphone à sa prochaine synchronisation :',
+      kept: 'Resteront, sous « Utilisateur supprimé » :',
       warning: 'C’est définitif. Exportez d’abord ce que vous devez conserver.',
       confirm: 'Approuver et effacer',
       done: 'Les données ont été effacées.',
     },
     items: {
-      account: 'son compte\u00a0: nom, adresse e-mail, mot de passe, codes et lien de calendrier',
+      account: 'son compte : nom, adresse e-mail, mot de passe, codes et lien de calendrier',
       booklet: 'les réponses, commentaires et photos de ses livrets, avec leur historique',
       record: 'ses relevés d’apprentissage (sa formation prend fin)',
       pairings: 'ses liens avec les apprentis suivis',

@@ -123,7 +123,7 @@ export const distributions = defineCatalogue({
     restore: {
       cohort: 'Rétablir pour tous',
       apprentice: 'Rétablir',
-      question: 'Rétablir {{title}} ?',
+      question: 'Rétablir {{title}} ?',
       effect:
         'L’activité revient dans tous les livrets de la promotion, même ceux dont elle avait été retirée un par un. Si son échéance est passée, elle apparaît aussitôt en retard.',
       done: 'Activité rétablie',

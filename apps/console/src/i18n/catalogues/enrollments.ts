@@ -5,10 +5,8 @@ export const enrollments = defineCatalogue({
     add: 'Add an apprentice',
     search: 'Search people or companies',
     company: 'Company',
-    seats: { tutor: 'Tutors', referent: 'Referents' },
     nobody: 'To pair',
     endsOn: 'Last day {{day}}',
-    status: { invited: 'Invited', active: 'Active', disabled: 'Disabled' },
     filters: { unpaired: 'To pair', ended: 'Ended early' },
     empty: {
       title: 'No apprentices yet',
@@ -67,10 +65,8 @@ export const enrollments = defineCatalogue({
     add: 'Ajouter un apprenti',
     search: 'Rechercher un nom, une entreprise',
     company: 'Entreprise',
-    seats: { tutor: 'Tuteurs', referent: 'Référents' },
     nobody: 'À associer',
     endsOn: 'Fin le {{day}}',
-    status: { invited: 'Invité', active: 'Actif', disabled: 'Désactivé' },
     filters: { unpaired: 'À associer', ended: 'Fin anticipée' },
     empty: {
       title: 'Aucun apprenti pour l’instant',
@@ -99,7 +95,7 @@ export const enrollments = defineCatalogue({
       action: 'Fin anticipée',
       lastDay: 'Dernier jour de formation',
       effect:
-        'Après ce jour, l’apprenti ne reçoit plus ni activité ni rappel, ne compte plus dans le suivi et peut télécharger son attestation. Son livret est conservé.',
+        'Après ce jour, l’apprenti ne reçoit plus ni activité ni rappel, ne compte plus dans le suivi et peut télécharger son relevé d’apprentissage. Son livret est conservé.',
       outside: 'Choisissez un jour compris dans la formation : {{dates}}.',
       done: 'Fin anticipée enregistrée',
       undo: 'Reprendre la formation',

@@ -34,7 +34,6 @@ export const reminders = defineCatalogue({
     log: {
       title: 'Reminder log',
       subtitle: 'At most one e-mail a person a day',
-      search: 'Search by name or e-mail',
       filters: { all: 'All', requested: 'Sent by an administrator', unsent: 'Not sent' },
       recipient: 'Recipient',
       date: 'Date',
@@ -73,7 +72,7 @@ export const reminders = defineCatalogue({
     obstacles: {
       remindedToday: 'Déjà un rappel aujourd’hui',
       turnedOff: 'Rappels désactivés',
-      notJoined: 'Invitation non acceptée',
+      notJoined: 'Compte pas encore activé',
       disabled: 'Compte désactivé',
     },
     activities_one: '{{count, number}} activité',
@@ -88,7 +87,6 @@ export const reminders = defineCatalogue({
     log: {
       title: 'Journal des rappels',
       subtitle: 'Au plus un e-mail par personne et par jour',
-      search: 'Rechercher par nom ou e-mail',
       filters: { all: 'Tous', requested: 'Envoyés par un administrateur', unsent: 'Non envoyés' },
       recipient: 'Destinataire',
       date: 'Date',
@@ -97,7 +95,7 @@ export const reminders = defineCatalogue({
       digest: 'Récapitulatif du matin',
       delivery: 'Envoi',
       reasons: {
-        reopened: 'À corriger',
+        reopened: 'Rouverte',
         late: 'En retard',
         yourTurn: 'À son tour',
         toValidate: 'À valider',

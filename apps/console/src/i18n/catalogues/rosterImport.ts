@@ -30,8 +30,6 @@ export const rosterImport = defineCatalogue({
       tooMany:
         'The file names more than {{limit}} new cohorts. Go back and check which column holds the cohort, or split the file.',
       unnamed: 'No cohort in the file',
-      apprentices_one: '{{count, number}} apprentice',
-      apprentices_other: '{{count, number}} apprentices',
       destination: 'Enroll them in',
       choose: 'Choose a cohort',
       create: 'A new cohort',
@@ -68,7 +66,6 @@ export const rosterImport = defineCatalogue({
       cohortsCreated: 'Cohorts created',
       users: 'See the users',
       cohort: 'See the cohort',
-      cohorts: 'See the cohorts',
     },
   },
   fr: {
@@ -100,8 +97,6 @@ export const rosterImport = defineCatalogue({
       tooMany:
         'Le fichier cite plus de {{limit}} nouvelles promotions. Revenez vérifier quelle colonne contient la promotion, ou scindez le fichier.',
       unnamed: 'Sans promotion dans le fichier',
-      apprentices_one: '{{count, number}} apprenti',
-      apprentices_other: '{{count, number}} apprentis',
       destination: 'Les inscrire dans',
       choose: 'Choisir une promotion',
       create: 'Une nouvelle promotion',
@@ -126,7 +121,7 @@ export const rosterImport = defineCatalogue({
       resume: 'Reprendre',
     },
     stop: {
-      question: 'Arrêter l’import ?',
+      question: 'Arrêter l’import ?',
       effect:
         'Les personnes déjà enregistrées le restent et reçoivent leur invitation. Réimportez le fichier pour ajouter les autres.',
       action: 'Arrêter et quitter',
@@ -140,7 +135,6 @@ export const rosterImport = defineCatalogue({
       cohortsCreated: 'Promotions créées',
       users: 'Voir les utilisateurs',
       cohort: 'Voir la promotion',
-      cohorts: 'Voir les promotions',
     },
   },
 });

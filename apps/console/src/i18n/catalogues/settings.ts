@@ -29,7 +29,10 @@ export const settings = defineCatalogue({
     organization: 'Organisme',
     support: 'Assistance et contact',
     fields: {
-      name: { label: 'Nom', description: 'Affiché dans l’application, les e-mails et les attestations.' },
+      name: {
+        label: 'Nom',
+        description: 'Affiché dans l’application, les e-mails et les relevés d’apprentissage.',
+      },
       timeZone: {
         label: 'Fuseau horaire',
         description: 'Fixe la fin de la journée, et donc le passage en retard.',

@@ -8,6 +8,10 @@ export const terms = defineCatalogue({
     withdrawn: 'Withdrawn',
     language: { en: 'English', fr: 'Français' },
     role: { apprentice: 'Apprentice', tutor: 'Tutor', referent: 'Referent', admin: 'Administrator' },
+    roles: { apprentice: 'Apprentices', tutor: 'Tutors', referent: 'Referents', admin: 'Administrators' },
+    apprenticeCount_one: '{{count, number}} apprentice',
+    apprenticeCount_other: '{{count, number}} apprentices',
+    status: { invited: 'Not joined yet', active: 'Active', disabled: 'Disabled' },
     place: { company: 'Company', center: 'Center' },
     kind: {
       integration: 'Integration assessment',
@@ -36,6 +40,10 @@ export const terms = defineCatalogue({
     withdrawn: 'Retirée',
     language: { en: 'English', fr: 'Français' },
     role: { apprentice: 'Apprenti', tutor: 'Tuteur', referent: 'Référent', admin: 'Administrateur' },
+    roles: { apprentice: 'Apprentis', tutor: 'Tuteurs', referent: 'Référents', admin: 'Administrateurs' },
+    apprenticeCount_one: '{{count, number}} apprenti',
+    apprenticeCount_other: '{{count, number}} apprentis',
+    status: { invited: 'Pas encore activé', active: 'Actif', disabled: 'Désactivé' },
     place: { company: 'Entreprise', center: 'Centre' },
     kind: {
       integration: 'Bilan d’intégration',

@@ -14,12 +14,10 @@ export const users = defineCatalogue({
       email: 'E-mail',
       role: 'Role',
       language: 'Language of e-mails',
-      status: 'Status',
       pairedWith: 'Paired with',
       lastSyncAt: 'Last sync',
       createdAt: 'Added',
     },
-    roles: { apprentice: 'Apprentices', tutor: 'Tutors', referent: 'Referents', admin: 'Administrators' },
     roleHints: {
       apprentice: 'Fills in their own booklet, in the phone app.',
       tutor: 'Follows apprentices at the company, in the phone app.',
@@ -27,7 +25,6 @@ export const users = defineCatalogue({
       admin: 'Uses this console, and can see and change everything in it.',
     },
     anyStatus: 'Any status',
-    statuses: { active: 'Active', invited: 'Not joined yet', disabled: 'Disabled' },
     newAddress:
       'A new address signs this person out everywhere, and cancels their password and codes. They get a new invitation there, and keep their booklets.',
     addressTaken: 'This e-mail address already has an account.',
@@ -47,11 +44,9 @@ export const users = defineCatalogue({
     enable: { action: 'Enable account', done: 'The account of {{name}} is enabled' },
     pairings: {
       title: 'Pairings',
-      cohort: 'Cohort',
       change: 'Change',
       none: 'Not in any booklet yet',
       noneHint: 'People are paired in a cohort, on its Apprentices tab.',
-      open: 'Open cohorts',
     },
   },
   fr: {
@@ -67,12 +62,10 @@ export const users = defineCatalogue({
       email: 'E-mail',
       role: 'Rôle',
       language: 'Langue des e-mails',
-      status: 'Statut',
       pairedWith: 'En lien avec',
       lastSyncAt: 'Dernière synchro',
       createdAt: 'Ajout',
     },
-    roles: { apprentice: 'Apprentis', tutor: 'Tuteurs', referent: 'Référents', admin: 'Administrateurs' },
     roleHints: {
       apprentice: 'Remplit son propre livret, dans l’application.',
       tutor: 'Suit des apprentis en entreprise, dans l’application.',
@@ -80,7 +73,6 @@ export const users = defineCatalogue({
       admin: 'Utilise cette console, où il peut tout voir et tout modifier.',
     },
     anyStatus: 'Tous les statuts',
-    statuses: { active: 'Actif', invited: 'Pas encore inscrit', disabled: 'Désactivé' },
     newAddress:
       'Changer l’adresse déconnecte cette personne partout et annule son mot de passe et ses codes. Elle y recevra une nouvelle invitation et gardera ses livrets.',
     addressTaken: 'Cette adresse e-mail a déjà un compte.',
@@ -91,7 +83,7 @@ export const users = defineCatalogue({
     andOthers_other: '{{names}} et {{count}} autres',
     disable: {
       action: 'Désactiver le compte',
-      question: 'Désactiver {{name}}\u00a0?',
+      question: 'Désactiver {{name}} ?',
       effect:
         'Cette personne sera déconnectée partout, et ses codes ne fonctionneront plus. Ses livrets et ses messages sont conservés, et vous pourrez réactiver son compte.',
       done: 'Compte désactivé pour {{name}}',
@@ -100,11 +92,9 @@ export const users = defineCatalogue({
     enable: { action: 'Réactiver le compte', done: 'Compte réactivé pour {{name}}' },
     pairings: {
       title: 'Encadrement',
-      cohort: 'Promotion',
       change: 'Modifier',
       none: 'Aucun livret pour l’instant',
       noneHint: 'L’encadrement se règle dans l’onglet Apprentis d’une promotion.',
-      open: 'Voir les promotions',
     },
   },
 });

@@ -39,7 +39,7 @@ export default function CohortsPage(): ReactNode {
       cell: (cohort) => format.number(cohort.apprenticeCount),
     },
     { header: t('cohorts.tabs.activities'), cell: (cohort) => format.number(cohort.distributionCount) },
-    { header: t('cohorts.status'), cell: (cohort) => <PhaseChip cohort={cohort} /> },
+    { header: t('common.status'), cell: (cohort) => <PhaseChip cohort={cohort} /> },
   ];
   const newButton = (
     <Button component={Link} to="new" leftSection={<Add size={20} aria-hidden />}>

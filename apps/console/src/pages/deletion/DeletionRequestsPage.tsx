@@ -51,7 +51,7 @@ export default function DeletionRequestsPage(): ReactNode {
       ),
     },
     {
-      header: t('deletion.columns.state'),
+      header: t('common.status'),
       width: '22%',
       cell: ({ state, decidedAt, reason }) => (
         <>
@@ -74,7 +74,7 @@ export default function DeletionRequestsPage(): ReactNode {
         list={list}
         query={requests}
         columns={columns}
-        searchLabel={t('deletion.search')}
+        searchLabel={t('common.people.search')}
         toolbar={
           <FilterChips
             options={filters}

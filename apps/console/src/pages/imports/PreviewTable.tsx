@@ -73,7 +73,7 @@ export function PreviewTable<Row extends { line: number; status: ImportStatus }>
           ),
         },
         ...columns,
-        { header: t('imports.preview.status'), width: '8rem', cell: statusCell },
+        { header: t('common.status'), width: '8rem', cell: statusCell },
       ]}
       empty={
         <EmptyState

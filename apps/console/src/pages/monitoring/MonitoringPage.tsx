@@ -23,7 +23,7 @@ export default function MonitoringPage(): ReactNode {
   const title = t('shell.nav.monitoring');
   const facts = overview && [
     t('monitoring.cohorts', { count: overview.overall.cohorts }),
-    t('monitoring.apprentices', { count: overview.overall.apprentices }),
+    t('terms.apprenticeCount', { count: overview.overall.apprentices }),
     t('monitoring.live'),
   ];
 

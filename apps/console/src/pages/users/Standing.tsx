@@ -24,7 +24,7 @@ export function Standing({
   if (status === 'disabled' || !invitation) {
     return (
       <ToneChip tone="other" icon={Slash}>
-        {t(`users.statuses.${status}`)}
+        {t(`terms.status.${status}`)}
       </ToneChip>
     );
   }

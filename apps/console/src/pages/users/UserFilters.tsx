@@ -16,19 +16,19 @@ export function UserFilters({ list: { params, update } }: { list: ListState<User
         label={t('users.fields.role')}
         options={[
           { value: undefined, label: t('common.all') },
-          ...roles.map((value) => ({ value, label: t(`users.roles.${value}`) })),
+          ...roles.map((value) => ({ value, label: t(`terms.roles.${value}`) })),
         ]}
         value={params.role}
         onChange={(role) => update({ role })}
       />
       <Select
-        aria-label={t('users.fields.status')}
+        aria-label={t('common.status')}
         w="12.5rem"
         ml={{ lg: 'auto' }}
         maxDropdownHeight={400}
         data={[
           { value: 'any', label: t('users.anyStatus') },
-          ...statuses.map((value) => ({ value, label: t(`users.statuses.${value}`) })),
+          ...statuses.map((value) => ({ value, label: t(`terms.status.${value}`) })),
           ...invitationStates.map((value) => ({ value, label: t(`invitations.states.${value}`) })),
         ]}
         value={params.invitation ?? params.status ?? 'any'}

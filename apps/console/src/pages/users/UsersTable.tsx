@@ -63,7 +63,7 @@ export function UsersTable(): ReactNode {
       cell: ({ role }) => <Text size="sm">{t(`terms.role.${role}`)}</Text>,
     },
     { header: t('users.fields.pairedWith'), width: '20%', cell: (user) => <PairedWith user={user} /> },
-    { header: t('users.fields.status'), cell: (user) => <Standing user={user} /> },
+    { header: t('common.status'), cell: (user) => <Standing user={user} /> },
     {
       header: t('users.fields.lastSyncAt'),
       sort: 'lastSyncAt',

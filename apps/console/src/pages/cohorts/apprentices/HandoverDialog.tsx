@@ -40,7 +40,7 @@ export function HandoverDialog({ cohortId, onClose }: { cohortId: string; onClos
       <SegmentedControl
         aria-label={t('enrollments.handover.between')}
         value={role}
-        data={roles.map((value) => ({ value, label: t(`enrollments.seats.${value}`) }))}
+        data={roles.map((value) => ({ value, label: t(`terms.roles.${value}`) }))}
         onChange={(chosen) => {
           setRole(chosen as typeof role);
           form.setValues(nobody);

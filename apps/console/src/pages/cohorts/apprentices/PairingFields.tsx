@@ -23,7 +23,7 @@ export function PairingFields({ form, paired }: PairingFieldsProps): ReactNode {
             {(invited) => (
               <PeopleSelect
                 role={role}
-                label={t(`enrollments.seats.${role}`)}
+                label={t(`terms.roles.${role}`)}
                 known={[...paired, ...invited]}
                 maxValues={limits.supervisorsPerRole}
                 {...field}

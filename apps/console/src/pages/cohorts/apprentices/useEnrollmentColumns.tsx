@@ -35,15 +35,15 @@ export function useEnrollmentColumns(): Column<EnrollmentRow>[] {
       ),
     },
     { header: t('enrollments.company'), sort: 'company', cell: ({ company }) => company || '—' },
-    { header: t('enrollments.seats.tutor'), cell: ({ tutors }) => namesOf(tutors) },
-    { header: t('enrollments.seats.referent'), cell: ({ referents }) => namesOf(referents) },
+    { header: t('terms.roles.tutor'), cell: ({ tutors }) => namesOf(tutors) },
+    { header: t('terms.roles.referent'), cell: ({ referents }) => namesOf(referents) },
     {
-      header: t('cohorts.status'),
+      header: t('common.status'),
       cell: ({ endedOn, apprentice: { status } }) =>
         endedOn ? (
           <ToneChip tone="other">{t('enrollments.endsOn', { day: format.day(endedOn) })}</ToneChip>
         ) : (
-          <ToneChip tone={statusTones[status]}>{t(`enrollments.status.${status}`)}</ToneChip>
+          <ToneChip tone={statusTones[status]}>{t(`terms.status.${status}`)}</ToneChip>
         ),
     },
   ];

@@ -19,7 +19,7 @@ export function CohortChoice({ group, showErrors }: { group: CohortGroup; showEr
       <Text size="sm" fw={600} mb={6}>
         {title}
         <Text span inherit fw={400} c="dimmed">
-          {` · ${t('rosterImport.cohorts.apprentices', { count: group.apprentices })}`}
+          {` · ${t('terms.apprenticeCount', { count: group.apprentices })}`}
         </Text>
       </Text>
       <div className={classes.fields}>

@@ -45,7 +45,7 @@ export function RosterDone({ results, problems, cohortId }: RosterDoneProps): Re
             {t('rosterImport.done.users')}
           </Button>
           <Button component={Link} to={cohortId ? `/cohorts/${cohortId}` : '/cohorts'}>
-            {t(cohortId ? 'rosterImport.done.cohort' : 'rosterImport.done.cohorts')}
+            {t(cohortId ? 'rosterImport.done.cohort' : 'cohorts.seeAll')}
           </Button>
         </EmptyState>
       </Card>

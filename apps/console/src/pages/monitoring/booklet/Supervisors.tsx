@@ -12,7 +12,7 @@ export function Supervisors({ booklet: { enrollment, people } }: { booklet: Book
     const paired = enrollment[`${role}Ids`].flatMap((id) => people[id] ?? []);
     if (paired.length === 0) return <ToneChip tone="pending">{t(`booklet.unpaired.${role}`)}</ToneChip>;
     return paired.map(({ id, displayName, status }) => {
-      const details = [t(`terms.role.${role}`), status === 'invited' && t('monitoring.cohort.notJoined')];
+      const details = [t(`terms.role.${role}`), status === 'invited' && t('terms.status.invited')];
       return <Person key={id} name={displayName} detail={details.filter(Boolean).join(' · ')} />;
     });
   }

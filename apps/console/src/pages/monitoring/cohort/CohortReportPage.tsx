@@ -25,7 +25,7 @@ export default function CohortReportPage(): ReactNode {
         <>
           <MonitoringHeader
             title={cohort.name}
-            subtitle={`${t('monitoring.apprentices', { count: cohort.apprentices })} · ${t('monitoring.live')}`}
+            subtitle={`${t('terms.apprenticeCount', { count: cohort.apprentices })} · ${t('monitoring.live')}`}
           >
             <Button
               component={Link}

@@ -27,7 +27,7 @@ export function useGridColumns({ distributions, today }: CohortReport): Column<G
 
   function lastSyncOf({ lastSyncAt, apprentice }: GridRow): string {
     if (lastSyncAt) return format.daysAgo(lastSyncAt);
-    return t(apprentice.status === 'invited' ? 'monitoring.cohort.notJoined' : 'monitoring.cohort.never');
+    return t(apprentice.status === 'invited' ? 'terms.status.invited' : 'users.never');
   }
 
   function columnOf({ id, title, dueDate }: DistributionFigures): Column<GridRow> {
@@ -78,7 +78,7 @@ export function useGridColumns({ distributions, today }: CohortReport): Column<G
     ...distributions.map(columnOf),
     { header: t('monitoring.cohort.skills'), cell: ({ skills }) => format.percent(skills.percent) },
     {
-      header: t('monitoring.cohort.lastSync'),
+      header: t('users.fields.lastSyncAt'),
       sort: 'lastSync',
       cell: (row) => (
         <Link to={monitoringPaths.booklet(row.id)} className={classes.end} tabIndex={-1}>

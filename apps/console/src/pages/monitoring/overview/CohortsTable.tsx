@@ -20,7 +20,7 @@ function useColumns(): Column<CohortFigures>[] {
   const format = useFormat();
   return [
     {
-      header: t('monitoring.overview.cohort'),
+      header: t('cohorts.one'),
       sort: 'name',
       cell: ({ name, startDate, endDate }) => (
         <>
@@ -32,7 +32,7 @@ function useColumns(): Column<CohortFigures>[] {
       ),
     },
     {
-      header: t('monitoring.overview.apprentices'),
+      header: t('terms.roles.apprentice'),
       sort: 'apprentices',
       cell: ({ apprentices }) => format.number(apprentices),
     },
@@ -66,32 +66,41 @@ export function CohortsTable({
   list: ListState<'filter'>;
   query: QueryResult<Overview>;
 }): ReactNode {
-  const { t } = useTranslation(undefined, { keyPrefix: 'monitoring.overview' });
+  const { t } = useTranslation();
   const { filter, search } = list.params;
   const filters = [
-    { value: undefined, label: t('open') },
-    { value: 'closed', label: t('closed') },
+    { value: undefined, label: t('monitoring.overview.open') },
+    { value: 'closed', label: t('monitoring.overview.closed') },
   ];
   const empty =
     filter === 'closed' ? (
-      <EmptyState icon={Archive} tone="other" title={t('noneClosed')} hint={t('noneClosedHint')} />
+      <EmptyState
+        icon={Archive}
+        tone="other"
+        title={t('monitoring.overview.noneClosed')}
+        hint={t('monitoring.overview.noneClosedHint')}
+      />
     ) : (
-      <EmptyState icon={Chart} title={t('noneOpen')} hint={t('noneOpenHint')}>
+      <EmptyState
+        icon={Chart}
+        title={t('monitoring.overview.noneOpen')}
+        hint={t('monitoring.overview.noneOpenHint')}
+      >
         <Button component={Link} to="/cohorts">
-          {t('goToCohorts')}
+          {t('cohorts.seeAll')}
         </Button>
       </EmptyState>
     );
 
   return (
     <DataTable
-      label={t('cohorts')}
+      label={t('shell.nav.cohorts')}
       // Open and closed cohorts are two lists, each with its own empty state.
       list={{ ...list, narrowed: search !== '' }}
       query={query}
       columns={useColumns()}
       rowLink={({ id }) => monitoringPaths.cohort(id)}
-      searchLabel={t('search')}
+      searchLabel={t('cohorts.search')}
       toolbar={
         <FilterChips
           options={filters}

@@ -10,21 +10,21 @@ import { MonitoringHeader } from '../parts/MonitoringHeader';
 import { useLogColumns } from './useLogColumns';
 
 export default function ReminderLogPage(): ReactNode {
-  const { t } = useTranslation(undefined, { keyPrefix: 'reminders.log' });
+  const { t } = useTranslation();
   const list = useListState({ sort: 'date', order: 'desc', filters: ['filter'] });
   const filters = ([undefined, 'requested', 'unsent'] as const).map((value) => ({
     value,
-    label: t(`filters.${value ?? 'all'}`),
+    label: t(`reminders.log.filters.${value ?? 'all'}`),
   }));
   return (
     <>
-      <MonitoringHeader title={t('title')} subtitle={t('subtitle')} />
+      <MonitoringHeader title={t('reminders.log.title')} subtitle={t('reminders.log.subtitle')} />
       <DataTable
-        label={t('title')}
+        label={t('reminders.log.title')}
         list={list}
         query={useReminderLogQuery(list.params)}
         columns={useLogColumns()}
-        searchLabel={t('search')}
+        searchLabel={t('common.people.search')}
         toolbar={
           <FilterChips
             options={filters}
@@ -32,7 +32,13 @@ export default function ReminderLogPage(): ReactNode {
             onChange={(filter) => list.update({ filter })}
           />
         }
-        empty={<EmptyState icon={Notification} title={t('none')} hint={t('noneHint')} />}
+        empty={
+          <EmptyState
+            icon={Notification}
+            title={t('reminders.log.none')}
+            hint={t('reminders.log.noneHint')}
+          />
+        }
       />
     </>
   );

@@ -56,7 +56,7 @@ export function QuestionFields({ form, index, onDuplicate }: QuestionFieldsProps
       )}
       <Group gap={4}>
         <Checkbox
-          label={t('templates.question.required')}
+          label={t('answers.required')}
           mr="auto"
           {...form.getInputProps(`${path}.required`, { type: 'checkbox' })}
         />

@@ -26,7 +26,7 @@ export const QuestionItem = memo(function QuestionItem(props: QuestionItemProps)
   const facts = [
     t(`templates.question.types.${type}`),
     t(`terms.role.${role}`),
-    required && t('templates.question.required'),
+    required && t('answers.required'),
   ];
   return (
     <SortableItem id={id} name={t('templates.question.nth', { position })} className={classes.question}>

@@ -32,15 +32,15 @@ export function Pairings({ userId }: { userId: string }): ReactNode {
       cell: ({ apprentice, company }) => <Person name={apprentice.displayName} detail={company} />,
     },
     {
-      header: t('users.pairings.cohort'),
+      header: t('cohorts.one'),
       cell: ({ cohortId, cohortName }) => (
         <Anchor component={Link} to={`/cohorts/${cohortId}`} size="sm" fw={500}>
           {cohortName}
         </Anchor>
       ),
     },
-    { header: t('users.roles.tutor'), cell: ({ tutors }) => names(tutors) },
-    { header: t('users.roles.referent'), cell: ({ referents }) => names(referents) },
+    { header: t('terms.roles.tutor'), cell: ({ tutors }) => names(tutors) },
+    { header: t('terms.roles.referent'), cell: ({ referents }) => names(referents) },
   ];
 
   return (
@@ -66,7 +66,7 @@ export function Pairings({ userId }: { userId: string }): ReactNode {
             hint={t('users.pairings.noneHint')}
           >
             <Button component={Link} to="/cohorts">
-              {t('users.pairings.open')}
+              {t('cohorts.seeAll')}
             </Button>
           </EmptyState>
         }
