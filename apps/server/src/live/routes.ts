@@ -25,7 +25,7 @@ export function liveRoutes(api: Api, services: Services): void {
       accessToken = message.toString();
       identify(accessToken).then(({ userId, orgId, role }) => {
         if (socket.readyState !== socket.OPEN) return;
-        const topics = [everyone, ...(role === 'admin' ? [adminsOf(orgId)] : [orgId, userId])];
+        const topics = [everyone, userId, role === 'admin' ? adminsOf(orgId) : orgId];
         socket.once(
           'close',
           services.nudges.subscribe(topics, () => signal('changed')),
