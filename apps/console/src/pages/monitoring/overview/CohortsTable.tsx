@@ -1,4 +1,4 @@
-import { Button, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { completionIn, type CohortFigures, type Overview } from '@tenon/domain';
 import { Archive, Chart } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { FilterChips } from '../../../components/FilterChips';
 import type { QueryResult } from '../../../components/states';
 import { DataTable, type Column } from '../../../components/table/DataTable';
 import type { ListState } from '../../../components/table/useListState';
+import { Titled } from '../../../components/Titled';
 import { useFormat } from '../../../i18n/useFormat';
 import { PercentBar } from '../parts/PercentBar';
 import { StandingCount } from '../parts/StandingChip';
@@ -23,12 +24,7 @@ function useColumns(): Column<CohortFigures>[] {
       header: t('cohorts.one'),
       sort: 'name',
       cell: ({ name, startDate, endDate }) => (
-        <>
-          {name}
-          <Text size="xs" fw={400} c="dimmed">
-            {format.dayRange(startDate, endDate)}
-          </Text>
-        </>
+        <Titled title={name} detail={format.dayRange(startDate, endDate)} />
       ),
     },
     {

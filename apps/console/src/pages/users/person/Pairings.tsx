@@ -10,6 +10,7 @@ import { Person } from '../../../components/Person';
 import { DataTable, type Column } from '../../../components/table/DataTable';
 import { useListState } from '../../../components/table/useListState';
 import { useRowDialog } from '../../../components/table/useRowDialog';
+import { Titled } from '../../../components/Titled';
 import { PairingDialog } from '../../cohorts/apprentices/PairingDialog';
 
 /** The booklets that someone is in, in any seat. */
@@ -34,8 +35,8 @@ export function Pairings({ userId }: { userId: string }): ReactNode {
     {
       header: t('cohorts.one'),
       cell: ({ cohortId, cohortName }) => (
-        <Anchor component={Link} to={`/cohorts/${cohortId}`} size="sm" fw={500}>
-          {cohortName}
+        <Anchor component={Link} to={`/cohorts/${cohortId}`}>
+          <Titled title={cohortName} />
         </Anchor>
       ),
     },
