@@ -73,6 +73,8 @@ export const theme: MantineThemeOverride = createTheme({
       classNames: { root: classes.button },
     },
     Checkbox: { defaultProps: { radius: 6 }, classNames: { input: classes.box } },
+    // A closed list would otherwise be drawn again at each keystroke in its form.
+    Combobox: { defaultProps: { keepMounted: false } },
     Input: { classNames: { wrapper: classes.inputWrapper, input: classes.input } },
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },

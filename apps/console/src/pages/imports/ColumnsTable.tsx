@@ -80,7 +80,6 @@ export function ColumnsTable({
                       />
                     }
                     leftSectionPointerEvents="none"
-                    comboboxProps={{ keepMounted: false }}
                   />
                 </Table.Td>
               </Table.Tr>

@@ -49,7 +49,6 @@ export function RhythmCard({ rhythm, edits }: { rhythm: RhythmState; edits: Plan
           descriptionProps={{ fz: 11 }}
           nothingFoundMessage={t('calendar.rhythm.noRegion')}
           error={holidays.retry && t('calendar.rhythm.holidaysFailed')}
-          comboboxProps={{ keepMounted: false }}
           data={[
             { value: 'none', label: t('calendar.rhythm.noHolidays') },
             ...holidays.regions.map(({ code, name }) => ({ value: code, label: name })),

@@ -34,7 +34,6 @@ export function CohortChoice({ group, showErrors }: { group: CohortGroup; showEr
           value={draft.destination}
           error={errors.destination}
           onChange={(destination) => edit({ destination })}
-          comboboxProps={{ keepMounted: false }}
         />
         {draft.destination === 'new' && (
           <>

@@ -1,19 +1,25 @@
 import { Group, Select, Stack, TextInput } from '@mantine/core';
-import type { UseFormReturnType } from '@mantine/form';
-import { places, templateKinds, type TemplateKind } from '@tenon/domain';
-import type { ReactNode } from 'react';
+import { places, templateKinds, type Place, type TemplateKind } from '@tenon/domain';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { SegmentedField } from '../../../components/forms/SegmentedField';
 import type { TemplateDraft } from './draft';
 
-export function HeadingCard({ form }: { form: UseFormReturnType<TemplateDraft> }): ReactNode {
+type Heading = Pick<TemplateDraft, 'title' | 'kind' | 'place'>;
+
+interface HeadingCardProps extends Heading {
+  titleError: ReactNode;
+  onChange(changes: Partial<Heading>): void;
+}
+
+export const HeadingCard = memo(function HeadingCard(props: HeadingCardProps): ReactNode {
+  const { title, kind, place, titleError, onChange } = props;
   const { t } = useTranslation();
 
-  function chooseKind(kind: TemplateKind): void {
-    form.setFieldValue('kind', kind);
+  function chooseKind(chosen: TemplateKind): void {
     // Held at the center, a satisfaction questionnaire is kept from tutors.
-    if (kind === 'satisfaction') form.setFieldValue('place', 'center');
+    onChange({ kind: chosen, place: chosen === 'satisfaction' ? 'center' : place });
   }
 
   return (
@@ -22,24 +28,27 @@ export function HeadingCard({ form }: { form: UseFormReturnType<TemplateDraft> }
         <TextInput
           label={t('templates.editor.title')}
           placeholder={t('templates.editor.titleExample')}
-          autoFocus={form.values.title === ''}
-          {...form.getInputProps('title')}
+          autoFocus={title === ''}
+          value={title}
+          error={titleError}
+          onChange={({ target }) => onChange({ title: target.value })}
         />
         <Group grow align="flex-start">
           <Select
             label={t('templates.editor.kind')}
             data={templateKinds.map((value) => ({ value, label: t(`terms.kind.${value}`) }))}
-            value={form.values.kind}
-            onChange={(kind) => chooseKind(kind as TemplateKind)}
+            value={kind}
+            onChange={(chosen) => chooseKind(chosen as TemplateKind)}
           />
           <SegmentedField
             label={t('templates.place')}
-            description={t(`templates.editor.validatedBy.${form.values.place}`)}
+            description={t(`templates.editor.validatedBy.${place}`)}
             data={places.map((value) => ({ value, label: t(`terms.place.${value}`) }))}
-            {...form.getInputProps('place')}
+            value={place}
+            onChange={(chosen) => onChange({ place: chosen as Place })}
           />
         </Group>
       </Stack>
     </Card>
   );
-}
+});

@@ -2,14 +2,14 @@ import { Button, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { LinkedSkill } from '@tenon/domain';
 import { Award, Trash } from 'iconsax-reactjs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { ToneChip } from '../../../components/ToneChip';
 import { SkillPicker, type SkillChoice } from './SkillPicker';
 
-export function LinkedSkillsCard({ skills, onChange }: SkillChoice): ReactNode {
+export const LinkedSkillsCard = memo(function LinkedSkillsCard({ skills, onChange }: SkillChoice): ReactNode {
   const { t } = useTranslation();
   const [picking, picker] = useDisclosure();
   const unlink = (skill: LinkedSkill) => onChange(skills.filter((other) => other !== skill));
@@ -40,4 +40,4 @@ export function LinkedSkillsCard({ skills, onChange }: SkillChoice): ReactNode {
       {picking && <SkillPicker skills={skills} onChange={onChange} onClose={picker.close} />}
     </>
   );
-}
+});

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '../../../components/forms/SegmentedField';
 import { IconButton } from '../../../components/IconButton';
 import { LineList } from '../../../components/lines/LineList';
-import type { TemplateDraft } from './draft';
+import type { QuestionDraft, TemplateDraft } from './draft';
 
 interface QuestionFieldsProps {
   form: UseFormReturnType<TemplateDraft>;
@@ -20,9 +20,19 @@ export function QuestionFields({ form, index, onDuplicate }: QuestionFieldsProps
   const question = form.values.questions[index]!;
   const path = `questions.${index}`;
 
+  // `setFieldValue` would copy the whole template at each keystroke, and so redraw all of it.
+  function change(changes: Partial<QuestionDraft>): void {
+    form.setValues({ questions: form.values.questions.with(index, { ...question, ...changes }) });
+  }
+
   return (
     <Stack gap="sm" py="xs">
-      <Textarea autosize label={t('templates.question.label')} {...form.getInputProps(`${path}.label`)} />
+      <Textarea
+        autosize
+        label={t('templates.question.label')}
+        {...form.getInputProps(`${path}.label`)}
+        onChange={({ target }) => change({ label: target.value })}
+      />
       <Group grow align="flex-start">
         <Select
           label={t('templates.question.type')}
@@ -47,7 +57,7 @@ export function QuestionFields({ form, index, onDuplicate }: QuestionFieldsProps
             nameOf={(position) => t('templates.question.option', { position })}
             lines={question.options}
             errorOf={(option) => form.errors[`${path}.options.${option}`]}
-            onChange={(options) => form.setFieldValue(`${path}.options`, options)}
+            onChange={(options) => change({ options })}
           />
           <Input.Error role="alert" fz="xs" mt={6}>
             {form.errors[`${path}.options`]}

@@ -1,5 +1,5 @@
-import { useDebouncedValue } from '@mantine/hooks';
-import type { AdminTemplate } from '@tenon/domain';
+import { useCallbackRef, useDebouncedValue } from '@mantine/hooks';
+import type { AdminTemplate, LinkedSkill } from '@tenon/domain';
 import { Archive } from 'iconsax-reactjs';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,6 +60,9 @@ export function TemplateEditor({
     },
   });
   const { form } = editor;
+  const { title, kind, place, skills } = form.values;
+  const change = useCallbackRef(form.setValues);
+  const link = useCallbackRef((linked: LinkedSkill[]) => change({ skills: linked }));
   // A long form takes a while to draw, so its preview waits for a pause and yields to typing.
   const previewed = useDeferredValue(useDebouncedValue(form.values, 300)[0]);
 
@@ -89,12 +92,15 @@ export function TemplateEditor({
         widths={[32, 23]}
         first={
           <>
-            <HeadingCard form={form} />
-            <QuestionList form={form} openId={openId} onOpen={setOpenId} />
-            <LinkedSkillsCard
-              skills={form.values.skills}
-              onChange={(skills) => form.setFieldValue('skills', skills)}
+            <HeadingCard
+              title={title}
+              kind={kind}
+              place={place}
+              titleError={form.errors.title}
+              onChange={change}
             />
+            <QuestionList form={form} openId={openId} onOpen={setOpenId} />
+            <LinkedSkillsCard skills={skills} onChange={link} />
           </>
         }
         second={<DraftPreview draft={previewed} />}

@@ -19,6 +19,13 @@
   }
 }
 
+/* Of 200 questions, only those near the screen are laid out and painted. */
+.question:has(.summary[aria-expanded='false']),
+.preview ol > li {
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 2.625rem;
+}
+
 .body {
   flex: 1;
   min-width: 0;
