@@ -9,6 +9,15 @@ export function memberIdsOf(
   return [enrollment.apprenticeId, ...enrollment.tutorIds, ...enrollment.referentIds];
 }
 
+export function phaseOf(
+  { closed, startDate, endDate }: Cohort,
+  today: Day,
+): 'upcoming' | 'running' | 'ended' | 'closed' {
+  if (closed) return 'closed';
+  if (today < startDate) return 'upcoming';
+  return today > endDate ? 'ended' : 'running';
+}
+
 export function trainingEnd(enrollment: Pick<Enrollment, 'endedOn'>, cohort: Pick<Cohort, 'endDate'>): Day {
   return enrollment.endedOn ?? cohort.endDate;
 }

@@ -71,7 +71,7 @@ test('the checklist leads from an empty organization to a running cohort', async
   await press('distributions.form.repeat');
   await says('distributions.form.every.months', { count: 3 }).click();
   await press('distributions.form.submit', { count: 4 });
-  await expect(page.getByRole('row', { name: /Follow-up point.*0 of 1 validated/ })).toHaveCount(4);
+  await expect(page.getByRole('row', { name: /Follow-up point.*To do: 1/ })).toHaveCount(4);
 
   expect((await admin.get('/admin/frameworks')).items).toMatchObject([{ skillCount: 3, cohortCount: 1 }]);
   await page.getByRole('link', { name: 'Monitoring' }).click();

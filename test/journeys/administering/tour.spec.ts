@@ -82,7 +82,7 @@ for (const language of tourLanguages) {
     await page.goto(`cohorts/${cohort.id}`);
     await expect(page).toHaveURL(`cohorts/${cohort.id}/calendar`);
     await press('cohorts.tabs.activities');
-    await look('activities', says('distributions.progress'));
+    await look('activities', says('monitoring.completion'));
     await act(title, 'distributions.move.action');
     await fill('distributions.dueDate', '31/02/2027');
     await press('common.save');
@@ -93,6 +93,8 @@ for (const language of tourLanguages) {
     await look('withdraw', says('distributions.withdraw.effect.cohort'));
     await press('distributions.withdraw.action');
     await act(title, 'distributions.restore.cohort');
+    await look('restore', says('distributions.restore.effect'));
+    await press('distributions.restore.cohort');
     await press('distributions.distribute');
     await choose('templates.one', title);
     await fill('distributions.dueDate', addDays(today, -2));

@@ -1,5 +1,6 @@
 import { isLate, openStates } from '../activities/status';
 import type { Day } from '../days';
+import type { Tally } from '../monitoring';
 import type { Activity } from '../records/activities';
 
 /** The most pressing comes first. */
@@ -15,6 +16,12 @@ export interface Due {
 export function dueMarkOf(activity: Pick<Activity, 'state' | 'dueDate'>, today: Day): DueMark {
   if (isLate(activity, today)) return 'late';
   return openStates.includes(activity.state) ? 'open' : 'done';
+}
+
+/** A distribution is late as soon as one apprentice is, and done once they all are. */
+export function dueMarkIn({ late, todo, inProgress, submitted, validated }: Tally): DueMark {
+  if (late > 0) return 'late';
+  return todo + inProgress === 0 && submitted + validated > 0 ? 'done' : 'open';
 }
 
 export function mostPressing(marks: DueMark[]): DueMark | undefined {

@@ -4,12 +4,8 @@ export const distributions = defineCatalogue({
   en: {
     activity: 'Activity',
     dueDate: 'Due date',
-    progress: 'Progress',
     search: 'Search activities',
     distribute: 'Distribute a template',
-    validatedOf_one: '{{count, number}} of {{total, number}} validated',
-    validatedOf_other: '{{count, number}} of {{total, number}} validated',
-    late: '{{late, number}} late',
     filters: { assigned: 'Assigned', withdrawn: 'Withdrawn' },
     empty: {
       title: 'No activities yet',
@@ -68,12 +64,8 @@ export const distributions = defineCatalogue({
   fr: {
     activity: 'Activité',
     dueDate: 'Échéance',
-    progress: 'Avancement',
     search: 'Rechercher une activité',
     distribute: 'Distribuer un modèle',
-    validatedOf_one: '{{count, number}} validée sur {{total, number}}',
-    validatedOf_other: '{{count, number}} validées sur {{total, number}}',
-    late: '{{late, number}} en retard',
     filters: { assigned: 'Attribuées', withdrawn: 'Retirées' },
     empty: {
       title: 'Aucune activité pour l’instant',

@@ -1,5 +1,6 @@
 import { Button } from '@mantine/core';
 import {
+  dueMarkIn,
   nearestWithin,
   trainingOf,
   withEdit,
@@ -16,7 +17,7 @@ import { CopyDialog } from './CopyDialog';
 import { YearCard } from './grid/YearCard';
 import { HighlightDialog } from './HighlightDialog';
 import { ImportDialog } from './import/ImportDialog';
-import { withMark, type Task } from './plan';
+import type { Task } from './plan';
 import classes from './planner.module.css';
 import { RhythmCard } from './rhythm/RhythmCard';
 import { useRhythm } from './rhythm/useRhythm';
@@ -36,7 +37,7 @@ export function Planner({ calendar, distributions }: PlannerProps): ReactNode {
   const [task, setTask] = useState<Task | null>(null);
   const { highlights } = calendar;
   const plan = useMemo(
-    () => ({ highlights, dues: distributions.map(withMark) }),
+    () => ({ highlights, dues: distributions.map((due) => ({ ...due, mark: dueMarkIn(due.tally) })) }),
     [highlights, distributions],
   );
   const preview = useMemo(() => rhythm.edit && withEdit(highlights, rhythm.edit), [highlights, rhythm.edit]);

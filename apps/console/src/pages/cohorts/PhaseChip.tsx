@@ -1,16 +1,10 @@
-import type { Cohort, Day } from '@tenon/domain';
+import { phaseOf, type Cohort } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/organization';
 import { ToneChip } from '../../components/ToneChip';
 
 const phaseTones = { upcoming: 'center', running: 'done', ended: 'pending', closed: 'other' } as const;
-
-function phaseOf({ closed, startDate, endDate }: Cohort, today: Day): keyof typeof phaseTones {
-  if (closed) return 'closed';
-  if (today < startDate) return 'upcoming';
-  return today > endDate ? 'ended' : 'running';
-}
 
 export function PhaseChip({ cohort }: { cohort: Cohort }): ReactNode {
   const { t } = useTranslation();

@@ -13,11 +13,12 @@ import { useListState } from '../../../components/table/useListState';
 import { useRowDialog } from '../../../components/table/useRowDialog';
 import { Titled } from '../../../components/Titled';
 import { useFormat } from '../../../i18n/useFormat';
+import { StandingChip } from '../../monitoring/parts/StandingChip';
+import { useTallyColumns } from '../../monitoring/parts/useTallyColumns';
 import { monitoringPaths } from '../../monitoring/paths';
 import { CohortActions, useCohort } from '../cohortTab';
 import { AssignmentMenu } from './AssignmentMenu';
 import { DistributeDialog } from './DistributeDialog';
-import { DistributionProgress } from './DistributionProgress';
 import { MoveDueDateDialog } from './MoveDueDateDialog';
 
 export default function ActivitiesTab(): ReactNode {
@@ -29,6 +30,7 @@ export default function ActivitiesTab(): ReactNode {
   const [edit] = useEditDistributionMutation();
   const [distributing, dialog] = useDisclosure();
   const moving = useRowDialog(query);
+  const { completion, late } = useTallyColumns();
 
   const columns: Column<DistributionRow>[] = [
     {
@@ -48,7 +50,11 @@ export default function ActivitiesTab(): ReactNode {
       width: 130,
       cell: ({ dueDate }) => format.day(dueDate),
     },
-    { header: t('distributions.progress'), cell: (row) => <DistributionProgress distribution={row} /> },
+    {
+      ...completion,
+      cell: (row) => (row.withdrawn ? <StandingChip standing="withdrawn" /> : completion.cell(row)),
+    },
+    late,
   ];
   const distributeButton = !cohort.closed && (
     <Button leftSection={<Send2 size={18} aria-hidden />} onClick={dialog.open}>

@@ -13,13 +13,15 @@ import { Person } from '../../../components/Person';
 import type { Column } from '../../../components/table/DataTable';
 import { useFormat } from '../../../i18n/useFormat';
 import { PercentBar } from '../parts/PercentBar';
-import { StandingChip, StandingCount } from '../parts/StandingChip';
+import { StandingChip } from '../parts/StandingChip';
+import { useTallyColumns } from '../parts/useTallyColumns';
 import { monitoringPaths } from '../paths';
 import classes from './Grid.module.css';
 
 export function useGridColumns({ distributions, today }: CohortReport): Column<GridRow>[] {
   const { t } = useTranslation();
   const format = useFormat();
+  const { late } = useTallyColumns();
 
   function detailOf(row: GridRow): string {
     return hasLeft(row, today) ? t('monitoring.cohort.leftOn', { day: format.day(row.endedOn!) }) : '';
@@ -70,11 +72,7 @@ export function useGridColumns({ distributions, today }: CohortReport): Column<G
       width: '10rem',
       cell: ({ tally }) => <PercentBar percent={completionIn(tally).percent} />,
     },
-    {
-      header: t('terms.late'),
-      sort: 'late',
-      cell: ({ tally }) => <StandingCount standing="late" count={tally.late} />,
-    },
+    { ...late, sort: 'late' },
     ...distributions.map(columnOf),
     { header: t('monitoring.cohort.skills'), cell: ({ skills }) => format.percent(skills.percent) },
     {

@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { completionIn, type CohortFigures, type Overview } from '@tenon/domain';
+import type { CohortFigures, Overview } from '@tenon/domain';
 import { Archive, Chart } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +11,13 @@ import { DataTable, type Column } from '../../../components/table/DataTable';
 import type { ListState } from '../../../components/table/useListState';
 import { Titled } from '../../../components/Titled';
 import { useFormat } from '../../../i18n/useFormat';
-import { PercentBar } from '../parts/PercentBar';
-import { StandingCount } from '../parts/StandingChip';
-import { TallyBar } from '../parts/TallyBar';
+import { useTallyColumns } from '../parts/useTallyColumns';
 import { monitoringPaths } from '../paths';
 
 function useColumns(): Column<CohortFigures>[] {
   const { t } = useTranslation();
   const format = useFormat();
+  const tallies = useTallyColumns();
   return [
     {
       header: t('cohorts.one'),
@@ -32,26 +31,7 @@ function useColumns(): Column<CohortFigures>[] {
       sort: 'apprentices',
       cell: ({ apprentices }) => format.number(apprentices),
     },
-    {
-      header: t('monitoring.completion'),
-      sort: 'completion',
-      width: '28%',
-      cell: ({ tally }) => (
-        <PercentBar percent={completionIn(tally).percent}>
-          <TallyBar tally={tally} />
-        </PercentBar>
-      ),
-    },
-    {
-      header: t('terms.late'),
-      sort: 'late',
-      cell: ({ tally }) => <StandingCount standing="late" count={tally.late} />,
-    },
-    {
-      header: t('monitoring.toValidate'),
-      sort: 'submitted',
-      cell: ({ tally }) => <StandingCount standing="submitted" count={tally.submitted} />,
-    },
+    ...Object.entries(tallies).map(([sort, column]) => ({ ...column, sort })),
   ];
 }
 
