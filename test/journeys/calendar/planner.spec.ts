@@ -50,6 +50,8 @@ test('an admin plans by dragging, by keyboard and by form, with undo', async ({ 
 
   await desk.getByRole('textbox', { name: 'Pattern' }).click();
   await desk.getByRole('option', { name: 'Same days every week' }).click();
+  await desk.getByRole('link', { name: 'Templates' }).click();
+  await button(desk, 'Keep editing').click();
   await button(desk, 'Apply').click();
   await expect(button(desk, 'Preview')).toBeVisible();
   await expectDay(desk, '2027-02-02', 'At the center');

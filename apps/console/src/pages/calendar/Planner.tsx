@@ -79,7 +79,8 @@ export function Planner({ calendar, distributions }: PlannerProps): ReactNode {
       {moved && (
         <MoveDueDateDialog
           scope="cohort"
-          assignment={{ ...moved, dueDate: task.dueDate }}
+          assignment={moved}
+          proposed={task.droppedOn}
           edit={(change) => ({ unwrap: () => edits.moveDue(moved, change) })}
           onClose={dialog.onClose}
         />

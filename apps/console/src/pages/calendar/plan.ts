@@ -8,5 +8,5 @@ export type HighlightValues = Omit<PlannedHighlight, 'source'>;
 /** The dialog that is open over the planner. */
 export type Task =
   | { name: 'highlight'; highlight: HighlightValues }
-  | { name: 'due'; id: string; dueDate: Day }
+  | { name: 'due'; id: string; droppedOn?: Day }
   | { name: 'import' | 'copy' };

@@ -113,7 +113,7 @@ export function DaysMenu({ plan, range, at, onMark, onClear, onTask, onClose }: 
               </Menu.Item>
             ))}
           {listed &&
-            dues.map(({ id, title, dueDate, mark }) => (
+            dues.map(({ id, title, mark }) => (
               <Menu.Item
                 key={id}
                 leftSection={
@@ -121,7 +121,7 @@ export function DaysMenu({ plan, range, at, onMark, onClear, onTask, onClose }: 
                     <DueGlyph mark={mark} />
                   </Center>
                 }
-                onClick={() => onTask({ name: 'due', id, dueDate })}
+                onClick={() => onTask({ name: 'due', id })}
               >
                 {t('calendar.menu.move', { title })}
               </Menu.Item>

@@ -8,8 +8,9 @@ import {
   type DayRange,
   type PlannedHighlight,
 } from '@tenon/domain';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSearchParams } from 'react-router';
 import { useToday } from '../../../api/organization';
 import { Card } from '../../../components/Card';
 import { useCohort } from '../../cohorts/cohortTab';
@@ -31,7 +32,9 @@ export function YearCard(props: YearProps): ReactNode {
   const { t } = useTranslation();
   const cohort = useCohort();
   const years = useMemo(() => trainingYears(trainingOf(cohort), plan), [cohort, plan]);
-  const [shown, setShown] = useState(useToday());
+  const today = useToday();
+  const [address, setAddress] = useSearchParams();
+  const shown = address.get('year') ?? today;
   const year = years.findLast(({ start }) => start <= shown) ?? years[0]!;
   const readOnly = cohort.closed || preview !== undefined;
   const title = preview
@@ -46,7 +49,7 @@ export function YearCard(props: YearProps): ReactNode {
           aria-label={t('calendar.year')}
           data={years.map((option) => ({ value: option.start, label: yearsLabel(option) }))}
           value={year.start}
-          onChange={setShown}
+          onChange={(start) => setAddress({ year: start }, { replace: true, preventScrollReset: true })}
         />
       )}
       {!readOnly && <HistoryButtons edits={edits} />}

@@ -47,7 +47,7 @@ export function YearGrid({ year, plan, preview, readOnly, edits, onTask }: YearG
   } = useDaySelection(year, today, {
     onChoose: setChosen,
     onClear: (days) => apply(planClear(edits.highlights, days)),
-    onDropDue: (id, dueDate) => onTask({ name: 'due', id, dueDate }),
+    onDropDue: (id, droppedOn) => onTask({ name: 'due', id, droppedOn }),
     readOnly,
   });
 

@@ -26,7 +26,12 @@ export function ImportDialog(props: PlannerDialogProps): ReactNode {
   };
 
   return (
-    <Dialog title={t('calendar.import.title')} size="46rem" onClose={props.onClose}>
+    <Dialog
+      title={t('calendar.import.title')}
+      size="46rem"
+      closeOnClickOutside={!preview}
+      onClose={props.onClose}
+    >
       <Stack>
         {error && <Notice tone="late">{describeFailure(error, failures)}</Notice>}
         {preview ? (

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { DayInput } from '../../../components/forms/DayInput';
+import { UnsavedGuard } from '../../../components/forms/UnsavedGuard';
 import { notifyOutcome } from '../../../components/notify';
 import type { PlannerEdits } from '../usePlannerEdits';
 import { usePlannerWords } from '../usePlannerWords';
@@ -38,6 +39,7 @@ export function RhythmCard({ rhythm, edits }: { rhythm: RhythmState; edits: Plan
       display="flex"
       style={{ flexDirection: 'column' }}
     >
+      {previewing && <UnsavedGuard />}
       <Stack gap="sm" flex={1}>
         <PatternFields form={form} />
         <DayInput label={t('calendar.rhythm.firstCenterDay')} {...form.getInputProps('firstCenterDay')} />

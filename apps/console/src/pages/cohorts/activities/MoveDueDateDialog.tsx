@@ -1,9 +1,11 @@
-import { assignmentEditSchema, type AssignmentEdit, type DistributionRow } from '@tenon/domain';
-import type { ReactNode } from 'react';
+import { assignmentEditSchema, type AssignmentEdit, type Day, type DistributionRow } from '@tenon/domain';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../api/organization';
 import { DayInput } from '../../../components/forms/DayInput';
 import { FormDialog } from '../../../components/forms/FormDialog';
 import { useEditor } from '../../../components/forms/useEditor';
+import { Notice } from '../../../components/Notice';
 import { notifyDone } from '../../../components/notify';
 import { Titled } from '../../../components/Titled';
 
@@ -14,12 +16,15 @@ export interface AssignmentProps {
   edit(change: AssignmentEdit & { id: string }): { unwrap(): Promise<unknown> };
 }
 
-export function MoveDueDateDialog({
-  scope,
-  assignment,
-  edit,
-  onClose,
-}: AssignmentProps & { onClose(): void }): ReactNode {
+interface MoveDueDateDialogProps extends AssignmentProps {
+  /** A date that the admin has already chosen, by dragging. */
+  proposed?: Day;
+  onClose(): void;
+}
+
+export function MoveDueDateDialog(props: MoveDueDateDialogProps): ReactNode {
+  const { scope, assignment, edit, proposed, onClose } = props;
+  const today = useToday();
   const { t } = useTranslation();
   const { id, rev, title, dueDate } = assignment;
   const editor = useEditor({
@@ -32,10 +37,20 @@ export function MoveDueDateDialog({
       onClose();
     },
   });
+  const { form } = editor;
+  const propose = useEffectEvent((day: Day) => form.setFieldValue('dueDate', day));
+  useEffect(() => {
+    if (proposed) propose(proposed);
+  }, [proposed]);
+  const chosen = form.values.dueDate;
+
   return (
     <FormDialog title={t('distributions.move.action')} editor={editor} onClose={onClose}>
       <Titled title={title} detail={t(`distributions.move.effect.${scope}`)} />
-      <DayInput label={t('distributions.dueDate')} {...editor.form.getInputProps('dueDate')} />
+      <DayInput label={t('distributions.dueDate')} {...form.getInputProps('dueDate')} />
+      {editor.dirty && chosen && chosen < today && (
+        <Notice tone="pending">{t('distributions.form.past')}</Notice>
+      )}
     </FormDialog>
   );
 }
