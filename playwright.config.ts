@@ -4,6 +4,7 @@ import { chromiumPath } from './dev/chromium';
 export default defineConfig({
   testDir: 'test/journeys',
   testMatch: '*.spec.ts',
+  testIgnore: process.env.SCREENSHOTS ? [] : 'readmePictures.spec.ts',
   globalSetup: './test/support/browser/build.ts',
   fullyParallel: true,
   forbidOnly: true,
