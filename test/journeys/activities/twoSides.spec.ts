@@ -43,6 +43,11 @@ test('both sides answer offline and hand in; the form is reopened, corrected and
   await confirm(tutor, 'Reopen');
   await expect(tutor.getByRole('alert')).toHaveText('Say what should change before you reopen.');
   await field(tutor, 'What should change?').fill('Say which breads.');
+  // The comment waits while the tutor looks elsewhere.
+  await button(tutor, 'Close').click();
+  await button(tutor, 'Back').click();
+  await row(tutor, title).click();
+  await button(tutor, 'Reopen').click();
   await confirm(tutor, 'Reopen');
 
   await expect(row(apprentice, title)).toContainText('To correct');

@@ -44,3 +44,32 @@ test('acceptance 8: a skill rated 2 by the apprentice and 3 by the tutor shows b
   await expect(mixing(apprentice)).toBeHidden();
   await expect(row(apprentice, 'Label allergens')).toBeVisible();
 });
+
+test('a rating’s comment outlives a restart, and goes only when the user says so', async ({
+  center,
+  openPhone,
+}) => {
+  const page = await openPhone(center.apprentice);
+  const openSheet = async () => {
+    await openTab(page, 'Skills');
+    await row(page, 'Weigh and mix a dough').click();
+  };
+  await openSheet();
+  await field(page, 'Comment').fill('I still check the recipe');
+  await button(page, 'Close').click();
+  await expect(shown(page, 'Discard this rating?')).toBeVisible();
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(1);
+
+  await page.reload();
+  await openTab(page, 'Profile');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('“I still check the recipe”');
+  await button(page, 'Stay signed in').click();
+  await openSheet();
+  await expect(field(page, 'Comment')).toHaveValue('I still check the recipe');
+
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await openSheet();
+  await expect(field(page, 'Comment')).toHaveValue('');
+});

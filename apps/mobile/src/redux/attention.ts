@@ -36,14 +36,20 @@ export const selectUnsent = createSelector([(state: AppState) => state.outbox.ch
   };
 });
 
-export function selectHasMessageDraft({ notes }: AppState): boolean {
-  return Object.values(notes.messageDrafts).some((draft) => draft.trim() !== '');
-}
+/** The messages and comments that were begun and never sent. */
+export const selectUnfinishedTexts = createSelector(
+  [(state: AppState) => state.notes.messageDrafts, (state: AppState) => state.notes.commentDrafts],
+  (messages, comments) =>
+    [
+      ...Object.values(messages).map((text) => ({ kind: 'message' as const, text })),
+      ...Object.values(comments).map((text) => ({ kind: 'comment' as const, text })),
+    ].filter(({ text }) => text.trim() !== ''),
+);
 
 /** Whether signing out would erase something that the server lacks. */
 export function selectHasUnsentWork(state: AppState): boolean {
   const { changes, damaged } = state.outbox;
-  return changes.length > 0 || Object.keys(damaged).length > 0 || selectHasMessageDraft(state);
+  return changes.length > 0 || Object.keys(damaged).length > 0 || selectUnfinishedTexts(state).length > 0;
 }
 
 const none: never[] = [];

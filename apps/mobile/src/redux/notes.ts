@@ -12,6 +12,7 @@ const blankNotes: Notes = {
   awaitedPhoto: null,
   unsentLanguage: null,
   messageDrafts: {},
+  commentDrafts: {},
   messagesReadUpTo: {},
 };
 

@@ -32,6 +32,8 @@ export interface Notes {
   unsentLanguage: Language | null;
   /** By enrollment id. */
   messageDrafts: Record<string, string>;
+  /** A reopening's by its activity's id, and a rating's by its enrollment's and skill's. */
+  commentDrafts: Record<string, string>;
   /** By enrollment id: the `sequence` of the last message read. */
   messagesReadUpTo: Record<string, number>;
 }

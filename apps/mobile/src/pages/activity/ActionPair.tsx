@@ -1,19 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, type Action } from '../../components/Button';
+import type { Action } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Footer } from '../../components/Screen';
 
-/** A form's two buttons, side by side unless the text is large. */
+/** A form's two buttons. */
 export function ActionPair({ secondary, primary }: { secondary: Action; primary: Action }): ReactNode {
-  const share = { flexGrow: 1, flexBasis: 125 * useWindowDimensions().fontScale };
   return (
     <Footer>
-      <View style={styles.pair}>
-        <Button {...secondary} variant="soft" style={share} />
-        <Button {...primary} style={share} />
-      </View>
+      <ButtonRow buttons={[{ ...secondary, variant: 'soft' }, primary]} />
     </Footer>
   );
 }
-
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 } });

@@ -5,8 +5,9 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { LongText } from '../../components/LongText';
 import { Sheet } from '../../components/Sheet';
+import { useDraft } from '../../hooks/useDraft';
 import { ActionPair } from './ActionPair';
-import { useReadActivity } from './useActivity';
+import { useForm, useReadActivity } from './useActivity';
 import { useCommand } from './useCommand';
 
 interface Decision {
@@ -20,17 +21,17 @@ export function ReviewActions(): ReactNode {
   const readActivity = useReadActivity();
   const command = useCommand();
   const [decision, setDecision] = useState<Decision>();
-  const [comment, setComment] = useState('');
+  const [comment, setComment] = useDraft('commentDrafts', useForm().activityId);
   const [blocked, setBlocked] = useState(false);
 
   const begin = (action: Decision['action']): void =>
     setDecision({ action, seenRev: readActivity()?.rev ?? 0 });
   const dismiss = (): void => setDecision(undefined);
 
-  function confirm({ action, seenRev }: Decision): void {
+  async function confirm({ action, seenRev }: Decision): Promise<void> {
     if (action === 'reopen' && isBlank(comment)) return setBlocked(true);
     dismiss();
-    void command(action, seenRev, action === 'reopen' ? comment : undefined);
+    if (await command(action, seenRev, action === 'reopen' ? comment : undefined)) setComment('');
   }
 
   return (

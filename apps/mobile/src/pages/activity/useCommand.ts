@@ -12,9 +12,9 @@ const confirmations = {
   reopen: 'form.reopened',
 } as const;
 
-type Command = (action: keyof typeof confirmations, seenRev: number, comment?: string) => Promise<void>;
+type Command = (action: keyof typeof confirmations, seenRev: number, comment?: string) => Promise<boolean>;
 
-/** Submits, validates or reopens, and leaves the form once that is stored. */
+/** Submits, validates or reopens, and leaves the form once that is stored. Resolves with whether it was. */
 export function useCommand(): Command {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,12 +23,16 @@ export function useCommand(): Command {
   const readActivity = useReadActivity();
   const write = useWrite();
   return async (action, seenRev, comment) => {
-    if (!(await write(writes.command(activityId, action, seenRev, comment), t(confirmations[action]))))
-      return;
+    const stored = await write(
+      writes.command(activityId, action, seenRev, comment),
+      t(confirmations[action]),
+    );
+    if (!stored) return false;
     void impactAsync(ImpactFeedbackStyle.Light);
     // A supervisor who hands in last stays, since validating is theirs to do next.
     const activity = readActivity();
     const validatesNext = activity && turnOf(role, activity, template) === 'validate';
     if (!validatesNext && navigation.isFocused()) navigation.goBack();
+    return true;
   };
 }

@@ -8,30 +8,25 @@ import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { showToast } from '../../components/toast';
-import { useAppSelector } from '../../hooks/useAppSelector';
+import { useDraft } from '../../hooks/useDraft';
 import { useAccount } from '../../hooks/useServices';
+import { useWrite } from '../../hooks/useWrite';
 import { layout } from '../../theme/layout';
 
 const countdownFrom = 200;
 
 export function Composer({ enrollmentId, onSend }: { enrollmentId: string; onSend(): void }): ReactNode {
   const { t } = useTranslation();
-  const { notes, writes } = useAccount();
-  const draft = useAppSelector((state) => state.notes.messageDrafts[enrollmentId] ?? '');
+  const { writes } = useAccount();
+  const write = useWrite();
+  const [draft, setDraft] = useDraft('messageDrafts', enrollmentId);
   // The field has no `maxLength`, which would silently cut what is pasted.
   const room = limits.messageLength - draft.trim().length;
   const sendable = draft.trim() !== '' && room >= 0;
-  const warn = (): void => showToast(t('common.notStored'), 'error');
-
-  function keepDraft(text: string): void {
-    const { [enrollmentId]: replaced, ...others } = notes.get('messageDrafts');
-    notes.set('messageDrafts', text ? { ...others, [enrollmentId]: text } : others).catch(warn);
-  }
 
   function send(): void {
-    writes.sendMessage(enrollmentId, draft).catch(warn);
-    keepDraft('');
+    void write(writes.sendMessage(enrollmentId, draft));
+    setDraft('');
     onSend();
   }
 
@@ -48,7 +43,7 @@ export function Composer({ enrollmentId, onSend }: { enrollmentId: string; onSen
           label={t('messages.write')}
           placeholder={t('messages.write')}
           value={draft}
-          onChangeText={keepDraft}
+          onChangeText={setDraft}
           containerStyle={layout.fill}
           style={styles.input}
         />

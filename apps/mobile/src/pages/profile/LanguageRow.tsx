@@ -5,21 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { Choice } from '../../components/Choice';
 import { MenuRow } from '../../components/Menu';
 import { Sheet } from '../../components/Sheet';
-import { showToast } from '../../components/toast';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAccount } from '../../hooks/useServices';
+import { useWrite } from '../../hooks/useWrite';
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
   const { notes } = useAccount();
+  const write = useWrite();
   const { language: current, chooseLanguage } = useLanguage();
   const [open, setOpen] = useState(false);
 
   function choose(language: Language): void {
     setOpen(false);
-    Promise.all([chooseLanguage(language), notes.set('unsentLanguage', language)]).catch(() =>
-      showToast(t('common.notStored'), 'error'),
-    );
+    void write(Promise.all([chooseLanguage(language), notes.set('unsentLanguage', language)]));
   }
 
   return (

@@ -26,7 +26,7 @@ export function RatingFields({ form }: { form: RatingForm }): ReactNode {
             }
             label={levelName(level, role)}
             checked={level === form.level}
-            onPress={() => form.edit({ level })}
+            onPress={() => form.setLevel(level)}
           />
         ))}
       </View>
@@ -36,7 +36,7 @@ export function RatingFields({ form }: { form: RatingForm }): ReactNode {
         label={t('skills.comment')}
         placeholder={t('skills.comment')}
         value={form.comment}
-        onChangeText={(comment) => form.edit({ comment })}
+        onChangeText={form.setComment}
       />
     </>
   );

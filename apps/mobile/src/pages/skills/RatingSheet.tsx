@@ -2,9 +2,8 @@ import type { Skill } from '@tenon/domain';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { ButtonRow } from '../../components/ButtonRow';
 import { FieldError } from '../../components/FieldError';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
@@ -34,7 +33,6 @@ export function RatingSheet({ booklet, first, listed, onClose }: Props): ReactNo
   const next = round[position];
   const block = booklet.framework?.blocks.find(({ id }) => id === skill.blockId)?.title ?? '';
   const readOnly = isReadOnly(booklet);
-  const share = { flexGrow: 1, flexBasis: 125 * useWindowDimensions().fontScale };
 
   async function saveAndClose(): Promise<void> {
     if (!(await form.save())) return;
@@ -48,18 +46,37 @@ export function RatingSheet({ booklet, first, listed, onClose }: Props): ReactNo
     AccessibilityInfo.announceForAccessibility(`${t('skills.saved')}. ${following.label}`);
   }
 
-  const footer = (
+  function leave(): void {
+    if (readOnly || !form.comment.trim()) return onClose();
+    Keyboard.dismiss();
+    setLeaving(true);
+  }
+
+  function discard(): void {
+    form.setComment('');
+    onClose();
+  }
+
+  // The question is asked in place, since iOS cannot close a dialog and the sheet under it together.
+  const footer = leaving ? (
+    <>
+      <Notice tone="late" title={t('skills.discard.title')} message={t('skills.discard.message')} />
+      <ButtonRow
+        buttons={[
+          { label: t('skills.discard.confirm'), variant: 'soft', onPress: discard },
+          { label: t('skills.discard.stay'), onPress: () => setLeaving(false) },
+        ]}
+      />
+    </>
+  ) : (
     <>
       {!!form.error && <FieldError message={form.error} />}
-      <View style={styles.buttons}>
-        <Button
-          label={t('skills.save')}
-          variant={next ? 'soft' : 'primary'}
-          onPress={saveAndClose}
-          style={share}
-        />
-        {next && <Button label={t('skills.saveAndNext')} onPress={() => saveAndOpen(next)} style={share} />}
-      </View>
+      <ButtonRow
+        buttons={[
+          { label: t('skills.save'), variant: next ? 'soft' : 'primary', onPress: saveAndClose },
+          ...(next ? [{ label: t('skills.saveAndNext'), onPress: () => saveAndOpen(next) }] : []),
+        ]}
+      />
     </>
   );
 
@@ -68,7 +85,7 @@ export function RatingSheet({ booklet, first, listed, onClose }: Props): ReactNo
       title={skill.label}
       caption={t('skills.position', { block, position, total: round.length })}
       footer={!readOnly && footer}
-      onDismiss={() => (form.comment.trim() ? setLeaving(true) : onClose())}
+      onDismiss={leave}
     >
       {readOnly ? (
         <Notice tone="other" icon={Lock} message={t('skills.readOnly')} />
@@ -76,20 +93,6 @@ export function RatingSheet({ booklet, first, listed, onClose }: Props): ReactNo
         <RatingFields form={form} />
       )}
       <RatingHistory enrollmentId={booklet.enrollment.id} skillId={skill.id} />
-      <Dialog
-        visible={leaving}
-        title={t('skills.discard.title')}
-        message={t('skills.discard.message')}
-        onDismiss={() => setLeaving(false)}
-        actions={[
-          { label: t('skills.discard.stay'), onPress: () => setLeaving(false) },
-          { label: t('skills.discard.confirm'), variant: 'soft', onPress: onClose },
-        ]}
-      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-});

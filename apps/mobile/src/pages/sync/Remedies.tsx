@@ -1,13 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Button, type ButtonProps } from '../../components/Button';
+import type { ButtonProps } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
 import { showToast } from '../../components/toast';
 import { useAccount } from '../../hooks/useServices';
 import { useWrite } from '../../hooks/useWrite';
-import { layout } from '../../theme/layout';
 
 interface Props {
   clientIds: string[];
@@ -22,7 +21,6 @@ export function Remedies({ clientIds, text, others = [] }: Props): ReactNode {
   const { writes } = useAccount();
   const write = useWrite();
   const [confirming, setConfirming] = useState(false);
-  const share = { flexGrow: 1, flexBasis: 110 * useWindowDimensions().fontScale };
 
   function discard(): void {
     setConfirming(false);
@@ -37,10 +35,8 @@ export function Remedies({ clientIds, text, others = [] }: Props): ReactNode {
     { label: t('unsent.discard'), onPress: () => setConfirming(true) },
   ];
   return (
-    <View style={layout.chips}>
-      {buttons.map((button) => (
-        <Button key={button.label} compact variant="soft" style={share} {...button} />
-      ))}
+    <>
+      <ButtonRow compact buttons={buttons.map((button) => ({ ...button, variant: 'soft' }))} />
       <Dialog
         visible={confirming}
         title={t('unsent.discardTitle')}
@@ -51,6 +47,6 @@ export function Remedies({ clientIds, text, others = [] }: Props): ReactNode {
           { label: t('unsent.keep'), variant: 'soft', onPress: () => setConfirming(false) },
         ]}
       />
-    </View>
+    </>
   );
 }

@@ -6,7 +6,8 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAccount } from '../../hooks/useServices';
-import { selectHasMessageDraft, selectUnsent } from '../../redux/attention';
+import { selectUnfinishedTexts, selectUnsent } from '../../redux/attention';
+import { excerpt } from './content';
 import { Inset } from './Inset';
 import { useDescribeUnsent } from './useDescribeUnsent';
 
@@ -24,7 +25,7 @@ export function SignOutWarning({ onSynced, onLeave, onStay }: Props): ReactNode 
   const describe = useDescribeUnsent();
   const { all } = useAppSelector(selectUnsent);
   const damaged = useAppSelector(({ outbox }) => outbox.damaged);
-  const hasMessageDraft = useAppSelector(selectHasMessageDraft);
+  const unfinished = useAppSelector(selectUnfinishedTexts);
   const [attempt, setAttempt] = useState<'none' | 'running' | 'over'>('none');
 
   // As an effect, this cannot sign out someone who chose to stay while the sync ran.
@@ -41,7 +42,10 @@ export function SignOutWarning({ onSynced, onLeave, onStay }: Props): ReactNode 
   const losses: { title: string; caption?: string }[] = [
     ...all.map(describe),
     ...Object.keys(damaged).map(() => ({ title: t('sync.alarms.damaged') })),
-    ...(hasMessageDraft ? [{ title: t('sync.signOut.messageDraft') }] : []),
+    ...unfinished.map(({ kind, text }) => ({
+      title: t(`sync.signOut.${kind}Draft`),
+      caption: t('unsent.quoted', { text: excerpt(text) }),
+    })),
   ];
   const offer: ButtonProps = {
     label: t('sync.signOut.syncFirst'),

@@ -41,6 +41,13 @@ export function asPlainText(content: Written[]): string {
     .join('\n\n');
 }
 
+const excerptLength = 60;
+
+export function excerpt(text: string): string {
+  const letters = [...text.replace(/\s+/g, ' ')];
+  return letters.slice(0, excerptLength).join('') + (letters.length > excerptLength ? '…' : '');
+}
+
 /** A newer server may give a reason that this app has no words for. */
 export function reasonOf([{ rejection = '' }]: UnsentItem, t: TFunction): string {
   const { reasons } = unsent.en;

@@ -10,20 +10,13 @@ import type { UnsentItem } from '../../redux/attention';
 import { selectActivityView } from '../../redux/booklets';
 import { placeIcons } from '../../theme/placeIcons';
 import type { Heading } from './CardHeading';
-import { contentOf } from './content';
-
-const excerptLength = 60;
+import { contentOf, excerpt } from './content';
 
 const marks = {
   activity: { icon: DocumentText, tone: 'other' },
   rating: { icon: MedalStar, tone: 'done' },
   message: { icon: Messages2, tone: 'other' },
 } as const;
-
-function excerpt(text: string): string {
-  const letters = [...text.replace(/\s+/g, ' ')];
-  return letters.slice(0, excerptLength).join('') + (letters.length > excerptLength ? '…' : '');
-}
 
 /** Names unsent work as its author thinks of it: "Follow-up point 2", "Draft with 1 photo · 09:31". */
 export function useDescribeUnsent(): (item: UnsentItem) => Heading {
