@@ -1,7 +1,9 @@
-import { radii, sizes } from '@tenon/brand';
+import { colors, radii, sizes } from '@tenon/brand';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog as PaperDialog } from 'react-native-paper';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal as PaperModal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../theme/layout';
 import { Button, type ButtonProps } from './Button';
 import { Overlay, type OverlayProps } from './Overlay';
@@ -14,10 +16,19 @@ interface Props extends OverlayProps {
 }
 
 export function Dialog({ message, actions, children, ...overlay }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  // Not a percentage: on iOS, Paper would take it of the dialog's own height, and cut off the last button.
+  const maxHeight = useWindowDimensions().height - top - bottom - 2 * sizes.gutter;
   return (
     <Overlay {...overlay}>
       <View style={layout.fill}>
-        <PaperDialog visible onDismiss={overlay.onDismiss} style={styles.dialog}>
+        <PaperModal
+          visible
+          overlayAccessibilityLabel={t('common.close')}
+          onDismiss={overlay.onDismiss}
+          contentContainerStyle={[styles.dialog, { maxHeight }]}
+        >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" variant="heading">
               {overlay.title}
@@ -30,14 +41,20 @@ export function Dialog({ message, actions, children, ...overlay }: Props): React
               ))}
             </View>
           </ScrollView>
-        </PaperDialog>
+        </PaperModal>
       </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: radii.sheet, marginHorizontal: sizes.gutter },
-  content: { gap: 10, paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter },
+  dialog: {
+    marginHorizontal: sizes.gutter,
+    paddingTop: 24,
+    paddingBottom: sizes.gutter,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { gap: 10, paddingHorizontal: sizes.gutter },
   actions: { gap: 8, marginTop: 8 },
 });
