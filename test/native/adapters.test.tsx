@@ -3,7 +3,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { File } from 'expo-file-system';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 import { nativeDevice } from '../../apps/mobile/src/infrastructure/native/nativeDevice';
 import { fitCamera, picker } from './support/camera';
 import { native, network } from './support/nativeHalves';
@@ -122,4 +122,17 @@ test('the web view reports a page that loads and one that does not', () => {
   expect(onLoad).toHaveBeenCalled();
   fireEvent(view, 'loadingError', event);
   expect(onError).toHaveBeenCalled();
+});
+
+test('the web view hands the center’s number and e-mail address to the phone', () => {
+  render(<WebPage url="https://help.example.org" title="Support" />);
+  const links = ['tel:+33123456789', 'https://help.example.org/more', 'mailto:office@example.org'];
+  for (const url of links) {
+    fireEvent(screen.getByLabelText('Support'), 'shouldStartLoadWithRequest', {
+      nativeEvent: { url, lockIdentifier: 1 },
+    });
+  }
+  expect(Linking.openURL.mock.calls.flat()).toEqual([links[0], links[2]]);
+  const verdicts = NativeModules.RNCWebViewModule.shouldStartLoadWithLockIdentifier.mock.calls;
+  expect(verdicts.map(([loads]) => loads)).toEqual([false, true, false]);
 });

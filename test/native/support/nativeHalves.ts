@@ -62,7 +62,7 @@ Object.assign(NativeModules, {
   RNCTimePicker: {},
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
-  RNCWebViewModule: {},
+  RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
 });
 
 // Node's would turn a file's description into text.
