@@ -26,7 +26,8 @@ const useFollowsApprentices = (): boolean =>
 
 // The app opens on the first screen whose conditions hold.
 const rootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // From iOS 26 a swipe anywhere goes back, which would take the calendar's and the tutorial's own swipes.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     signedOut: {
       if: useIsSignedOut,
