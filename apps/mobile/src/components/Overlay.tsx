@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
-import { layout } from '../theme/layout';
+import { AboveKeyboard } from './AboveKeyboard';
 
 export interface OverlayProps {
   title: string;
@@ -25,9 +24,7 @@ export function Overlay({ title, visible = true, onDismiss, children }: OverlayP
       animationType={reducedMotion ? 'none' : 'fade'}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        {children}
-      </KeyboardAvoidingView>
+      <AboveKeyboard onAccessibilityEscape={onDismiss}>{children}</AboveKeyboard>
     </Modal>
   );
 }

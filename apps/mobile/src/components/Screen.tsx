@@ -18,6 +18,8 @@ interface Props {
   /** Pulling down syncs. */
   refreshable?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  /** What is kept in view between the caret and the keyboard. */
+  roomUnderCaret?: number;
   children?: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function Screen({
   scroll = true,
   refreshable = false,
   scrollRef,
+  roomUnderCaret = 48,
   children,
 }: Props): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
@@ -40,7 +43,7 @@ export function Screen({
         <KeyboardAwareScrollView
           {...scrollProps}
           ref={scrollRef}
-          bottomOffset={48}
+          bottomOffset={roomUnderCaret}
           keyboardDismissMode="interactive"
           style={layout.fill}
         >

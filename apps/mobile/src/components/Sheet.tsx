@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedFieldInView } from '../hooks/useFocusedFieldInView';
 import { backdropColor } from '../theme/themes';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
@@ -18,6 +19,7 @@ interface Props extends OverlayProps {
 export function Sheet({ caption, footer, children, ...overlay }: Props): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const scrollRef = useFocusedFieldInView();
   return (
     <Overlay {...overlay}>
       <Pressable
@@ -31,6 +33,7 @@ export function Sheet({ caption, footer, children, ...overlay }: Props): ReactNo
         {/* A new subject starts from the top. */}
         <ScrollView
           key={overlay.title}
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -17,6 +17,9 @@ const looks = {
   broken: { Glyph: CloseCircle, color: tones.late.ink },
 };
 
+/** The guidance changes with each keystroke, so its screen keeps this much clear of the keyboard. */
+export const roomForGuidance = 140;
+
 export function NewPasswordField({
   email,
   ...props

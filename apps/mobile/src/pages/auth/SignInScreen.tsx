@@ -8,13 +8,14 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Brand } from './Brand';
+import { roomForGuidance } from './NewPasswordField';
 import { ProblemNotice } from './ProblemNotice';
 import { StepFields } from './StepFields';
 import { useFirstStep, usePhoneSignIn } from './usePhoneSignIn';
 
 export function SignInScreen(): ReactNode {
   const firstStep = useFirstStep();
-  return <Screen>{firstStep && <Steps firstStep={firstStep} />}</Screen>;
+  return <Screen roomUnderCaret={roomForGuidance}>{firstStep && <Steps firstStep={firstStep} />}</Screen>;
 }
 
 function Steps({ firstStep }: { firstStep: Step }): ReactNode {

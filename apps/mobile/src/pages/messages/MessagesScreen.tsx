@@ -2,7 +2,7 @@ import { memberIdsOf } from '@tenon/domain';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { AboveKeyboard } from '../../components/AboveKeyboard';
 import { OfflineChip } from '../../components/Chip';
 import { BackHeader } from '../../components/Header';
 import { Footer, Screen } from '../../components/Screen';
@@ -10,7 +10,6 @@ import { Text } from '../../components/Text';
 import { isReadOnly } from '../../hooks/useBooklet';
 import { useMe, useNameOf } from '../../hooks/usePeople';
 import type { Booklet } from '../../redux/booklets';
-import { layout } from '../../theme/layout';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import type { ThreadLine } from './thread';
@@ -43,10 +42,10 @@ export function MessagesScreen({ booklet }: { booklet: Booklet }): ReactNode {
     </Footer>
   );
   return (
-    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+    <AboveKeyboard>
       <Screen scroll={false} header={header} footer={footer}>
         <MessageList ref={list} booklet={booklet} onShowLatest={showLatest} />
       </Screen>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

@@ -4,6 +4,7 @@ import { BackHeader } from '../../components/Header';
 import { SectionLabel } from '../../components/labels';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../hooks/usePeople';
+import { roomForGuidance } from '../auth/NewPasswordField';
 import { OtherDevicesCard } from './OtherDevicesCard';
 import { PasswordCard } from './PasswordCard';
 
@@ -11,7 +12,10 @@ export function SecurityScreen(): ReactNode {
   const { t } = useTranslation();
   const { email } = useMe();
   return (
-    <Screen header={<BackHeader title={t('signIn.security.title')} caption={email} />}>
+    <Screen
+      roomUnderCaret={roomForGuidance}
+      header={<BackHeader title={t('signIn.security.title')} caption={email} />}
+    >
       <SectionLabel>{t('signIn.fields.password')}</SectionLabel>
       <PasswordCard email={email} />
       <SectionLabel>{t('signIn.security.devices')}</SectionLabel>

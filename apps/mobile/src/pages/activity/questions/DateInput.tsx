@@ -2,6 +2,7 @@ import { colors } from '@tenon/brand';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useDates } from '../../../hooks/useDates';
@@ -22,11 +23,17 @@ export function DateInput(props: InputProps): ReactNode {
   const day = answer?.toString();
   const shown = day ? format(day, 'LL') : t('form.chooseDate');
 
+  function pick(): void {
+    // Or the keyboard would come back afterwards, and scroll the form to the field that it left.
+    Keyboard.dismiss();
+    setPicking(true);
+  }
+
   return (
     <Clearable {...props}>
       <Touchable
         aria-label={`${question.label} ${shown}`}
-        onPress={() => setPicking(true)}
+        onPress={pick}
         style={[field.box, invalid && field.invalid]}
       >
         <Calendar size={20} color={colors.secondaryText} />
