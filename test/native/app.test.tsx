@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { defineTask } from 'expo-task-manager';
-import { Linking, NativeModules, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, NativeModules, Platform } from 'react-native';
 import { Text } from '../../apps/mobile/src/components/Text';
 import { install, launch } from './support/app';
 import { fitCamera, picker } from './support/camera';
@@ -105,6 +105,15 @@ test('the camera’s permission is asked only for a photo, and a refusal leads t
   await press('Take a photo');
   await press('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('under VoiceOver, which cannot enter the dropdown, a single choice lists its options', async () => {
+  await AccessibilityInfo.isScreenReaderEnabled.withImplementation(
+    async () => true,
+    () => openForm([{ id: 'shift', type: 'single', label: 'Your shift', options: ['Day', 'Night'] }]),
+  );
+  await act(async () => undefined);
+  expect(screen.queryAllByRole('radio')).toHaveLength(Platform.OS === 'ios' ? 2 : 0);
 });
 
 test('a draft that could not be stored stays on screen, and is never called saved', async () => {

@@ -3,6 +3,7 @@ import type { Icon } from 'iconsax-react-nativejs';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useVoiceOverAlert } from '../hooks/useVoiceOver';
 import { Button, type Action } from './Button';
 import { Text } from './Text';
 
@@ -22,6 +23,7 @@ export function Notice({
   icon: Glyph = InfoCircle,
   action,
 }: Props): ReactNode {
+  useVoiceOverAlert(tone === 'late' && [title, message].filter(Boolean).join('. '));
   return (
     <View
       role={tone === 'late' ? 'alert' : undefined}

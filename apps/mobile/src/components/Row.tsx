@@ -23,7 +23,7 @@ interface Props {
 /** One item of a list, as a card of its own. */
 export function Row({ title, caption, leading, chips, trailing, children, onPress }: Props): ReactNode {
   return (
-    <Card onPress={onPress} style={layout.row}>
+    <Card accessible={!!onPress || !trailing} onPress={onPress} style={layout.row}>
       {leading}
       <View style={[layout.fill, layout.chips]}>
         <View style={styles.words}>

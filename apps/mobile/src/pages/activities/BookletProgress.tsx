@@ -61,7 +61,7 @@ function Tile({ title, caption, onPress, ...ring }: TileProps): ReactNode {
   // With large text the tiles go one under the other.
   const flexBasis = 130 * useWindowDimensions().fontScale;
   return (
-    <Card summary onPress={onPress} style={[layout.row, styles.tile, { flexBasis }]}>
+    <Card summary accessible onPress={onPress} style={[layout.row, styles.tile, { flexBasis }]}>
       <ProgressRing {...ring} size={50} />
       <View style={layout.fill}>
         <Text variant="row" size={14}>

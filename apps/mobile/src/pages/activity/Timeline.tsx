@@ -54,7 +54,7 @@ export function Timeline(): ReactNode {
       <SectionLabel>{t('form.history')}</SectionLabel>
       <Card role="list" style={styles.list}>
         {lines.map(({ action, userId, comment, minute, count, questions }, index) => (
-          <View key={index} role="listitem" style={styles.line}>
+          <View key={index} accessible role="listitem" style={styles.line}>
             <IconSquare {...marks[action]} size={30} />
             <View style={layout.fill}>
               <Text size={14} weight={600}>

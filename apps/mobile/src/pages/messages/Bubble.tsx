@@ -35,7 +35,7 @@ export function OwnBubble({ message, time }: Props): ReactNode {
   const { icon: Glyph, ground, text, ink } = deliveries[delivery];
   return (
     <View style={styles.own}>
-      <View style={[styles.bubble, styles.ownBubble, { backgroundColor: ground }]}>
+      <View accessible style={[styles.bubble, styles.ownBubble, { backgroundColor: ground }]}>
         <Text selectable color={text}>
           {message.body}
         </Text>
@@ -60,7 +60,7 @@ export function TheirBubble({ message, time, signed }: Props & { signed: boolean
   return (
     <View style={styles.theirs}>
       <View style={{ width: avatarSize }}>{signed && <Avatar name={name} size={avatarSize} />}</View>
-      <View style={[styles.bubble, styles.shrinking, signed && styles.signedBubble]}>
+      <View accessible style={[styles.bubble, styles.shrinking, signed && styles.signedBubble]}>
         {signed && (
           <Text variant="caption" weight={600} muted={false}>
             {name}

@@ -37,7 +37,7 @@ export function Identity({ booklet }: { booklet?: Booklet }): ReactNode {
 
 function TrainingDay({ label, day }: { label: string; day: Day }): ReactNode {
   return (
-    <View style={layout.fill}>
+    <View accessible style={layout.fill}>
       <Text size={16} weight={700} centered>
         {useDates().withYear(day)}
       </Text>

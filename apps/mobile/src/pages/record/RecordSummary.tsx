@@ -65,7 +65,7 @@ function Total({
 }: Progress & { label: string; color: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card style={[layout.fill, styles.total]}>
+    <Card accessible style={[layout.fill, styles.total]}>
       <ProgressRing percent={percent} size={64} color={color} />
       <View>
         <Text size={16} weight={700} centered>
@@ -82,7 +82,7 @@ function Total({
 function BlockTotal({ label, done, total }: Progress & { label: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.block}>
+    <View accessible style={styles.block}>
       <View style={layout.row}>
         <Text variant="row" style={layout.fill}>
           {label}

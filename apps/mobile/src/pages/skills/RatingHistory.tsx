@@ -43,7 +43,7 @@ function PastRating({ rating }: { rating: Rating }): ReactNode {
   );
   const tone = isAcquired({ [raterRole]: rating }) ? 'done' : 'accent';
   return (
-    <View style={styles.rating}>
+    <View accessible style={styles.rating}>
       <View style={[layout.centered, styles.level, { backgroundColor: tones[tone].ground }]}>
         <Text weight={700} tone={tone}>
           {level}

@@ -58,7 +58,7 @@ export const QuestionCard = memo(function QuestionCard({ question, mustAnswer }:
       ) : (
         <GivenAnswer question={question} answer={answer} />
       )}
-      {invalid && <FieldError message={t('form.missing')} />}
+      {invalid && <FieldError silent message={t('form.missing')} />}
       <QuestionConflicts questionId={question.id} />
     </Card>
   );

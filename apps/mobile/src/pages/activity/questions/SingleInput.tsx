@@ -5,7 +5,9 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { Choice } from '../../../components/Choice';
 import { Text } from '../../../components/Text';
+import { useIsVoiceOverOn } from '../../../hooks/useVoiceOver';
 import { field } from '../../../theme/field';
 import { fontOf } from '../../../theme/fonts';
 import { layout } from '../../../theme/layout';
@@ -29,50 +31,74 @@ function renderOption({ option }: { option: string }, chosen = false): ReactElem
   );
 }
 
+/** VoiceOver sees the dropdown's whole list as one element, and can reach none of its options. */
 export function SingleInput(props: InputProps): ReactNode {
-  const { question, answer, invalid, onChange } = props;
-  const { t } = useTranslation();
-  const data = useMemo(() => question.options.map((option) => ({ option })), [question]);
-  const placeholder = t('form.choose');
+  const Options = useIsVoiceOverOn() ? OptionRows : OptionDropdown;
   return (
     <Clearable {...props}>
-      <Dropdown
-        mode="auto"
-        maxHeight={420}
-        dropdownPosition="bottom"
-        data={data}
-        labelField="option"
-        valueField="option"
-        value={answer}
-        placeholder={placeholder}
-        autoScroll={false}
-        onFocus={Keyboard.dismiss}
-        onChange={({ option }) => onChange(option)}
-        // The dropdown takes no role of its own.
-        selectedTextProps={{ role: 'button', 'aria-label': `${question.label} ${answer ?? placeholder}` }}
-        flatListProps={{
-          role: 'radiogroup',
-          accessibilityLabel: question.label,
-          ListHeaderComponent: (
-            <Text variant="row" style={styles.title}>
-              {question.label}
-            </Text>
-          ),
-        }}
-        renderItem={renderOption}
-        renderRightIcon={() => <ArrowDown2 size={18} color={colors.secondaryText} />}
-        backgroundColor={backdropColor}
-        activeColor={colors.card}
-        style={[field.box, styles.box, invalid && field.invalid]}
-        selectedTextStyle={styles.value}
-        placeholderStyle={[styles.value, styles.placeholder]}
-        containerStyle={styles.list}
-      />
+      <Options {...props} />
     </Clearable>
   );
 }
 
+function OptionRows({ question: { label, options }, answer, invalid, onChange }: InputProps): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.rows}>
+      {options.map((option) => (
+        <Choice
+          key={option}
+          label={option}
+          checked={option === answer}
+          invalid={invalid}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function OptionDropdown({ question, answer, invalid, onChange }: InputProps): ReactNode {
+  const { t } = useTranslation();
+  const data = useMemo(() => question.options.map((option) => ({ option })), [question]);
+  const placeholder = t('form.choose');
+  return (
+    <Dropdown
+      mode="auto"
+      maxHeight={420}
+      dropdownPosition="bottom"
+      data={data}
+      labelField="option"
+      valueField="option"
+      value={answer}
+      placeholder={placeholder}
+      autoScroll={false}
+      onFocus={Keyboard.dismiss}
+      onChange={({ option }) => onChange(option)}
+      // The dropdown takes no role of its own.
+      selectedTextProps={{ role: 'button', 'aria-label': `${question.label} ${answer ?? placeholder}` }}
+      flatListProps={{
+        role: 'radiogroup',
+        accessibilityLabel: question.label,
+        ListHeaderComponent: (
+          <Text variant="row" style={styles.title}>
+            {question.label}
+          </Text>
+        ),
+      }}
+      renderItem={renderOption}
+      renderRightIcon={() => <ArrowDown2 size={18} color={colors.secondaryText} />}
+      backgroundColor={backdropColor}
+      activeColor={colors.card}
+      style={[field.box, styles.box, invalid && field.invalid]}
+      selectedTextStyle={styles.value}
+      placeholderStyle={[styles.value, styles.placeholder]}
+      containerStyle={styles.list}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
+  rows: { gap: 6 },
   box: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   value: { ...fontOf('input'), paddingVertical: 14, textAlign: 'left', color: colors.text },
   placeholder: { color: colors.secondaryText },
