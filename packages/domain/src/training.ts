@@ -1,5 +1,6 @@
 import { addDays, dayMoment, toDay, type Day } from './days';
 import type { Cohort, Enrollment } from './records/cohorts';
+import type { User } from './records/people';
 
 const catchUpDays = 14;
 
@@ -25,6 +26,11 @@ export function trainingEnd(enrollment: Pick<Enrollment, 'endedOn'>, cohort: Pic
 /** From the day after an early end, nothing more is distributed, reminded or counted in monitoring. */
 export function hasLeft({ endedOn }: Pick<Enrollment, 'endedOn'>, today: Day): boolean {
   return endedOn !== null && endedOn < today;
+}
+
+/** Nothing more can be written in the booklet of a closed cohort or of an erased apprentice. */
+export function isReadOnly({ cohort, apprentice }: { cohort: Cohort; apprentice: User }): boolean {
+  return cohort.closed || apprentice.deleted;
 }
 
 export function isRecordAvailable(

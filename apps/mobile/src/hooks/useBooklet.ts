@@ -30,8 +30,3 @@ export function useChooseBooklet(): (enrollmentId: string | null) => void {
     [notes],
   );
 }
-
-/** Nothing more can be written in the booklet of a closed cohort or of an erased apprentice. */
-export function isReadOnly({ cohort, apprentice }: Booklet): boolean {
-  return cohort.closed || apprentice.deleted;
-}

@@ -30,8 +30,6 @@ export interface Dates {
   time(instant: string): string;
   /** "today at 08:12", "5 Jan at 08:12" */
   dayAndTime(instant: string): string;
-  /** "2 minutes ago" */
-  ago(instant: string): string;
   /** The day of an instant, on the device's clock. */
   dayOf(instant: string): Day;
 }
@@ -72,7 +70,6 @@ export function createDates(language: Language, today: Day, t: TFunction): Dates
         time: dates.time(instant),
       });
     },
-    ago: (instant) => moment.min(moment(instant), moment()).locale(locale).fromNow(),
     dayOf: (instant) => moment(instant).format('YYYY-MM-DD'),
   };
   return dates;

@@ -42,6 +42,21 @@ export function turnOf(role: Role, activity: Standing, template: Form): 'answer'
   return awaited.length === 0 || awaited.includes(side) ? 'answer' : null;
 }
 
+/** What this role may do now: take its turn, or else hand in a part that nobody waits for. */
+export function openTaskOf(role: Role, activity: Standing, template: Form): 'answer' | 'validate' | null {
+  const side = sideOf(role, template);
+  const hasPartLeft =
+    openStates.includes(activity.state) &&
+    template.questions.some(({ respondent }) => respondent === side && !activity.handedIn.includes(side));
+  return turnOf(role, activity, template) ?? (hasPartLeft ? 'answer' : null);
+}
+
+/** Those who validate rate a form's skills up to that moment, and the apprentice until they hand in. */
+export function canRateIn(role: Role, { state, handedIn }: Standing, template: Form): boolean {
+  if (state === 'validated') return false;
+  return role === 'apprentice' ? !handedIn.includes(role) : canValidate(role, template);
+}
+
 /** Whether a form lets this role change an answer. The server also takes edits that were queued earlier. */
 export function isQuestionOpen(role: Role, activity: Standing, template: Form, question: Question): boolean {
   const side = sideOf(role, template);

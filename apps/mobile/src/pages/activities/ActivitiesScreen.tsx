@@ -1,4 +1,4 @@
-import { activityGroups, completionOf, groupOf } from '@tenon/domain';
+import { activityGroups, completionOf, groupOf, isReadOnly } from '@tenon/domain';
 import TaskSquare from 'iconsax-react-nativejs/dist/esm/TaskSquare';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { AfterFirstSync } from '../../components/FirstSync';
 import { GroupedList } from '../../components/GroupedList';
 import { Screen } from '../../components/Screen';
 import { sameItems, useAppSelector } from '../../hooks/useAppSelector';
-import { isReadOnly, useBooklet } from '../../hooks/useBooklet';
+import { useBooklet } from '../../hooks/useBooklet';
 import { useMe } from '../../hooks/usePeople';
 import { selectActivityViews } from '../../redux/booklets';
 import { ActivitiesHeader } from './ActivitiesHeader';

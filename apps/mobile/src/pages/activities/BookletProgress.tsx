@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { tones } from '@tenon/brand';
-import { currentBlocks, latestRatingsBySkill, skillProgressOf, type Progress } from '@tenon/domain';
+import { isReadOnly, skillProgressOf, type Progress } from '@tenon/domain';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -10,8 +10,8 @@ import { Notice } from '../../components/Notice';
 import { ProgressRing } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { isReadOnly } from '../../hooks/useBooklet';
-import { selectRatings, type Booklet } from '../../redux/booklets';
+import type { Booklet } from '../../redux/booklets';
+import { blocksOf, selectLatestRatings } from '../../redux/skills';
 import { layout } from '../../theme/layout';
 
 export function BookletProgress({
@@ -23,11 +23,8 @@ export function BookletProgress({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ratings = useAppSelector((state) => selectRatings(state, booklet.enrollment.id));
-  const skills = useMemo(
-    () => skillProgressOf(currentBlocks(booklet.framework), latestRatingsBySkill(ratings)),
-    [booklet.framework, ratings],
-  );
+  const latest = useAppSelector((state) => selectLatestRatings(state, booklet.enrollment.id));
+  const skills = skillProgressOf(blocksOf(booklet.framework), latest);
   return (
     <View style={styles.block}>
       {isReadOnly(booklet) && <Notice tone="other" icon={Lock} message={t('activities.closed')} />}

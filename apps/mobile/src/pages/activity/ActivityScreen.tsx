@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { sideOf } from '@tenon/domain';
+import { isReadOnly, sideOf } from '@tenon/domain';
 import NoteRemove from 'iconsax-react-nativejs/dist/esm/NoteRemove';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { AfterFirstSync } from '../../components/FirstSync';
 import { BackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { isReadOnly } from '../../hooks/useBooklet';
 import { selectActivityView, selectBooklet } from '../../redux/booklets';
 import { selectAuthor } from '../../redux/lookups';
 import type { AppState } from '../../redux/store';

@@ -1,4 +1,4 @@
-import { openStates, turnOf } from '@tenon/domain';
+import { openTaskOf } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useServices';
@@ -13,12 +13,7 @@ export function FormFooter({ onSubmit }: { onSubmit(): void }): ReactNode {
   const { activityId, role, side, readOnly } = useForm();
   const readActivity = useReadActivity();
   const write = useWrite();
-  const task = useActivity(({ activity, template }) => {
-    const hasOptionalPart =
-      openStates.includes(activity.state) &&
-      template.questions.some(({ respondent }) => respondent === side && !activity.handedIn.includes(side));
-    return turnOf(role, activity, template) ?? (hasOptionalPart ? 'answer' : null);
-  });
+  const task = useActivity(({ activity, template }) => openTaskOf(role, activity, template));
 
   // Answers are saved as they are given. This also starts an activity that has none yet, and sends at once.
   async function saveDraft(): Promise<void> {

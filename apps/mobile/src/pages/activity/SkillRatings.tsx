@@ -1,9 +1,8 @@
 import {
   bookletRoles,
-  canValidate,
+  canRateIn,
   latestRatingsBySkill,
   skillLevels,
-  type BookletRole,
   type LatestRatings,
   type Skill,
   type SkillLevel,
@@ -16,6 +15,7 @@ import { Chip } from '../../components/Chip';
 import { SectionLabel } from '../../components/labels';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useLevelName } from '../../hooks/useLevelName';
 import { useAccount } from '../../hooks/useServices';
 import { useWrite } from '../../hooks/useWrite';
 import { selectRatings } from '../../redux/booklets';
@@ -28,12 +28,7 @@ export function SkillRatings(): ReactNode {
   const { t } = useTranslation();
   const { activityId, template, booklet, role, readOnly } = useForm();
   const ratings = useAppSelector((state) => selectRatings(state, booklet.enrollment.id));
-  // Those who validate can rate up to that moment, and the apprentice until they hand in.
-  const open = useActivity(
-    ({ activity }) =>
-      activity.state !== 'validated' &&
-      (role === 'apprentice' ? !activity.handedIn.includes(role) : canValidate(role, template)),
-  );
+  const open = useActivity(({ activity }) => canRateIn(role, activity, template));
 
   const latest = latestRatingsBySkill(ratings.filter((rating) => rating.activityId === activityId));
   const skills = (booklet.framework?.blocks ?? [])
@@ -69,8 +64,7 @@ function SkillCard({
   const { activityId, booklet, role } = useForm();
   const write = useWrite();
   const given = bookletRoles.flatMap((rater) => latest[rater] ?? []);
-  const meaningOf = (level: SkillLevel, rater: BookletRole): string =>
-    t(`common.${rater === 'apprentice' ? 'ownLevels' : 'theirLevels'}.${level}`);
+  const levelName = useLevelName();
 
   function rate(level: SkillLevel): void {
     if (level === latest[role]?.level) return;
@@ -87,8 +81,8 @@ function SkillCard({
           label={skill.label}
           steps={skillLevels}
           value={latest[role]?.level}
-          nameOf={(level) => `${level} ${meaningOf(level, role)}`}
-          ends={[meaningOf(0, role), meaningOf(4, role)]}
+          nameOf={(level) => `${level} ${levelName(level, role)}`}
+          ends={[levelName(0, role), levelName(4, role)]}
           onPress={rate}
         />
       )}
@@ -101,7 +95,7 @@ function SkillCard({
               label={t('form.rating', {
                 who: t(`common.roles.${raterRole}`),
                 level,
-                meaning: meaningOf(level, raterRole),
+                meaning: levelName(level, raterRole),
               })}
             />
           ))}

@@ -5,11 +5,11 @@ import {
   foldText,
   hasLeft,
   isLate,
+  isReadOnly,
   turnOf,
   type BookletRole,
   type Day,
 } from '@tenon/domain';
-import { isReadOnly } from '../../hooks/useBooklet';
 import { selectActivityViews, selectBooklets, type ActivityView, type Booklet } from '../../redux/booklets';
 import type { AppState } from '../../redux/store';
 import { selectUnreadCount } from '../../redux/unread';

@@ -1,4 +1,5 @@
 import { sizes } from '@tenon/brand';
+import { isReadOnly } from '@tenon/domain';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import Messages2 from 'iconsax-react-nativejs/dist/esm/Messages2';
 import { useMemo, useState, type ReactNode, type Ref } from 'react';
@@ -7,7 +8,6 @@ import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { isReadOnly } from '../../hooks/useBooklet';
 import { useMe } from '../../hooks/usePeople';
 import { selectMessages, type Booklet } from '../../redux/booklets';
 import { layout } from '../../theme/layout';

@@ -1,4 +1,4 @@
-import { memberIdsOf } from '@tenon/domain';
+import { isReadOnly, memberIdsOf } from '@tenon/domain';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
@@ -7,7 +7,6 @@ import { OfflineChip } from '../../components/Chip';
 import { BackHeader } from '../../components/Header';
 import { Footer, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { isReadOnly } from '../../hooks/useBooklet';
 import { useMe, useNameOf } from '../../hooks/usePeople';
 import type { Booklet } from '../../redux/booklets';
 import { Composer } from './Composer';

@@ -49,7 +49,7 @@ export function ProfileScreen(): ReactNode {
         <MenuRow icon={MessageQuestion} label={t('support.title')} onPress={() => navigate('Support')} />
       </Menu>
       <Menu title={t('profile.account')}>
-        <MenuRow icon={Lock} label={t('profile.security')} onPress={() => navigate('Security')} />
+        <MenuRow icon={Lock} label={t('signIn.security.title')} onPress={() => navigate('Security')} />
         <MenuRow
           icon={Trash}
           label={t('deletion.title')}
@@ -72,7 +72,7 @@ function SyncRow(): ReactNode {
   return (
     <MenuRow
       icon={Refresh2}
-      label={t('profile.syncNow')}
+      label={t('sync.now')}
       value={lastSyncAt ? dayAndTime(lastSyncAt) : t('profile.neverSynced')}
       onPress={() => {
         void sync.now();

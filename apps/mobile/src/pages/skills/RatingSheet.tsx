@@ -1,4 +1,4 @@
-import type { Skill } from '@tenon/domain';
+import { isReadOnly, type Skill } from '@tenon/domain';
 import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,6 @@ import { FieldError } from '../../components/FieldError';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
-import { isReadOnly } from '../../hooks/useBooklet';
 import type { Booklet } from '../../redux/booklets';
 import { RatingFields } from './RatingFields';
 import { RatingHistory } from './RatingHistory';

@@ -1,8 +1,7 @@
-import { sameAnswer, type Answer } from '@tenon/domain';
+import { isReadOnly, sameAnswer, type Answer } from '@tenon/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { isReadOnly } from '../../hooks/useBooklet';
 import { useDates } from '../../hooks/useDates';
 import { useNameOf } from '../../hooks/usePeople';
 import { useAccount } from '../../hooks/useServices';
