@@ -89,7 +89,7 @@ for (const language of tourLanguages) {
     let serverDown = true;
     await phone.route(`${server.url}/changes`, (route) => (serverDown ? route.abort() : route.continue()));
     await phone.context().setOffline(false);
-    await row(phone, profile.syncNow).click();
+    await row(phone, sync.now).click();
     for (let attempt = 1; attempt <= 5; attempt++) await button(phone, sync.now).click();
     await visit(sync.summary.failingHint, 'failing');
     await back();

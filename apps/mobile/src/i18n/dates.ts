@@ -35,6 +35,7 @@ export interface Dates {
 }
 
 const daysWithoutYear = 240;
+const nearDays = ['yesterday', 'today', 'tomorrow'] as const;
 
 export function createDates(language: Language, today: Day, t: TFunction): Dates {
   const monthFirst = language === 'en' && getLocales()[0].regionCode === 'US';
@@ -57,16 +58,17 @@ export function createDates(language: Language, today: Day, t: TFunction): Dates
     long: (day) => format(day, monthFirst ? 'dddd, MMMM D' : 'dddd D MMMM'),
     relative(day) {
       const days = daysBetween(today, day);
-      const near = (['yesterday', 'today', 'tomorrow'] as const)[days + 1];
+      const near = nearDays[days + 1];
       if (near) return t(`common.dates.${near}`);
       return t(days > 0 ? 'common.dates.inDays' : 'common.dates.daysAgo', { days: Math.abs(days) });
     },
     time: (instant) => moment(instant).format(timePattern),
     dayAndTime(instant) {
       const day = dates.dayOf(instant);
-      const near = Math.abs(daysBetween(today, day)) <= 1;
+      // The time is on the device's clock, whose day may not be the organization's.
+      const near = nearDays[daysBetween(dates.dayOf(new Date().toISOString()), day) + 1];
       return t('common.dates.dayAtTime', {
-        day: near ? dates.relative(day) : dates.short(day),
+        day: near ? t(`common.dates.${near}`) : dates.short(day),
         time: dates.time(instant),
       });
     },

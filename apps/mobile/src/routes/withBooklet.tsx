@@ -1,8 +1,10 @@
+import { useRoute } from '@react-navigation/native';
 import Book1 from 'iconsax-react-nativejs/dist/esm/Book1';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { AfterFirstSync } from '../components/FirstSync';
+import { BackHeader } from '../components/Header';
 import { Screen } from '../components/Screen';
 import { useBooklet } from '../hooks/useBooklet';
 import type { Booklet } from '../redux/booklets';
@@ -12,9 +14,10 @@ export function withBooklet(BookletScreen: ComponentType<{ booklet: Booklet }>):
   return function WithBooklet() {
     const { t } = useTranslation();
     const booklet = useBooklet();
+    const inTabs = useRoute().name !== 'Messages';
     if (booklet) return <BookletScreen key={booklet.enrollment.id} booklet={booklet} />;
     return (
-      <Screen refreshable>
+      <Screen refreshable header={!inTabs && <BackHeader title={t('shell.messages')} />}>
         <AfterFirstSync>
           <EmptyState icon={Book1} title={t('shell.noBooklet.title')} hint={t('shell.noBooklet.hint')} />
         </AfterFirstSync>

@@ -9,6 +9,7 @@ import {
   type Template,
 } from '@tenon/domain';
 import type { ActivityView } from '../../redux/booklets';
+import { pendingStateOf, type PendingState } from '../../sync/outbox/pendingChange';
 
 /** What the user has to do, or else the role that the activity waits for. */
 export type Turn = 'answer' | 'correct' | 'validate' | BookletRole;
@@ -19,7 +20,7 @@ export interface ActivitySummary
     Pick<Activity, 'id' | 'state' | 'dueDate' | 'validatedAt' | 'withdrawn'>,
     Pick<Template, 'title' | 'place'> {
   turn: Turn | undefined;
-  pending: 'waiting' | 'refused' | null;
+  pending: PendingState;
 }
 
 function turnIn({ activity, template }: ActivityView, role: BookletRole): Turn | undefined {
@@ -32,8 +33,7 @@ function turnIn({ activity, template }: ActivityView, role: BookletRole): Turn |
 export const summaryOf = weakMapMemoize((view: ActivityView, role: BookletRole): ActivitySummary => {
   const { id, state, dueDate, validatedAt, withdrawn } = view.activity;
   const { title, place } = view.template;
-  const waiting = view.pending.length > 0 ? 'waiting' : null;
-  const pending = view.pending.some(({ rejection }) => rejection) ? 'refused' : waiting;
+  const pending = pendingStateOf(view.pending);
   return { id, state, dueDate, validatedAt, withdrawn, title, place, pending, turn: turnIn(view, role) };
 });
 

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useNameOf } from '../../hooks/usePeople';
+import { pendingStateOf } from '../../sync/outbox/pendingChange';
 import { layout } from '../../theme/layout';
 import { summaryOf } from '../activities/summaries';
 import { useActivityCaption } from '../activities/useActivityCaption';
@@ -22,8 +23,13 @@ export function FormHeader(): ReactNode {
   const nameOf = useNameOf();
   const summary = useActivity((view) => summaryOf(view, role));
   const { caption, late } = useActivityCaption(summary);
-  const ratingPending = useAppSelector(({ outbox }) =>
-    outbox.changes.some(({ entity, payload }) => entity === 'rating' && payload.activityId === activityId),
+  const pending = useAppSelector(({ outbox }) =>
+    pendingStateOf(
+      outbox.changes.filter(
+        ({ entity, recordId, payload }) =>
+          (entity === 'rating' ? payload.activityId : recordId) === activityId,
+      ),
+    ),
   );
   const { done, total } = useActivity(({ activity, template }) => {
     const required = template.questions.filter(
@@ -34,7 +40,6 @@ export function FormHeader(): ReactNode {
       total: required.length,
     };
   });
-  const pending = summary.pending || ratingPending;
   const settled = readOnly || summary.state === 'validated';
 
   return (

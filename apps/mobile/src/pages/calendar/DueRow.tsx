@@ -9,6 +9,7 @@ import { Chip, PendingChip } from '../../components/Chip';
 import { IconSquare } from '../../components/IconSquare';
 import { Row } from '../../components/Row';
 import { useDates } from '../../hooks/useDates';
+import { pendingStateOf } from '../../sync/outbox/pendingChange';
 import type { DueActivity } from './schedule';
 
 const markTones: Record<DueMark, Tone> = { late: 'late', open: 'accent', done: 'done' };
@@ -46,7 +47,7 @@ export function DueRow({
       chips={
         <>
           {mark === 'late' && <Chip label={t('common.late')} tone="late" />}
-          {pending.length > 0 && <PendingChip />}
+          {pending.length > 0 && <PendingChip refused={pendingStateOf(pending) === 'refused'} />}
         </>
       }
       onPress={() => {

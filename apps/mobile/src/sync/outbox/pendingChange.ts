@@ -54,6 +54,14 @@ export function photoIdsOf(change: PendingChange): string[] {
   );
 }
 
+export type PendingState = 'waiting' | 'refused' | null;
+
+/** One refusal among them matters more than all that merely wait. */
+export function pendingStateOf(changes: PendingChange[]): PendingState {
+  if (changes.length === 0) return null;
+  return changes.some(({ rejection }) => rejection) ? 'refused' : 'waiting';
+}
+
 /** It was rejected, and will not go again unless the user asks. */
 export function awaitsUser(change: PendingChange): boolean {
   if (!change.rejection) return false;
