@@ -108,11 +108,12 @@ test('the camera’s permission is asked only for a photo, and a refusal leads t
 });
 
 test('under VoiceOver, which cannot enter the dropdown, a single choice lists its options', async () => {
+  await install([{ id: 'shift', type: 'single', label: 'Your shift', options: ['Day', 'Night'] }]);
+  const row = await launch().findByText('First month');
   await AccessibilityInfo.isScreenReaderEnabled.withImplementation(
     async () => true,
-    () => openForm([{ id: 'shift', type: 'single', label: 'Your shift', options: ['Day', 'Night'] }]),
+    () => act(async () => fireEvent.press(row)),
   );
-  await act(async () => undefined);
   expect(screen.queryAllByRole('radio')).toHaveLength(Platform.OS === 'ios' ? 2 : 0);
 });
 
