@@ -51,4 +51,6 @@ create table users (
 );
 create unique index users_email on users (email) where email <> '';
 create index on users (org_id, role);
+-- Each write checks that its booklet has not been erased.
+create index on users (id) where deleted;
 `;

@@ -24,6 +24,7 @@ create table enrollments (
   unique (cohort_id, apprentice_id)
 );
 create index on enrollments (org_id);
+create index on enrollments (apprentice_id);
 
 -- Who may read which booklet, and since when. A row outlives its pairing and even its enrollment,
 -- so that the phone is told to drop its copy.
@@ -103,6 +104,7 @@ create table ratings (
   stamp bigint not null
 );
 create index on ratings (enrollment_id, stamp);
+create index on ratings (skill_id);
 
 create table messages (
   id uuid primary key,
@@ -118,7 +120,7 @@ create index on messages (enrollment_id, stamp);
 
 create table receipts (
   user_id uuid not null,
-  client_id text not null,
+  client_id text collate "C" not null,
   status text not null,
   primary key (user_id, client_id)
 );
