@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { groupOf, isLate, openStates } from './activities/status';
-import { dayMoment, toDay, type Day } from './days';
+import { monthOf, monthsBetween } from './calendar/layout';
+import type { Day } from './days';
 import { progressOf, type Progress } from './progress';
 import type { Activity } from './records/activities';
 import { scaleSteps, type Question } from './records/templates';
@@ -47,9 +48,9 @@ interface MonthTally {
 /** Fills the gaps between months, for a time axis. Those of a year or more stay: a mistyped year makes one. */
 export function withQuietMonths(months: MonthTally[]): MonthTally[] {
   return months.flatMap((busy, index) => {
-    const distance = dayMoment(months[index + 1]?.month ?? busy.month).diff(dayMoment(busy.month), 'months');
+    const distance = monthsBetween(busy.month, months[index + 1]?.month ?? busy.month);
     const quiet = Array.from({ length: distance > 12 ? 0 : distance - 1 }, (_, offset) => ({
-      month: toDay(dayMoment(busy.month).add(offset + 1, 'months')),
+      month: monthOf(busy.month, offset + 1),
       tally: sumOfTallies([]),
     }));
     return [busy, ...quiet];

@@ -10,7 +10,7 @@ export type ActivityGroup = (typeof activityGroups)[number];
 /** The states in which answers are still expected, and so in which an activity can be late. */
 export const openStates: readonly ActivityState[] = ['todo', 'inProgress', 'reopened'];
 
-type Standing = Pick<Activity, 'state' | 'handedIn'>;
+type Stage = Pick<Activity, 'state' | 'handedIn'>;
 type Form = Pick<Template, 'questions' | 'place'>;
 
 export function groupOf({ state }: Pick<Activity, 'state'>): ActivityGroup {
@@ -22,7 +22,7 @@ export function isLate({ state, dueDate }: Pick<Activity, 'state' | 'dueDate'>, 
 }
 
 /** The sides that have yet to hand in before the activity counts as submitted. */
-export function awaitedSides({ state, handedIn }: Standing, template: Form): Respondent[] {
+export function awaitedSides({ state, handedIn }: Stage, template: Form): Respondent[] {
   if (!openStates.includes(state)) return [];
   return respondents.filter(
     (side) =>
@@ -34,7 +34,7 @@ export function awaitedSides({ state, handedIn }: Standing, template: Form): Res
 }
 
 /** What the activity is waiting for this role to do, if anything. */
-export function turnOf(role: Role, activity: Standing, template: Form): 'answer' | 'validate' | null {
+export function turnOf(role: Role, activity: Stage, template: Form): 'answer' | 'validate' | null {
   if (activity.state === 'submitted') return canValidate(role, template) ? 'validate' : null;
   const side = sideOf(role, template);
   if (side === null || activity.state === 'validated') return null;
@@ -43,7 +43,7 @@ export function turnOf(role: Role, activity: Standing, template: Form): 'answer'
 }
 
 /** What this role may do now: take its turn, or else hand in a part that nobody waits for. */
-export function openTaskOf(role: Role, activity: Standing, template: Form): 'answer' | 'validate' | null {
+export function openTaskOf(role: Role, activity: Stage, template: Form): 'answer' | 'validate' | null {
   const side = sideOf(role, template);
   const hasPartLeft =
     openStates.includes(activity.state) &&
@@ -52,13 +52,13 @@ export function openTaskOf(role: Role, activity: Standing, template: Form): 'ans
 }
 
 /** Those who validate rate a form's skills up to that moment, and the apprentice until they hand in. */
-export function canRateIn(role: Role, { state, handedIn }: Standing, template: Form): boolean {
+export function canRateIn(role: Role, { state, handedIn }: Stage, template: Form): boolean {
   if (state === 'validated') return false;
   return role === 'apprentice' ? !handedIn.includes(role) : canValidate(role, template);
 }
 
 /** Whether a form lets this role change an answer. The server also takes edits that were queued earlier. */
-export function isQuestionOpen(role: Role, activity: Standing, template: Form, question: Question): boolean {
+export function isQuestionOpen(role: Role, activity: Stage, template: Form, question: Question): boolean {
   const side = sideOf(role, template);
   if (side !== question.respondent || activity.state === 'validated') return false;
   if (side === 'supervisor' && !question.required) return true;

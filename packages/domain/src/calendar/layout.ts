@@ -81,7 +81,7 @@ export interface CalendarYear extends DayRange {
   months: Day[];
 }
 
-function monthsBetween(from: Day, to: Day): number {
+export function monthsBetween(from: Day, to: Day): number {
   return dayMoment(monthOf(to)).diff(dayMoment(monthOf(from)), 'months');
 }
 
