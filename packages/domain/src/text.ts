@@ -33,6 +33,11 @@ export function matchesSearch(text: string, search: string): boolean {
     .every((word) => folded.includes(word));
 }
 
+/** French puts a space before some marks, where a line must not break. */
+export function withPunctuationBound(text: string): string {
+  return text.replace(/ (?=[?!:;»])/g, '\u00a0');
+}
+
 export function initialsOf(name: string): string {
   const words = name.trim().split(/\s+/);
   return [words[0], words.slice(1).at(-1)]

@@ -25,6 +25,30 @@ test('a tutor searches, switches apprentice from a tab, and loses a booklet when
   await expect(row(tutor, 'Inès Kaci')).toBeHidden();
 });
 
+test('among a year of activities, a tutor is led to the one that waits for them', async ({
+  center,
+  openPhone,
+}) => {
+  const questions = [
+    { id: 'advice', type: 'text', label: 'Your advice', respondent: 'supervisor', required: true },
+  ];
+  for (const days of [60, 120, 180, 240])
+    await center.distribute({ title: 'Quarterly review', questions }, addDays(center.today, days));
+  await center.distribute({ title: 'First month', questions }, addDays(center.today, 3));
+  const tutor = await openPhone(center.tutor);
+
+  await row(tutor, 'Léa Martin').click();
+  await expect(row(tutor, 'Your turn')).toHaveText([/First month/]);
+  await row(tutor, 'First month').click();
+  await tutor.getByRole('textbox').fill('Keep going');
+  await button(tutor, 'Back').click();
+  await row(tutor, 'Waiting for your answers').click();
+  await button(tutor, 'Submit').click();
+  await expect(shown(tutor, 'Handed in, ready for validation')).toBeVisible();
+  await button(tutor, 'Back').click();
+  await expect(row(tutor, 'Waiting for your review')).toContainText('First month');
+});
+
 test('an apprentice opens on their current training, and can read a closed one', async ({
   center,
   openPhone,
@@ -42,6 +66,9 @@ test('an apprentice opens on their current training, and can read a closed one',
 
   await row(phone, 'Pastry. Switch training').click();
   await phone.getByRole('radio', { name: center.cohort.name }).click();
+  await button(phone, 'See my record').click();
+  await expect(button(phone, 'Download')).toBeVisible();
+  await button(phone, 'Back').click();
   await row(phone, 'Follow-up point').click();
   await expect(shown(phone, 'What was hardest this month?')).toBeVisible();
   await expect(shown(phone, /This training is closed/)).toBeVisible();

@@ -14,8 +14,12 @@ export const form = catalogue({
     readers: {
       apprentice: 'Read by you, your tutor, your referent and the center’s administrators.',
       supervisor: 'Read by the apprentice, their tutor, their referent and the center’s administrators.',
-      notTutors:
-        'Read by the apprentice, their referent and the center’s administrators. Tutors never see these answers.',
+      notTutors: {
+        apprentice:
+          'Read by you, your referent and the center’s administrators. Tutors never see these answers.',
+        supervisor:
+          'Read by the apprentice, their referent and the center’s administrators. Tutors never see these answers.',
+      },
     },
     private: 'These answers are private',
     privateHint:
@@ -83,6 +87,7 @@ export const form = catalogue({
     saveDraft: 'Save draft',
     draftSaved: 'Draft saved',
     submit: 'Submit',
+    submitted: 'Handed in, ready for validation',
     validate: 'Validate',
     validated: 'Activity validated',
     validateTitle: 'Validate this activity?',
@@ -107,8 +112,12 @@ export const form = catalogue({
     readers: {
       apprentice: 'Visible par vous, votre tuteur, votre référent et l’administration du centre.',
       supervisor: 'Visible par l’apprenti, son tuteur, son référent et l’administration du centre.',
-      notTutors:
-        'Visible par l’apprenti, son référent et l’administration du centre. Les tuteurs ne voient jamais ces réponses.',
+      notTutors: {
+        apprentice:
+          'Visible par vous, votre référent et l’administration du centre. Les tuteurs ne voient jamais ces réponses.',
+        supervisor:
+          'Visible par l’apprenti, son référent et l’administration du centre. Les tuteurs ne voient jamais ces réponses.',
+      },
     },
     private: 'Ces réponses sont confidentielles',
     privateHint:
@@ -176,6 +185,7 @@ export const form = catalogue({
     saveDraft: 'Enregistrer',
     draftSaved: 'Brouillon enregistré',
     submit: 'Envoyer',
+    submitted: 'Activité remise, prête à être validée',
     validate: 'Valider',
     validated: 'Activité validée',
     validateTitle: 'Valider cette activité\u00a0?',

@@ -9,18 +9,30 @@ import { Screen } from '../../components/Screen';
 import { sameItems, useAppSelector } from '../../hooks/useAppSelector';
 import { useBooklet } from '../../hooks/useBooklet';
 import { useMe } from '../../hooks/usePeople';
+import { useToday } from '../../hooks/useToday';
 import { selectActivityViews } from '../../redux/booklets';
 import { ActivitiesHeader } from './ActivitiesHeader';
 import { ActivityRow } from './ActivityRow';
 import { BookletProgress } from './BookletProgress';
 import { compareSummaries, summaryOf, type ActivitySummary } from './summaries';
+import { tasksIn } from './tasks';
+import { TaskShortcut } from './TaskShortcut';
+
+/** About as many as a phone shows before any scrolling. */
+const rowsInView = 4;
 
 export function ActivitiesScreen(): ReactNode {
   const { t } = useTranslation();
   const { role } = useMe();
   const booklet = useBooklet();
+  const today = useToday();
+  const enrollmentId = booklet?.enrollment.id ?? '';
   const summaries = useAppSelector(
-    (state) => selectActivityViews(state, booklet?.enrollment.id ?? '').map((view) => summaryOf(view, role)),
+    (state) => selectActivityViews(state, enrollmentId).map((view) => summaryOf(view, role)),
+    sameItems,
+  );
+  const tasks = useAppSelector(
+    (state) => tasksIn(selectActivityViews(state, enrollmentId), role, today),
     sameItems,
   );
 
@@ -29,10 +41,22 @@ export function ActivitiesScreen(): ReactNode {
     return { label: `${t(`common.groups.${group}`)} · ${items.length}`, items };
   });
 
-  // It goes without saying that an untouched activity waits for the apprentice.
-  const obviousTurn = role === 'apprentice' ? 'answer' : 'apprentice';
-  const showsTurn = ({ state, turn }: ActivitySummary): boolean =>
-    !(booklet && isReadOnly(booklet)) && !(state === 'todo' && turn === obviousTurn);
+  const writable = booklet !== undefined && !isReadOnly(booklet);
+  const isTask = ({ id }: ActivitySummary): boolean => tasks.some((task) => task.id === id);
+  const hiddenTask =
+    writable &&
+    groups
+      .flatMap(({ items }) => items)
+      .slice(rowsInView)
+      .find(isTask);
+
+  function showsTurn(summary: ActivitySummary): boolean {
+    if (!writable || summary.state !== 'todo') return writable;
+    // It goes without saying that an untouched activity waits for the apprentice.
+    return summary.turn === 'answer'
+      ? role !== 'apprentice' && isTask(summary)
+      : summary.turn !== 'apprentice';
+  }
 
   return (
     <Screen scroll={false} header={<ActivitiesHeader />}>
@@ -42,7 +66,14 @@ export function ActivitiesScreen(): ReactNode {
           renderItem={(summary) => (
             <ActivityRow {...summary} turn={showsTurn(summary) ? summary.turn : undefined} />
           )}
-          header={booklet && <BookletProgress booklet={booklet} completion={completionOf(summaries)} />}
+          header={
+            booklet && (
+              <>
+                <BookletProgress booklet={booklet} completion={completionOf(summaries)} />
+                {hiddenTask && <TaskShortcut {...hiddenTask} />}
+              </>
+            )
+          }
           empty={
             <EmptyState icon={TaskSquare} title={t('activities.empty')} hint={t('activities.emptyHint')} />
           }

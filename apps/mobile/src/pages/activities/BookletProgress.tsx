@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { tones } from '@tenon/brand';
-import { isReadOnly, skillProgressOf, type Progress } from '@tenon/domain';
-import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
+import { skillProgressOf, type Progress } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
 import { ProgressRing } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { Booklet } from '../../redux/booklets';
 import { blocksOf, selectLatestRatings } from '../../redux/skills';
 import { layout } from '../../theme/layout';
+import { EndNotice } from './EndNotice';
 
 export function BookletProgress({
   booklet,
@@ -27,7 +26,7 @@ export function BookletProgress({
   const skills = skillProgressOf(blocksOf(booklet.framework), latest);
   return (
     <View style={styles.block}>
-      {isReadOnly(booklet) && <Notice tone="other" icon={Lock} message={t('activities.closed')} />}
+      <EndNotice booklet={booklet} />
       <View style={[styles.block, styles.tiles]}>
         <Tile
           title={t('activities.booklet')}

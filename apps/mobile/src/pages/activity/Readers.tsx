@@ -20,7 +20,7 @@ export function Readers(): ReactNode {
     <View style={styles.line}>
       <Glyph size={16} color={colors.secondaryText} />
       <Text variant="caption" size={12} style={layout.fill}>
-        {t(`form.readers.${tutorsRead ? viewpoint : 'notTutors'}`)}
+        {t(tutorsRead ? `form.readers.${viewpoint}` : `form.readers.notTutors.${viewpoint}`)}
       </Text>
     </View>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { turnOf } from '@tenon/domain';
+import { awaitedSides, turnOf } from '@tenon/domain';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useServices';
@@ -19,14 +19,18 @@ export function useCommand(): Command {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { writes } = useAccount();
-  const { activityId, role, template } = useForm();
+  const { activityId, role, side, template } = useForm();
   const readActivity = useReadActivity();
   const write = useWrite();
+
+  function isLastPart(): boolean {
+    const activity = readActivity();
+    return !!activity && awaitedSides(activity, template).every((awaited) => awaited === side);
+  }
+
   return async (action, seenRev, comment) => {
-    const stored = await write(
-      writes.command(activityId, action, seenRev, comment),
-      t(confirmations[action]),
-    );
+    const confirmation = action === 'submit' && isLastPart() ? 'form.submitted' : confirmations[action];
+    const stored = await write(writes.command(activityId, action, seenRev, comment), t(confirmation));
     if (!stored) return false;
     void impactAsync(ImpactFeedbackStyle.Light);
     // A supervisor who hands in last stays, since validating is theirs to do next.

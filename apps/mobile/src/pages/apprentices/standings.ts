@@ -1,18 +1,17 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
-  addDays,
   completionOf,
   foldText,
   hasLeft,
   isLate,
   isReadOnly,
-  turnOf,
   type BookletRole,
   type Day,
 } from '@tenon/domain';
 import { selectActivityViews, selectBooklets, type ActivityView, type Booklet } from '../../redux/booklets';
 import type { AppState } from '../../redux/store';
 import { selectUnreadCount } from '../../redux/unread';
+import { tasksIn, type Task } from '../activities/tasks';
 
 /** Where one apprentice stands, for the tutor or referent who follows them. */
 export interface Standing {
@@ -28,22 +27,16 @@ export interface Standing {
 
 export const standingGroups = ['needYou', 'upToDate', 'finished'] as const;
 
-const daysOfNotice = 7;
-
 const workIn = weakMapMemoize((views: ActivityView[], booklet: Booklet, role: BookletRole, today: Day) => {
   const finished = isReadOnly(booklet) || hasLeft(booklet.enrollment, today);
   const activities = views.map(({ activity }) => activity);
-  const awaiting = (turn: 'answer' | 'validate') =>
-    views.filter(({ activity, template }) => turnOf(role, activity, template) === turn);
-  // The whole year is distributed at once, and a form that is months away is not waiting for anyone yet.
-  const soon = addDays(today, daysOfNotice);
-  const isPressing = ({ activity }: ActivityView): boolean =>
-    activity.dueDate <= soon || activity.handedIn.length > 0 || activity.state === 'reopened';
+  const tasks = tasksIn(views, role, today);
+  const awaiting = (turn: Task['turn']): number => tasks.filter((task) => task.turn === turn).length;
   return {
     finished,
     percent: completionOf(activities).percent,
-    toValidate: isReadOnly(booklet) ? 0 : awaiting('validate').length,
-    toAnswer: finished ? 0 : awaiting('answer').filter(isPressing).length,
+    toValidate: isReadOnly(booklet) ? 0 : awaiting('validate'),
+    toAnswer: finished ? 0 : awaiting('answer'),
     late: finished ? 0 : activities.filter((activity) => isLate(activity, today)).length,
   };
 });

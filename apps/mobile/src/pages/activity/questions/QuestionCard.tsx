@@ -1,4 +1,10 @@
-import { isBlank, isQuestionOpen, type Question, type QuestionType } from '@tenon/domain';
+import {
+  isBlank,
+  isQuestionOpen,
+  withPunctuationBound,
+  type Question,
+  type QuestionType,
+} from '@tenon/domain';
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
@@ -45,7 +51,7 @@ export const QuestionCard = memo(function QuestionCard({ question, mustAnswer }:
   return (
     <Card>
       <Text variant="row">
-        {question.label}
+        {withPunctuationBound(question.label)}
         {open && question.required && '\u00a0*'}
       </Text>
       {open ? (
