@@ -29,7 +29,9 @@ function answerTo({ id, type, options }: Question, { random, trade, day, photoId
     case 'single':
       return arrayElement([options[0]!, options[0]!, ...options]);
     case 'multi':
-      return arrayElements(options, { min: 2, max: 4 });
+      return arrayElements(options, { min: 2, max: 4 }).sort(
+        (one, other) => options.indexOf(one) - options.indexOf(other),
+      );
     case 'scale':
       return arrayElement([2, 3, 4, 4, 4, 5, 5]);
     case 'date':

@@ -10,6 +10,7 @@ import {
   type User,
 } from '@tenon/domain';
 import { sql } from 'kysely';
+import { fileRequest } from '../../apps/server/src/deletion/requests';
 import { createEnrollments } from '../../apps/server/src/enrollments/save';
 import { createFramework } from '../../apps/server/src/frameworks/save';
 import { insertOrganization } from '../../apps/server/src/organizations/insert';
@@ -146,6 +147,7 @@ export async function seedSampleCenter(
   await seedCohort(center, baking, alumni, true);
   const lastWork = sql<string>`(select max(created_at) from activity_events where user_id = users.id)`;
   await services.db.updateTable('users').set({ lastSyncAt: lastWork }).where('orgId', '=', orgId).execute();
+  await services.writeSynced(orgId, (write) => fileRequest(write, alumni.at(-1)!.id, services.now()));
 
   const enrollment = enrollments[0]!;
   const invitee = await services.writeSynced(orgId, async (write) => {

@@ -100,15 +100,18 @@ export function yearOfForms(
   const skillsOf = (block: number, from = 0): string[] =>
     blocks[block]!.skills.slice(from, from + 2).map(({ id }) => id);
   const safetyBlock = blocks.findIndex(({ title }) => /safety/i.test(title));
-  const plan: [number, Draft][] = [
-    [24, integration],
-    [80, followUp(trade, 1, skillsOf(0))],
-    [126, followUp(trade, 2, skillsOf(0, 1))],
-    [129, review(trade.safetyTitle, 'center', skillsOf(safetyBlock))],
-    [136, review(`${trade.name} workshop review`, 'company', skillsOf(1))],
-    [142, satisfaction('Mid-year satisfaction')],
-    [227, followUp(trade, 3, skillsOf(1, 2))],
-    [297, satisfaction('End-of-year satisfaction')],
+  const drafts = [
+    integration,
+    followUp(trade, 1, skillsOf(0)),
+    followUp(trade, 2, skillsOf(0, 1)),
+    review(trade.safetyTitle, 'center', skillsOf(safetyBlock)),
+    review(`${trade.name} workshop review`, 'company', skillsOf(1)),
+    satisfaction('Mid-year satisfaction'),
+    followUp(trade, 3, skillsOf(1, 2)),
+    satisfaction('End-of-year satisfaction'),
   ];
-  return plan.map(([dueOnDay, draft]) => ({ dueOnDay, template: templateInputSchema.parse(draft) }));
+  return drafts.map((draft, index) => ({
+    dueOnDay: trade.dueOnDays[index]!,
+    template: templateInputSchema.parse(draft),
+  }));
 }

@@ -8,6 +8,8 @@ export interface Trade {
   referent: string;
   tasks: string[];
   safetyTitle: string;
+  /** The days of the training on which the year's forms are due, in their order. */
+  dueOnDays: number[];
   difficulties: string[];
   goals: string[];
   advice: string[];
@@ -65,6 +67,7 @@ export const bakery: Trade = {
   referent: 'Nadia Benali',
   tasks: ['Mixing', 'Shaping', 'Baking', 'Viennoiserie', 'Cleaning', 'Deliveries'],
   safetyTitle: 'Food safety',
+  dueOnDays: [24, 80, 126, 129, 136, 142, 227, 297],
   difficulties: [
     'Keeping up with the shaping on Saturday mornings, when we make 400 baguettes.',
     'Telling when the dough has proved enough. I put two batches in too early.',
@@ -117,6 +120,7 @@ export const joinery: Trade = {
   referent: 'Thomas Girard',
   tasks: ['Marking out', 'Machining', 'Assembly', 'Finishing', 'Fitting on site', 'Tool upkeep'],
   safetyTitle: 'Machine safety',
+  dueOnDays: [31, 59, 101, 119, 140, 157, 199, 262],
   difficulties: [
     'Getting a frame square before the glue sets.',
     'Fitting a window in an old wall where nothing is level.',
