@@ -276,6 +276,7 @@ describe('the organization', () => {
       template: false,
       cohortId: null,
       enrollment: false,
+      calendar: false,
       distribution: false,
     };
     expect(await (await createOrganization(server)).admin.get('/admin/organization/setup')).toEqual(none);

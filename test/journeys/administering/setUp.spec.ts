@@ -12,10 +12,7 @@ test('the checklist leads from an empty organization to a running cohort', async
   await addPerson('referent', 'Nadia Benali');
   const page = await openConsole(admin);
   const { field, fill, press, choose, paste, says } = deskOf(page);
-  async function takeStep(name) {
-    await page.getByRole('link', { name: 'Monitoring' }).click();
-    await press(`setup.steps.${name}.action`);
-  }
+  const takeStep = (name) => says(`setup.steps.${name}.title`).click();
   async function invite(role, name) {
     await press(`enrollments.invite.${role}`);
     await fill('users.fields.displayName', name);
@@ -24,7 +21,7 @@ test('the checklist leads from an empty organization to a running cohort', async
     await expect(says('users.invited', { name })).toBeVisible();
   }
 
-  await takeStep('framework');
+  await press('setup.steps.framework.action');
   await press('frameworks.new');
   await fill('frameworks.editor.title', 'Baker');
   await fill('frameworks.editor.blockTitle', 'Bread');
@@ -46,7 +43,7 @@ test('the checklist leads from an empty organization to a running cohort', async
   await press('cohorts.form.create');
   await expect(says('cohorts.form.endBeforeStart')).toBeVisible();
   await fill('cohorts.form.endDate', addDays(today, 330));
-  await choose('frameworks.one', 'Baker');
+  await expect(field('frameworks.one')).toHaveValue('Baker');
   await press('cohorts.form.create');
 
   await press('enrollments.add');
@@ -63,6 +60,9 @@ test('the checklist leads from an empty organization to a running cohort', async
   await expect(
     page.getByRole('row', { name: /Léa Martin.*Maison Lefèvre Marc Lefèvre Nadia Benali Not joined yet/ }),
   ).toBeVisible();
+
+  await takeStep('calendar');
+  for (const name of ['Preview', 'Apply']) await page.getByRole('button', { name }).click();
 
   await takeStep('distribution');
   await press('distributions.distribute');

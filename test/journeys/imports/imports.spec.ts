@@ -68,10 +68,10 @@ test('a long import whose connection drops goes on from where it stopped', async
 }) => {
   const page = await openConsole(center.admin);
   await expect(page.getByRole('navigation')).toBeVisible();
-  await page.goto('users/import');
+  await page.goto(`users/import?into=${center.cohort.id}`);
   await dropFile(page, 'long.csv', asCsv(rosterRows(`${center.orgId}.example.org`, 200)));
   await press(page, 'Preview');
-  await choose(page, 'Enroll them in', center.cohort.name);
+  await expect(page.getByRole('textbox', { name: 'Enroll them in' })).toHaveValue(center.cohort.name);
 
   // The second part is saved, and its answer is lost.
   let sent = 0;

@@ -1,4 +1,5 @@
 import { addDays, isDigestTime } from '@tenon/domain';
+import { codeIn, invite } from '../../support/accounts';
 import {
   button,
   confirm,
@@ -108,4 +109,20 @@ test('an admin exports who is late, reminds them, and finds it in the log', asyn
 
   await desk.getByRole('link', { name: 'Reminder log' }).click();
   await expect(tableRow(desk, 'Léa Martin')).toContainText(/Late: 1.*Amélie Durand.*Sent/);
+});
+
+test('a late apprentice who never joined gets a new invitation in place of a reminder', async ({
+  server,
+  center,
+  openConsole,
+}) => {
+  const absent = await invite(server, center.admin);
+  await center.enroll(absent);
+  await center.distribute({}, addDays(center.today, -3));
+
+  const desk = await openConsole(center.admin);
+  await press(desk, 'Remind 2 late');
+  await confirm(desk, 'Resend invitation');
+  await expect(desk.getByText('A new invitation is on its way')).toBeVisible();
+  expect(codeIn(await server.inbox.waitFor(absent.email, 2))).not.toBe(absent.code);
 });

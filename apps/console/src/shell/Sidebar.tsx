@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link, useLocation } from 'react-router';
 import { Logo } from '../components/Logo';
 import { PendingDeletions } from '../pages/deletion/PendingDeletions';
+import { NextStep } from '../pages/setup/NextStep';
 import classes from './Shell.module.css';
 
 const sections = [
@@ -44,6 +45,7 @@ export function Sidebar({ children }: { children: ReactNode }): ReactNode {
           );
         })}
       </Stack>
+      {folder !== '' && <NextStep />}
       {children}
     </aside>
   );

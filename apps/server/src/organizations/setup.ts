@@ -10,8 +10,15 @@ export function readSetup({ db, orgId }: OrgScope): Promise<Setup> {
     .selectNoFrom([
       hasAny('frameworks').as('framework'),
       hasAny('templates').as('template'),
-      db.selectFrom('cohorts').select('id').where('orgId', '=', orgId).orderBy('stamp', 'desc').limit(1).as('cohortId'),
+      db
+        .selectFrom('cohorts')
+        .select('id')
+        .where('orgId', '=', orgId)
+        .orderBy('stamp', 'desc')
+        .limit(1)
+        .as('cohortId'),
       hasAny('enrollments').as('enrollment'),
+      sql<boolean>`exists (select from highlights where org_id = ${orgId} and not removed)`.as('calendar'),
       hasAny('distributions').as('distribution'),
     ])
     .executeTakeFirstOrThrow();

@@ -37,9 +37,13 @@ export const cohorts = defineCatalogue({
       action: 'Close cohort',
       question: 'Close {{name}}?',
       effect:
-        'Its booklets become read-only, and each apprentice can download their apprenticeship record. Changes still waiting on a phone are accepted. You can reopen it at any time.',
+        'Once the cohort is closed, its booklets become read-only, and each apprentice can download their apprenticeship record. Changes still waiting on a phone are accepted. You can reopen it at any time.',
       done: 'Cohort closed',
     },
+    stillToValidate_one:
+      '{{count, number}} submitted activity is not validated yet, so it will be missing from the record.',
+    stillToValidate_other:
+      '{{count, number}} submitted activities are not validated yet, so they will be missing from the records.',
     reopen: {
       title: 'This cohort is closed',
       action: 'Reopen cohort',
@@ -95,9 +99,13 @@ export const cohorts = defineCatalogue({
       action: 'Clôturer la promotion',
       question: 'Clôturer {{name}} ?',
       effect:
-        'Ses livrets passent en lecture seule et chaque apprenti peut télécharger son relevé d’apprentissage. Les modifications encore en attente sur un téléphone sont acceptées. Vous pouvez la rouvrir à tout moment.',
+        'Une fois la promotion clôturée, ses livrets passent en lecture seule et chaque apprenti peut télécharger son relevé d’apprentissage. Les modifications encore en attente sur un téléphone sont acceptées. Vous pouvez la rouvrir à tout moment.',
       done: 'Promotion clôturée',
     },
+    stillToValidate_one:
+      '{{count, number}} activité envoyée n’est pas encore validée et ne figurera donc pas dans le relevé.',
+    stillToValidate_other:
+      '{{count, number}} activités envoyées ne sont pas encore validées et ne figureront donc pas dans les relevés.',
     reopen: {
       title: 'Cette promotion est clôturée',
       action: 'Rouvrir la promotion',

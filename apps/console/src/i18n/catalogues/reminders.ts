@@ -28,6 +28,7 @@ export const reminders = defineCatalogue({
       '{{count, number}} activity waits for a tutor or a referent, and its apprentice has none. Pair them on the cohort’s page.',
     unattended_other:
       '{{count, number}} activities wait for a tutor or a referent, and their apprentices have none. Pair them on the cohort’s page.',
+    notJoined: 'Those who have not joined can get a new code instead, which replaces the old one.',
     nobody: 'Nobody needs a reminder.',
     showMore: 'Show more',
     send: 'Send',
@@ -81,6 +82,8 @@ export const reminders = defineCatalogue({
       '{{count, number}} activité attend un tuteur ou un référent, mais son apprenti n’en a pas. Désignez-en un sur la page de la promotion.',
     unattended_other:
       '{{count, number}} activités attendent un tuteur ou un référent, mais leurs apprentis n’en ont pas. Désignez-en sur la page de la promotion.',
+    notJoined:
+      'Ceux qui n’ont pas accepté leur invitation peuvent recevoir un nouveau code, qui remplace l’ancien.',
     nobody: 'Personne n’a besoin d’un rappel.',
     showMore: 'Afficher plus',
     send: 'Envoyer',

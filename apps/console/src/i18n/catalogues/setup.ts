@@ -3,8 +3,9 @@ import { defineCatalogue } from '../defineCatalogue';
 export const setup = defineCatalogue({
   en: {
     title: 'Set up your center',
-    hint: 'Five steps, and your apprentices have their booklet.',
+    hint: 'Six steps, and your apprentices have their booklet.',
     progress: '{{taken}} of {{total}}',
+    next: 'Next step',
     done: 'Done',
     steps: {
       framework: {
@@ -27,8 +28,13 @@ export const setup = defineCatalogue({
         hint: 'Each apprentice has a company, a tutor and a referent.',
         action: 'Add apprentices',
       },
+      calendar: {
+        title: 'Lay out the calendar',
+        hint: 'Pick a rhythm, and the weeks at the center and at the company fill in.',
+        action: 'Open the calendar',
+      },
       distribution: {
-        title: 'Plan the year',
+        title: 'Plan the year’s activities',
         hint: 'Give each template one due date, or several.',
         action: 'Distribute activities',
       },
@@ -36,8 +42,9 @@ export const setup = defineCatalogue({
   },
   fr: {
     title: 'Configurez votre centre',
-    hint: 'Cinq étapes, et vos apprentis ont leur livret.',
+    hint: 'Six étapes, et vos apprentis ont leur livret.',
     progress: '{{taken}} sur {{total}}',
+    next: 'Prochaine étape',
     done: 'Fait',
     steps: {
       framework: {
@@ -60,8 +67,13 @@ export const setup = defineCatalogue({
         hint: 'Chaque apprenti a une entreprise, un tuteur et un référent.',
         action: 'Ajouter des apprentis',
       },
+      calendar: {
+        title: 'Établissez le calendrier',
+        hint: 'Choisissez un rythme d’alternance, et les semaines se remplissent d’elles-mêmes.',
+        action: 'Ouvrir le calendrier',
+      },
       distribution: {
-        title: 'Planifiez l’année',
+        title: 'Planifiez les activités de l’année',
         hint: 'Donnez à chaque modèle une ou plusieurs échéances.',
         action: 'Distribuer des activités',
       },

@@ -1,30 +1,19 @@
 import { Button, Group, Progress, Stack, Text } from '@mantine/core';
-import { Award, Calendar, DocumentText, People, Send2, TickCircle } from 'iconsax-reactjs';
+import { TickCircle } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { useSetupQuery } from '../../api/organization';
 import { Card } from '../../components/Card';
 import { IconSquare } from '../../components/IconSquare';
 import { Titled } from '../../components/Titled';
 import { ToneChip } from '../../components/ToneChip';
+import { useSetupSteps } from './useSetupSteps';
 
-/** The way from an empty organization to a running cohort. It goes once one runs, even without a framework. */
 export function SetupChecklist(): ReactNode {
   const { t } = useTranslation();
-  const setup = useSetupQuery().data;
-  if (!setup || (setup.enrollment && setup.distribution)) return null;
-
-  const inCohort = (tab: string) => setup.cohortId && `/cohorts/${setup.cohortId}/${tab}`;
-  const steps = [
-    { name: 'framework', done: setup.framework, icon: Award, to: '/frameworks' },
-    { name: 'template', done: setup.template, icon: DocumentText, to: '/templates' },
-    { name: 'cohort', done: setup.cohortId !== null, icon: Calendar, to: '/cohorts/new' },
-    { name: 'enrollment', done: setup.enrollment, icon: People, to: inCohort('apprentices') },
-    { name: 'distribution', done: setup.distribution, icon: Send2, to: inCohort('activities') },
-  ] as const;
-  const next = steps.find(({ done }) => !done);
-  const taken = steps.filter(({ done }) => done).length;
+  const setup = useSetupSteps();
+  if (!setup) return null;
+  const { steps, next, taken } = setup;
 
   const progress = (
     <Group gap="sm">

@@ -32,7 +32,7 @@ export const activities = catalogue({
     skills: 'Acquis',
     skillsDone: '{{done}} sur {{total}}',
     due: 'pour le {{day}}',
-    validatedOn: 'validé le {{day}}',
+    validatedOn: 'validée le {{day}}',
     turns: {
       answer: 'À vous',
       correct: 'À corriger',

@@ -57,7 +57,7 @@ export const common = catalogue({
     notStored: 'Non enregistré. Libérez de l’espace sur ce téléphone, puis réessayez.',
     roles: { apprentice: 'Apprenti', tutor: 'Tuteur', referent: 'Référent', admin: 'Administrateur' },
     places: { company: 'Entreprise', center: 'Centre' },
-    groups: { todo: 'À faire', inProgress: 'En cours', submitted: 'Envoyé', validated: 'Validé' },
+    groups: { todo: 'À faire', inProgress: 'En cours', submitted: 'Envoyée', validated: 'Validée' },
     ownLevels: {
       '0': 'Pas commencé',
       '1': 'Je découvre',

@@ -185,7 +185,7 @@ export const form = catalogue({
     saveDraft: 'Enregistrer',
     draftSaved: 'Brouillon enregistré',
     submit: 'Envoyer',
-    submitted: 'Activité remise, prête à être validée',
+    submitted: 'Activité envoyée, prête à être validée',
     validate: 'Valider',
     validated: 'Activité validée',
     validateTitle: 'Valider cette activité\u00a0?',

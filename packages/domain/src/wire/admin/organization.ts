@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { emailSchema, idSchema, languageSchema, nameSchema, textSchema, timeZoneSchema } from '../../records/fields';
+import {
+  emailSchema,
+  idSchema,
+  languageSchema,
+  nameSchema,
+  textSchema,
+  timeZoneSchema,
+} from '../../records/fields';
 import { organizationSchema } from '../../records/people';
 import { baseRevField, revField } from '../lists';
 
@@ -32,6 +39,7 @@ export const setupSchema = z.object({
   /** The cohort that was changed last. */
   cohortId: idSchema.nullable(),
   enrollment: z.boolean(),
+  calendar: z.boolean(),
   distribution: z.boolean(),
 });
 export type Setup = z.infer<typeof setupSchema>;

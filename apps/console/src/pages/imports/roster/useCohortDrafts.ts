@@ -7,7 +7,7 @@ import {
   type RosterPreview,
   type RosterRow,
 } from '@tenon/domain';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { zodErrors } from '../../../components/forms/zodErrors';
 import type { ImportFile } from '../useImportFile';
@@ -63,6 +63,17 @@ export function useCohortDrafts({
   const [typed, setTyped] = useState(new Map<string, Partial<CohortDraft>>());
   const validate = zodErrors(cohortInputSchema, { endDate: t('cohorts.form.endBeforeStart') });
   const wouldLosePairings = read?.preview.problems.some(({ code }) => code === 'no_cohort');
+
+  // One class's list, imported from a cohort's own page, is meant for that cohort whatever the file calls it.
+  const assumeSameCohort = useEffectEvent(({ missingCohorts, rows }: RosterPreview) => {
+    const [only, another] = missingCohorts.filter(({ name }) => name);
+    const { cohortId, aliases } = choices;
+    const namesOthers = another || rows.some((row) => row.cohortId);
+    if (cohortId && !aliases && only && !namesOthers) choose({ aliases: [{ name: only.name, cohortId }] });
+  });
+  useEffect(() => {
+    if (read) assumeSameCohort(read.preview);
+  }, [read]);
 
   const groups = (read?.preview.missingCohorts ?? []).map(({ name, apprentices }): CohortGroup => {
     const existingId = name

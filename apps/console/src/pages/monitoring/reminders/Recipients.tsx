@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { Person } from '../../../components/Person';
 import { ToneChip } from '../../../components/ToneChip';
+import { NotJoined } from './NotJoined';
 
 const peopleAtOnce = 50;
 
@@ -67,6 +68,7 @@ export function Recipients({
       )}
       <PeopleList title={t(sent ? 'mailed' : 'willMail', { count: mailed.length })} people={mailed} />
       <PeopleList title={t('skipped', { count: skipped.length })} people={skipped} />
+      {!sent && <NotJoined people={skipped} />}
       {unattended > 0 && <Notice tone="pending">{t('unattended', { count: unattended })}</Notice>}
     </Stack>
   );
