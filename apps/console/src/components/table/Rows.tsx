@@ -1,6 +1,6 @@
 import { Table, VisuallyHidden } from '@mantine/core';
 import { ArrowRight2 } from 'iconsax-reactjs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { ColumnHeader } from './ColumnHeader';
@@ -27,6 +27,37 @@ export interface RowsProps<Row> {
   scrollerRef?(scroller: HTMLElement | null): void;
 }
 
+type BodyRowProps<Row> = Pick<RowsProps<Row>, 'columns' | 'rowLink' | 'rowActions'> & { row: Row };
+
+/** A grid has hundreds of cells, so they take Mantine's class and not its far slower component. */
+function Cells<Row>({ row, columns, rowLink, rowActions }: BodyRowProps<Row>): ReactNode {
+  return (
+    <Table.Tr className={classes.row}>
+      {columns.map(({ cell }, index) => (
+        <td key={index} className={Table.classes.td}>
+          {index === 0 && rowLink ? (
+            <Link to={rowLink(row)} className={classes.rowLink}>
+              {cell(row)}
+            </Link>
+          ) : (
+            cell(row)
+          )}
+        </td>
+      ))}
+      {(rowLink ?? rowActions) && (
+        <td className={Table.classes.td}>
+          <div className={classes.end}>
+            {rowActions?.(row)}
+            {rowLink && <ArrowRight2 size={16} aria-hidden />}
+          </div>
+        </td>
+      )}
+    </Table.Tr>
+  );
+}
+
+const BodyRow = memo(Cells) as typeof Cells;
+
 export function Rows<Row extends { id: string }>(props: RowsProps<Row>): ReactNode {
   const { label, list, columns, rows, rowLink, rowActions } = props;
   const { t } = useTranslation();
@@ -51,27 +82,7 @@ export function Rows<Row extends { id: string }>(props: RowsProps<Row>): ReactNo
         </Table.Thead>
         <Table.Tbody>
           {rows.map((row) => (
-            <Table.Tr key={row.id} className={classes.row}>
-              {columns.map(({ cell }, index) => (
-                <Table.Td key={index}>
-                  {index === 0 && rowLink ? (
-                    <Link to={rowLink(row)} className={classes.rowLink}>
-                      {cell(row)}
-                    </Link>
-                  ) : (
-                    cell(row)
-                  )}
-                </Table.Td>
-              ))}
-              {hasEnd && (
-                <Table.Td>
-                  <div className={classes.end}>
-                    {rowActions?.(row)}
-                    {rowLink && <ArrowRight2 size={16} aria-hidden />}
-                  </div>
-                </Table.Td>
-              )}
-            </Table.Tr>
+            <BodyRow key={row.id} row={row} columns={columns} rowLink={rowLink} rowActions={rowActions} />
           ))}
         </Table.Tbody>
       </Table>

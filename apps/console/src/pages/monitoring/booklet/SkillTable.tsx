@@ -33,27 +33,32 @@ function Level({ rating }: { rating: Rating | undefined }): ReactNode {
   );
 }
 
-function AllRatings({ ratings }: { ratings: Rating[] }): ReactNode {
+function RatingEntry({ rating }: { rating: Rating }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { people } = useBooklet();
+  return (
+    <div>
+      <Level rating={rating} />
+      <Text size="sm" className={classes.typed}>
+        {rating.comment}
+      </Text>
+      <Text size="xs" c="dimmed">
+        {people[rating.raterId]?.displayName || t('terms.deletedUser')} · {format.instant(rating.ratedAt)}
+      </Text>
+    </div>
+  );
+}
+
+function AllRatings({ ratings }: { ratings: Rating[] }): ReactNode {
+  const { t } = useTranslation();
   if (ratings.length === 0) return null;
+  const latestFirst = ratings.toSorted((one, other) => compareRatings(other, one));
   return (
     <Disclosure label={t('booklet.skills.ratings', { count: ratings.length })}>
-      {ratings
-        .toSorted((one, other) => compareRatings(other, one))
-        .map((rating) => (
-          <div key={rating.id}>
-            <Level rating={rating} />
-            <Text size="sm" className={classes.typed}>
-              {rating.comment}
-            </Text>
-            <Text size="xs" c="dimmed">
-              {people[rating.raterId]?.displayName || t('terms.deletedUser')} ·{' '}
-              {format.instant(rating.ratedAt)}
-            </Text>
-          </div>
-        ))}
+      {latestFirst.map((rating) => (
+        <RatingEntry key={rating.id} rating={rating} />
+      ))}
     </Disclosure>
   );
 }

@@ -3,26 +3,46 @@ import {
   completionIn,
   hasLeft,
   type CohortReport,
+  type Day,
   type DistributionFigures,
   type GridRow,
 } from '@tenon/domain';
+import type { TFunction } from 'i18next';
 import { ArrowRight2 } from 'iconsax-reactjs';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { Person } from '../../../components/Person';
 import type { Column } from '../../../components/table/DataTable';
-import { useFormat } from '../../../i18n/useFormat';
+import { useFormat, type Format } from '../../../i18n/useFormat';
 import { PercentBar } from '../parts/PercentBar';
 import { StandingChip } from '../parts/StandingChip';
 import { useTallyColumns } from '../parts/useTallyColumns';
 import { monitoringPaths } from '../paths';
 import classes from './Grid.module.css';
 
+const activitiesPerScreen = 8;
+
+/** The same columns from one render to the next, so that only the rows that change are drawn again. */
 export function useGridColumns({ distributions, today }: CohortReport): Column<GridRow>[] {
   const { t } = useTranslation();
   const format = useFormat();
   const { late } = useTallyColumns();
+  // Those beyond the edge of the screen follow in the background.
+  const drawn = useDeferredValue(distributions.length, activitiesPerScreen);
+  return useMemo(
+    () => columnsOf(distributions.slice(0, drawn), today, late, t, format),
+    [distributions, drawn, today, late, t, format],
+  );
+}
 
+function columnsOf(
+  distributions: DistributionFigures[],
+  today: Day,
+  late: Column<GridRow>,
+  t: TFunction,
+  format: Format,
+): Column<GridRow>[] {
   function detailOf(row: GridRow): string {
     return hasLeft(row, today) ? t('monitoring.cohort.leftOn', { day: format.day(row.endedOn!) }) : '';
   }
