@@ -35,6 +35,7 @@ export function GroupedList<Item extends { id: string }>({
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         keyboardDismissMode="on-drag"
+        initialNumToRender={8}
         windowSize={7}
       />
     </Animated.View>

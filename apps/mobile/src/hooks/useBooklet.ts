@@ -11,7 +11,7 @@ function currentFirst(one: Booklet, other: Booklet): number {
   return isOver(one) - isOver(other) || other.cohort.startDate.localeCompare(one.cohort.startDate);
 }
 
-function selectChosenBooklet(state: AppState): Booklet | undefined {
+export function selectChosenBooklet(state: AppState): Booklet | undefined {
   const chosen = selectBooklet(state, state.notes.chosenEnrollmentId ?? '');
   if (chosen || selectMe(state)?.role !== 'apprentice') return chosen;
   return [...selectBooklets(state)].sort(currentFirst)[0];

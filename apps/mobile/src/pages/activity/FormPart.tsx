@@ -1,5 +1,5 @@
 import { respondentRole, type Respondent } from '@tenon/domain';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionLabel } from '../../components/labels';
@@ -13,18 +13,21 @@ interface Props {
   cards: Cards;
 }
 
-/** The questions of one side. */
+const questionsPerScreen = 6;
+
+/** The questions of one side. A long form opens on its first ones, and the rest follow in the background. */
 export function FormPart({ side, blocked, cards }: Props): ReactNode {
   const { t } = useTranslation();
   const form = useForm();
   const questions = form.template.questions.filter(({ respondent }) => respondent === side);
+  const drawn = useDeferredValue(questions.length, questionsPerScreen);
   if (questions.length === 0) return null;
   return (
     <>
       <SectionLabel>
         {t(`form.parts.${side === form.side ? 'own' : respondentRole(side, form.template)}`)}
       </SectionLabel>
-      {questions.map((question) => (
+      {questions.slice(0, drawn).map((question) => (
         <View key={question.id} collapsable={false} ref={(card) => void cards.set(question.id, card)}>
           <QuestionCard question={question} mustAnswer={blocked && question.required} />
         </View>

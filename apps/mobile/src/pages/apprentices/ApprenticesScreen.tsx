@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Touchable } from '../../components/Touchable';
 import { sameItems, useAppSelector } from '../../hooks/useAppSelector';
-import { useBooklet, useChooseBooklet } from '../../hooks/useBooklet';
+import { selectChosenBooklet, useChooseBooklet } from '../../hooks/useBooklet';
 import { useMe } from '../../hooks/usePeople';
 import { useToday } from '../../hooks/useToday';
 import type { TabName } from '../../routes/TabBar';
@@ -84,7 +84,7 @@ export function ApprenticesScreen({ route }: StaticScreenProps<{ tab: TabName } 
 function useOpenBooklet(tab: TabName = 'Activities'): (enrollmentId: string) => void {
   const navigation = useNavigation();
   const chooseBooklet = useChooseBooklet();
-  const lost = useBooklet() === undefined;
+  const lost = useAppSelector((state) => selectChosenBooklet(state) === undefined);
 
   // Whoever is unpaired while they read a booklet comes back to this list.
   useEffect(() => {

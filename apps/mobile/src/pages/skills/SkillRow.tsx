@@ -12,7 +12,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip, PendingChip } from '../../components/Chip';
-import { ProgressBar } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { isQueued } from '../../sync/overlay';
@@ -56,7 +55,7 @@ export const SkillRow = memo(function SkillRow({ skill, last, onPress, ...latest
 function Level({ role, rating }: { role: BookletRole; rating?: Rating }): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const color = isAcquired({ [role]: rating }) ? tones.done.ink : colors.accentBright;
+  const backgroundColor = isAcquired({ [role]: rating }) ? tones.done.ink : colors.accentBright;
   return (
     <View style={[styles.level, { flexBasis: 72 * fontScale }]}>
       <View style={styles.legend}>
@@ -71,7 +70,9 @@ function Level({ role, rating }: { role: BookletRole; rating?: Rating }): ReactN
           </Text>
         )}
       </View>
-      <ProgressBar share={(rating?.level ?? 0) / topLevel} color={color} />
+      <View style={styles.gauge}>
+        <View style={{ flex: (rating?.level ?? 0) / topLevel, backgroundColor }} />
+      </View>
     </View>
   );
 }
@@ -84,4 +85,12 @@ const styles = StyleSheet.create({
   levels: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   level: { flexGrow: 1, gap: 3 },
   legend: { flexDirection: 'row', justifyContent: 'space-between' },
+  // A `ProgressBar` measures itself and draws twice, which is too slow for three in every row.
+  gauge: {
+    flexDirection: 'row',
+    height: 6,
+    borderRadius: 3,
+    overflow: 'hidden',
+    backgroundColor: colors.hairline,
+  },
 });
