@@ -1,15 +1,16 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { colors, tones } from '@tenon/brand';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Under its other name, MD3LightTheme, the default theme would bring all of Paper into the bundle.
+import { configureFonts, DefaultTheme as PaperDefaultTheme, type MD3Theme } from 'react-native-paper';
 import { fontFamilies } from './fonts';
 
 export const backdropColor = 'rgba(28, 25, 23, 0.42)';
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...PaperDefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fontFamilies[400], fontWeight: 'normal' } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaultTheme.colors,
     primary: colors.accent,
     primaryContainer: tones.accent.ground,
     onPrimaryContainer: tones.accent.ink,
@@ -28,7 +29,7 @@ export const paperTheme: MD3Theme = {
     errorContainer: tones.late.ground,
     backdrop: backdropColor,
     elevation: {
-      ...MD3LightTheme.colors.elevation,
+      ...PaperDefaultTheme.colors.elevation,
       level1: colors.card,
       level2: colors.card,
       level3: colors.card,
