@@ -3,10 +3,10 @@ import { sizes } from '@tenon/brand';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '../theme/layout';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { LargestTextScale, Text } from './Text';
 
 export interface HeaderProps {
   title: string;
@@ -29,32 +29,30 @@ export function Header({
   children,
   titleSize,
 }: HeaderProps & { titleSize?: number }): ReactNode {
+  // What trails goes under the title sooner than break one of its words.
+  const minWidth = 110 * Math.min(useWindowDimensions().fontScale, largestScale);
   return (
-    <View style={styles.header}>
-      <View style={layout.row}>
-        {leading}
-        <View style={layout.fill}>
-          {!!title && (
-            <Text
-              role="heading"
-              variant="title"
-              size={titleSize}
-              numberOfLines={3}
-              maxFontSizeMultiplier={largestScale}
-            >
-              {title}
-            </Text>
-          )}
-          {!!caption && (
-            <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={largestScale}>
-              {caption}
-            </Text>
-          )}
+    <LargestTextScale value={largestScale}>
+      <View style={styles.header}>
+        <View style={[layout.row, styles.line]}>
+          {leading}
+          <View style={[layout.fill, { minWidth }]}>
+            {!!title && (
+              <Text role="heading" variant="title" size={titleSize} numberOfLines={3}>
+                {title}
+              </Text>
+            )}
+            {!!caption && (
+              <Text variant="caption" numberOfLines={2}>
+                {caption}
+              </Text>
+            )}
+          </View>
+          {trailing}
         </View>
-        {trailing}
+        {children}
       </View>
-      {children}
-    </View>
+    </LargestTextScale>
   );
 }
 
@@ -71,5 +69,6 @@ export function BackHeader(props: Omit<HeaderProps, 'leading'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  line: { flexWrap: 'wrap', rowGap: 6 },
   header: { gap: 10, paddingHorizontal: sizes.gutter, paddingTop: 16, paddingBottom: 10 },
 });

@@ -1,8 +1,11 @@
 import { colors, tones, typeScale, type Tone } from '@tenon/brand';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import type { TextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { fontOf, type FontWeight, type TextVariant } from '../theme/fonts';
+
+/** How far text follows the phone's setting. Beyond double, which iOS offers, words no longer fit on a line. */
+export const LargestTextScale = createContext(2);
 
 interface Props extends TextProps {
   children: ReactNode;
@@ -33,6 +36,7 @@ export function Text({
   };
   return (
     <PaperText
+      maxFontSizeMultiplier={use(LargestTextScale)}
       {...props}
       style={[fontOf(variant, weight, size), look, centered && { textAlign: 'center' }, style]}
     />

@@ -1,7 +1,8 @@
 import { colors, sizes } from '@tenon/brand';
 import type { Icon } from 'iconsax-react-nativejs';
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -13,7 +14,7 @@ import { field } from '../theme/field';
 import { fontOf } from '../theme/fonts';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './labels';
-import { Text } from './Text';
+import { LargestTextScale, Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -58,6 +59,8 @@ export function TextField({
           aria-invalid={invalid}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
+          selectionColor={Platform.select({ ios: colors.accent })}
+          maxFontSizeMultiplier={use(LargestTextScale)}
           {...props}
           onFocus={(event) => {
             setFocused(true);

@@ -3,11 +3,12 @@ import { tones } from '@tenon/brand';
 import { skillProgressOf, type Progress } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ProgressRing } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useColumn } from '../../hooks/useColumn';
 import type { Booklet } from '../../redux/booklets';
 import { blocksOf, selectLatestRatings } from '../../redux/skills';
 import { layout } from '../../theme/layout';
@@ -54,10 +55,9 @@ interface TileProps {
 }
 
 function Tile({ title, caption, onPress, ...ring }: TileProps): ReactNode {
-  // With large text the tiles go one under the other.
-  const flexBasis = 130 * useWindowDimensions().fontScale;
+  const column = useColumn(130);
   return (
-    <Card summary accessible onPress={onPress} style={[layout.row, styles.tile, { flexBasis }]}>
+    <Card summary accessible onPress={onPress} style={[layout.row, styles.tile, column]}>
       <ProgressRing {...ring} size={50} />
       <View style={layout.fill}>
         <Text variant="row" size={14}>
@@ -76,5 +76,5 @@ function Tile({ title, caption, onPress, ...ring }: TileProps): ReactNode {
 const styles = StyleSheet.create({
   block: { gap: 10 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap' },
-  tile: { flexGrow: 1, gap: 10, paddingRight: 6 },
+  tile: { gap: 10, paddingRight: 6 },
 });

@@ -10,6 +10,7 @@ import { SectionLabel } from '../../components/labels';
 import { ProgressBar, ProgressRing } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useColumn } from '../../hooks/useColumn';
 import { useDates } from '../../hooks/useDates';
 import { selectActivityViews, type Booklet } from '../../redux/booklets';
 import { blocksOf, selectLatestRatings } from '../../redux/skills';
@@ -65,7 +66,7 @@ function Total({
 }: Progress & { label: string; color: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card accessible style={[layout.fill, styles.total]}>
+    <Card accessible style={[useColumn(120), styles.total]}>
       <ProgressRing percent={percent} size={64} color={color} />
       <View>
         <Text size={16} weight={700} centered>
@@ -97,7 +98,7 @@ function BlockTotal({ label, done, total }: Progress & { label: string }): React
 const styles = StyleSheet.create({
   cover: { gap: 2, padding: 20 },
   name: { marginTop: 10 },
-  totals: { flexDirection: 'row', gap: 10 },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   total: { alignItems: 'center' },
   blocks: { gap: 16, paddingBottom: 18 },
   block: { gap: 6 },

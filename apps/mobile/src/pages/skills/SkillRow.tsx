@@ -10,10 +10,12 @@ import {
 } from '@tenon/domain';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip, PendingChip } from '../../components/Chip';
+import { ProgressBar } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useColumn } from '../../hooks/useColumn';
 import { isQueued } from '../../sync/overlay';
 import { layout } from '../../theme/layout';
 
@@ -54,10 +56,10 @@ export const SkillRow = memo(function SkillRow({ skill, last, onPress, ...latest
 
 function Level({ role, rating }: { role: BookletRole; rating?: Rating }): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const backgroundColor = isAcquired({ [role]: rating }) ? tones.done.ink : colors.accentBright;
+  const column = useColumn(72);
+  const color = isAcquired({ [role]: rating }) ? tones.done.ink : colors.accentBright;
   return (
-    <View style={[styles.level, { flexBasis: 72 * fontScale }]}>
+    <View style={[styles.level, column]}>
       <View style={styles.legend}>
         <Text variant="caption" size={12}>
           {t(`skills.raters.${role}`)}
@@ -70,9 +72,7 @@ function Level({ role, rating }: { role: BookletRole; rating?: Rating }): ReactN
           </Text>
         )}
       </View>
-      <View style={styles.gauge}>
-        <View style={{ flex: (rating?.level ?? 0) / topLevel, backgroundColor }} />
-      </View>
+      <ProgressBar share={(rating?.level ?? 0) / topLevel} color={color} />
     </View>
   );
 }
@@ -83,14 +83,6 @@ const styles = StyleSheet.create({
   row: { gap: 8, paddingVertical: 13, borderTopWidth: 1, borderTopColor: colors.hairline },
   title: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
   levels: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  level: { flexGrow: 1, gap: 3 },
+  level: { gap: 3 },
   legend: { flexDirection: 'row', justifyContent: 'space-between' },
-  // A `ProgressBar` measures itself and draws twice, which is too slow for three in every row.
-  gauge: {
-    flexDirection: 'row',
-    height: 6,
-    borderRadius: 3,
-    overflow: 'hidden',
-    backgroundColor: colors.hairline,
-  },
 });

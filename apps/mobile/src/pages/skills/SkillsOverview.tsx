@@ -9,6 +9,7 @@ import { ProgressRing } from '../../components/Progress';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useColumn } from '../../hooks/useColumn';
 import { useMe } from '../../hooks/usePeople';
 import { field } from '../../theme/field';
 import { layout } from '../../theme/layout';
@@ -35,7 +36,7 @@ export function SkillsOverview({ progress, filter, onFilter }: Props): ReactNode
         </View>
       </Card>
       <View style={styles.filters}>
-        <View style={layout.fill}>
+        <View style={useColumn(140)}>
           <SearchField
             label={t('skills.search')}
             value={filter.search}
@@ -62,6 +63,6 @@ export function SkillsOverview({ progress, filter, onFilter }: Props): ReactNode
 const styles = StyleSheet.create({
   overview: { gap: 10 },
   progress: { gap: 16, padding: 16 },
-  filters: { flexDirection: 'row', gap: 8 },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   toggle: { gap: 6, paddingHorizontal: 10 },
 });

@@ -3,7 +3,7 @@ import MedalStar from 'iconsax-react-nativejs/dist/esm/MedalStar';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, Keyboard } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen, useScrollProps } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
@@ -60,6 +60,7 @@ function SkillList({ booklet }: { booklet: Booklet }): ReactNode {
         contentContainerStyle={[scrollProps.contentContainerStyle, { gap: 0 }]}
         data={lines}
         renderItem={renderLine}
+        onScrollBeginDrag={Keyboard.dismiss}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
         windowSize={7}
