@@ -40,20 +40,22 @@ export function ProgressRing({ percent, size = 52, color = colors.accentBright }
   );
 }
 
-/** `share` runs from 0 to 1. Screen readers skip the bar, so say the figure in words beside it. */
-export function ProgressBar({
-  share,
-  color = colors.accentBright,
-}: {
+interface BarProps {
+  /** From 0 to 1. */
   share: number;
   color?: string;
-}): ReactNode {
+  /** Without it the bar measures its room and draws twice, which a long list cannot afford. */
+  width?: number | null;
+}
+
+/** Screen readers skip the bar, so say the figure in words beside it. */
+export function ProgressBar({ share, color = colors.accentBright, width = null }: BarProps): ReactNode {
   return (
     <View aria-hidden>
       <Bar
         animated={false}
         progress={share}
-        width={null}
+        width={width}
         height={6}
         borderRadius={3}
         borderWidth={0}

@@ -10,26 +10,32 @@ import {
 } from '@tenon/domain';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip, PendingChip } from '../../components/Chip';
 import { ProgressBar } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useColumn } from '../../hooks/useColumn';
 import { isQueued } from '../../sync/overlay';
 import { layout } from '../../theme/layout';
 
 const topLevel = Math.max(...skillLevels);
+const padding = 14;
+const levelGap = 12;
 
 /** The ratings come one by one, so that a row is drawn again only when one of its own changes. */
 interface Props extends LatestRatings {
   skill: Skill;
   last: boolean;
+  width: number;
   onPress(skill: Skill): void;
 }
 
-export const SkillRow = memo(function SkillRow({ skill, last, onPress, ...latest }: Props): ReactNode {
+export const SkillRow = memo(function SkillRow({ skill, last, width, onPress, ...latest }: Props): ReactNode {
   const { t } = useTranslation();
+  const room = width - 2 * padding;
+  const third = Math.floor((room - 2 * levelGap) / 3);
+  // With large text the levels go one under the other.
+  const levelWidth = third >= 72 * useWindowDimensions().fontScale ? third : room;
   return (
     <View style={[styles.card, last && styles.last]}>
       <Touchable onPress={() => onPress(skill)} style={styles.row}>
@@ -41,7 +47,7 @@ export const SkillRow = memo(function SkillRow({ skill, last, onPress, ...latest
         </View>
         <View style={styles.levels}>
           {bookletRoles.map((role) => (
-            <Level key={role} role={role} rating={latest[role]} />
+            <Level key={role} role={role} rating={latest[role]} width={levelWidth} />
           ))}
         </View>
         {Object.values(latest).some(isQueued) && (
@@ -54,12 +60,11 @@ export const SkillRow = memo(function SkillRow({ skill, last, onPress, ...latest
   );
 });
 
-function Level({ role, rating }: { role: BookletRole; rating?: Rating }): ReactNode {
+function Level({ role, rating, width }: { role: BookletRole; rating?: Rating; width: number }): ReactNode {
   const { t } = useTranslation();
-  const column = useColumn(72);
   const color = isAcquired({ [role]: rating }) ? tones.done.ink : colors.accentBright;
   return (
-    <View style={[styles.level, column]}>
+    <View style={[styles.level, { width }]}>
       <View style={styles.legend}>
         <Text variant="caption" size={12}>
           {t(`skills.raters.${role}`)}
@@ -72,17 +77,17 @@ function Level({ role, rating }: { role: BookletRole; rating?: Rating }): ReactN
           </Text>
         )}
       </View>
-      <ProgressBar share={(rating?.level ?? 0) / topLevel} color={color} />
+      <ProgressBar share={(rating?.level ?? 0) / topLevel} color={color} width={width} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, backgroundColor: colors.card },
+  card: { paddingHorizontal: padding, backgroundColor: colors.card },
   last: { paddingBottom: 2, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   row: { gap: 8, paddingVertical: 13, borderTopWidth: 1, borderTopColor: colors.hairline },
   title: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
-  levels: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  levels: { flexDirection: 'row', flexWrap: 'wrap', gap: levelGap },
   level: { gap: 3 },
   legend: { flexDirection: 'row', justifyContent: 'space-between' },
 });

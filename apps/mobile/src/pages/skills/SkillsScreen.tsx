@@ -1,9 +1,10 @@
+import { sizes } from '@tenon/brand';
 import { skillProgressOf, type Skill } from '@tenon/domain';
 import MedalStar from 'iconsax-react-nativejs/dist/esm/MedalStar';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard } from 'react-native';
+import { FlatList, Keyboard, useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen, useScrollProps } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
@@ -42,11 +43,20 @@ function SkillList({ booklet }: { booklet: Booklet }): ReactNode {
   const latest = useAppSelector((state) => selectLatestRatings(state, booklet.enrollment.id));
   const { lines, filter, setFilter, setOpen } = useOutline(blocks, latest);
   const [tapped, setTapped] = useState<Skill>();
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const whyEmpty = filter.search ? 'noMatch' : 'allRated';
 
   function renderLine({ item: line }: { item: Line }): ReactElement {
     if ('skill' in line) {
-      return <SkillRow {...latest.get(line.key)} skill={line.skill} last={line.last} onPress={setTapped} />;
+      return (
+        <SkillRow
+          {...latest.get(line.key)}
+          skill={line.skill}
+          last={line.last}
+          width={width - 2 * sizes.gutter}
+          onPress={setTapped}
+        />
+      );
     }
     const { block, number, open } = line;
     const { done } = skillProgressOf([block], latest);
@@ -60,6 +70,7 @@ function SkillList({ booklet }: { booklet: Booklet }): ReactNode {
         contentContainerStyle={[scrollProps.contentContainerStyle, { gap: 0 }]}
         data={lines}
         renderItem={renderLine}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         onScrollBeginDrag={Keyboard.dismiss}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
