@@ -19,7 +19,7 @@ export function RemindersRow(): ReactNode {
       leading={<IconSquare icon={Notification} />}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           color={colors.accent}
           hitSlop={12}
           value={enabled}

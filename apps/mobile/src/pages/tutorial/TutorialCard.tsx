@@ -26,8 +26,8 @@ export function TutorialCard({ topic, shown }: { topic: Topic; shown: boolean })
   const { role } = useMe();
   const { Picture, ground } = scenes[topic];
   return (
-    <ScrollView aria-hidden={!shown} tabIndex={shown ? 0 : -1} contentContainerStyle={styles.page}>
-      <Card summary style={styles.card}>
+    <ScrollView tabIndex={shown ? 0 : -1} contentContainerStyle={styles.page}>
+      <Card summary aria-hidden={!shown} style={styles.card}>
         <View aria-hidden style={[styles.picture, { backgroundColor: ground }]}>
           <Svg viewBox="0 0 280 260" width="100%" height="100%" style={StyleSheet.absoluteFill}>
             {topic === 'activities' && role !== 'apprentice' ? <ApprenticesPicture /> : <Picture />}

@@ -4,14 +4,14 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useDevice, useEngine } from '../../../hooks/useServices';
 import { photoIdsOf } from '../../../sync/outbox/pendingChange';
 
-interface PhotoSource {
+interface ShownPhoto {
   source: ImageSource | null;
   status: 'local' | 'refused' | 'attached' | 'unavailable';
   onError(): void;
 }
 
 /** The phone's own file until it is sent. After that the server's, which the image cache keeps for use offline. */
-export function usePhotoSource(fileId: string): PhotoSource {
+export function usePhotoSource(fileId: string): ShownPhoto {
   const { apiUrl, photoFiles } = useDevice();
   const { api, store } = useEngine();
   const [source, setSource] = useState<ImageSource | null>(null);
