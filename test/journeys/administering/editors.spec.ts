@@ -1,4 +1,5 @@
 import { limits, questionTypes, takesOptions } from '@tenon/domain';
+import { downloaded } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { simpleTemplate } from '../../support/center';
 import { deskOf } from './desk';
@@ -146,8 +147,7 @@ test('a framework at the limit is searched, corrected, rearranged and exported',
   await press('common.save');
   await press('frameworks.editor.removal.action');
 
-  const [download] = await Promise.all([page.waitForEvent('download'), press('frameworks.export')]);
-  expect(download.suggestedFilename()).toBe('Every gesture.csv');
+  expect((await downloaded(page, () => press('frameworks.export'))).name).toBe('Every gesture.csv');
   const [long, short] = (await center.admin.get(`/admin/frameworks/${framework.id}`)).blocks;
   expect(long.skills).toHaveLength(limits.skillsPerFramework - 2);
   expect(short.skills).toMatchObject([{ id: framework.blocks[0].skills[1499].id, label: 'Knead' }]);

@@ -62,6 +62,8 @@ test('a dialog outlives its row, and what it does not edit is no conflict', asyn
   await admin.patch(`/admin/distributions/${distribution.id}`, { withdrawn: true });
   await expect(says('common.table.noMatch')).toBeVisible();
   await expect(field('distributions.dueDate')).toHaveValue('2 Mar 2031');
+  await page.goto(`monitoring/distributions/${distribution.id}`);
+  await expect(says('monitoring.distribution.withdrawn')).toBeVisible();
 });
 
 test('a page whose code is slow allows no second save, and one whose code is gone reloads', async ({

@@ -1,5 +1,5 @@
 import { csv, workbook } from '../../imports/files';
-import { choose, dropFile, figure, heading, press } from '../../support/browser/controls';
+import { choose, downloaded, dropFile, figure, heading, press } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { createOrganization } from '../../support/center';
 import { asCsv, rosterRows } from './roster';
@@ -14,9 +14,7 @@ test('an empty organization gets a framework and 30 paired apprentices from two 
 
   await page.getByRole('navigation').getByRole('link', { name: 'Frameworks' }).click();
   await page.getByRole('link', { name: 'Import a file' }).first().click();
-  const download = page.waitForEvent('download');
-  await press(page, 'Download a model file');
-  expect((await download).suggestedFilename()).toBe('framework.csv');
+  expect((await downloaded(page, () => press(page, 'Download a model file'))).name).toBe('framework.csv');
   await dropFile(
     page,
     'Baker.csv',

@@ -55,6 +55,8 @@ export const monitoring = defineCatalogue({
     },
     distribution: {
       hint: 'Answers count once they are handed in. Drafts are left out.',
+      withdrawn:
+        'This activity is withdrawn, so its unvalidated answers are left out. Restore it from the cohort’s page.',
       summary: 'Summary',
       exportSummary: 'Summary, by question',
       exportAnswers: 'All answers, by apprentice',
@@ -126,6 +128,8 @@ export const monitoring = defineCatalogue({
     },
     distribution: {
       hint: 'Une réponse compte dès qu’elle est envoyée. Les brouillons ne sont pas comptés.',
+      withdrawn:
+        'Cette activité est retirée : ses réponses non validées ne sont pas comptées. Rétablissez-la depuis la page de la promotion.',
       summary: 'Synthèse',
       exportSummary: 'Synthèse, par question',
       exportAnswers: 'Toutes les réponses, par apprenti',

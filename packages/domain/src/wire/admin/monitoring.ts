@@ -131,6 +131,7 @@ export type QuestionSummary = z.infer<typeof questionSummarySchema>;
 
 export const distributionReportSchema = distributionFiguresSchema.extend({
   cohort: cohortSchema,
+  withdrawn: z.boolean(),
   questions: z.array(questionSummarySchema),
 });
 export type DistributionReport = z.infer<typeof distributionReportSchema>;

@@ -1,5 +1,6 @@
 import { SimpleGrid } from '@mantine/core';
 import { completionIn, progressOf, type DistributionReport } from '@tenon/domain';
+import { EyeSlash } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
@@ -42,6 +43,11 @@ function Summary({ report }: { report: DistributionReport }): ReactNode {
         />
         {!cohort.closed && <RemindButton late={tally.late} within={{ distributionId: id }} />}
       </MonitoringHeader>
+      {report.withdrawn && (
+        <Notice tone="other" icon={EyeSlash}>
+          {t('monitoring.distribution.withdrawn')}
+        </Notice>
+      )}
       <Figures tally={tally}>
         <ShareFigure label={t('monitoring.figures.handedIn')} progress={handedIn} />
       </Figures>
