@@ -55,13 +55,17 @@ test('a dialog outlives its row, and what it does not edit is no conflict', asyn
   await expect(tableRow(page, 'Last day')).toBeVisible();
   await press('common.save');
   await expect(tableRow(page, /Au Bon Pain.*Last day/)).toBeVisible();
+  await act(center.apprentice.displayName, 'enrollments.earlyEnd.action');
+  await fill('enrollments.earlyEnd.lastDay', '31/02/2027');
+  await press('common.save');
+  await expect(says('validation.required')).toBeVisible();
 
   await page.goto(`cohorts/${cohort.id}/activities?withdrawn=false`);
   await act(template.title, 'distributions.move.action');
-  await fill('distributions.dueDate', '02/03/2031');
+  await fill('distributions.dueDate', '2 Sept 2031');
   await admin.patch(`/admin/distributions/${distribution.id}`, { withdrawn: true });
   await expect(says('common.table.noMatch')).toBeVisible();
-  await expect(field('distributions.dueDate')).toHaveValue('2 Mar 2031');
+  await expect(field('distributions.dueDate')).toHaveValue('2 Sep 2031');
   await page.goto(`monitoring/distributions/${distribution.id}`);
   await expect(says('monitoring.distribution.withdrawn')).toBeVisible();
 });

@@ -12,8 +12,12 @@ const shownFormat = 'D MMM YYYY';
 const typedFormats = [shownFormat, 'D MMMM YYYY', 'D/M/YYYY', 'D/M/YY', 'D.M.YYYY', 'YYYY-M-D'];
 
 function parseDay(text: string, language: string): Day | null {
-  const unpadded = text.trim().replace(/\b0/g, '');
-  const parsed = dayjs(unpadded, typedFormats, language, true);
+  // Tables write “Sept”, as British English does, where dayjs knows only “Sep”.
+  const plain = text
+    .trim()
+    .replace(/\b0/g, '')
+    .replace(/\bSept\b/, 'Sep');
+  const parsed = dayjs(plain, typedFormats, language, true);
   return parsed.isValid() ? parsed.format('YYYY-MM-DD') : null;
 }
 

@@ -25,6 +25,7 @@ export const invitations = defineCatalogue({
     select: 'Select {{name}}',
     selectPage: 'Select those on this page who have not joined',
     selectAll: 'Select all {{count}} who have not joined',
+    selectFirst: 'Select the first {{count, number}} of {{total, number}}',
     selected_one: '1 selected',
     selected_other: '{{count}} selected',
     resend: {
@@ -70,6 +71,7 @@ export const invitations = defineCatalogue({
     select: 'Sélectionner {{name}}',
     selectPage: 'Sélectionner les comptes de cette page pas encore activés',
     selectAll: 'Sélectionner les {{count}} comptes pas encore activés',
+    selectFirst: 'Sélectionner les {{count, number}} premiers sur {{total, number}}',
     selected_one: '1 personne',
     selected_other: '{{count}} personnes',
     resend: {

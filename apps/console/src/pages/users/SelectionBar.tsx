@@ -17,9 +17,8 @@ export function SelectionBar({ selection, params }: Props): ReactNode {
   const { t } = useTranslation();
   const { resend, revoke } = useInvitationActions([...selection]);
   const everyPage = { ...params, status: 'invited', page: 1, pageSize: limits.usersPerRequest };
-  const invited =
-    useUsersQuery(everyPage, { refetchOnFocus: false, refetchOnMountOrArgChange: true }).currentData?.items ??
-    [];
+  const { items: invited = [], total = 0 } =
+    useUsersQuery(everyPage, { refetchOnFocus: false, refetchOnMountOrArgChange: true }).currentData ?? {};
 
   return (
     <Card pos="sticky" bottom={16} py="sm" shadow="lg" withBorder style={{ zIndex: 5 }}>
@@ -35,7 +34,10 @@ export function SelectionBar({ selection, params }: Props): ReactNode {
             fw={500}
             onClick={() => invited.forEach(({ id }) => selection.add(id))}
           >
-            {t('invitations.selectAll', { count: invited.length })}
+            {t(total > invited.length ? 'invitations.selectFirst' : 'invitations.selectAll', {
+              count: invited.length,
+              total,
+            })}
           </Anchor>
         )}
         <Group gap="sm" ml="auto">

@@ -52,6 +52,7 @@ export default function ActivitiesTab(): ReactNode {
     },
     {
       ...completion,
+      width: '20%',
       cell: (row) => (row.withdrawn ? <StandingChip standing="withdrawn" /> : completion.cell(row)),
     },
     late,

@@ -1,5 +1,5 @@
 import { Button, Text } from '@mantine/core';
-import { enrollmentEditSchema } from '@tenon/domain';
+import { daySchema, enrollmentEditSchema } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditEnrollmentMutation } from '../../../api/enrollments';
@@ -22,7 +22,8 @@ export function EarlyEndDialog({ enrollment, onClose }: EnrollmentDialogProps): 
   const { id, rev, endedOn } = enrollment;
   const words = t('enrollments.earlyEnd', { returnObjects: true, dates });
   const editor = useEditor({
-    schema: enrollmentEditSchema,
+    // To the server, no day means that the training resumes.
+    schema: enrollmentEditSchema.extend({ endedOn: daySchema }),
     values: { endedOn: endedOn ?? today },
     rev,
     failures: { invalid_request: words.outside },
