@@ -43,9 +43,11 @@ export function MoveDueDateDialog(props: MoveDueDateDialogProps): ReactNode {
     if (proposed) propose(proposed);
   }, [proposed]);
   const chosen = form.values.dueDate;
+  // Giving up on a drag loses nothing that is worth a question.
+  const dirty = editor.dirty && chosen !== proposed;
 
   return (
-    <FormDialog title={t('distributions.move.action')} editor={editor} onClose={onClose}>
+    <FormDialog title={t('distributions.move.action')} editor={{ ...editor, dirty }} onClose={onClose}>
       <Titled title={title} detail={t(`distributions.move.effect.${scope}`)} />
       <DayInput label={t('distributions.dueDate')} {...form.getInputProps('dueDate')} />
       {editor.dirty && chosen && chosen < today && (
