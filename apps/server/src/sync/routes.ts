@@ -12,6 +12,7 @@ import type { Services } from '../services';
 import { decodeCursor } from './cursor';
 import { pull } from './pull';
 import { createPusher } from './push';
+import { sendPage } from './sendPage';
 
 // These replies are selected field by field from their schemas, so checking them again would only cost time.
 const serializerCompiler = (): typeof JSON.stringify => JSON.stringify;
@@ -30,7 +31,7 @@ export function syncRoutes(api: Api, services: Services): void {
         response: { 200: syncResponseSchema },
       },
     },
-    ({ caller, query }) => pull(services, caller, query.since),
+    async ({ caller, query }, reply) => sendPage(reply, await pull(services, caller, query.since)),
   );
 
   api.post(
