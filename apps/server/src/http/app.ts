@@ -2,7 +2,6 @@ import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import { limits } from '@tenon/domain';
@@ -16,6 +15,7 @@ import { serveConsole } from './console';
 import { answerError } from './errors';
 import { describeApi } from './openapi';
 import { Refusal } from './refusal';
+import { addSecurityHeaders } from './securityHeaders';
 
 export async function createHttpApp(services: Services): Promise<Api> {
   const api = fastify({
@@ -32,18 +32,15 @@ export async function createHttpApp(services: Services): Promise<Api> {
     throw new Refusal('not_found', 'There is no such route.');
   });
 
-  await api.register(helmet, {
-    contentSecurityPolicy: {
-      directives: { imgSrc: ["'self'", 'data:', 'blob:'], upgradeInsecureRequests: null },
-    },
-  });
+  api.addHook('onRequest', addSecurityHeaders);
   // Any origin may call with a bearer token. Credentials are not allowed, so none can use the console's cookie.
   await api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7_200 });
   await api.register(compress, {
     encodings: ['br', 'gzip'],
     threshold: 4_096,
+    syncThreshold: 256 * 1_024,
     globalDecompression: false,
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+    brotliOptions: { chunkSize: 256 * 1_024, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { level: 3 },
   });
   await api.register(cookie);

@@ -12,6 +12,8 @@ export async function serveConsole(api: Api): Promise<void> {
   await api.register(staticFiles, {
     root: path.join(consolePackage, '..', 'dist'),
     serve: false,
+    // In development there is no build: Vite serves the console.
+    suppressWarning: true,
   });
   api.get('/', page, (_request, reply) => reply.redirect('/console/'));
   api.get('/console', page, (_request, reply) => reply.redirect('/console/'));

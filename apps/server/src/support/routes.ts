@@ -37,12 +37,8 @@ export function supportRoutes(api: Api, { db }: Services): void {
   api.get(
     '/support/:id',
     {
-      config: anyone,
       // The page is public and does nothing, so a center may show it inside its own site.
-      helmet: {
-        xFrameOptions: false,
-        contentSecurityPolicy: { directives: { frameAncestors: null, upgradeInsecureRequests: null } },
-      },
+      config: { ...anyone, embeddable: true },
       schema: {
         summary: 'The support page of an organization that has none of its own',
         params: idParamsSchema,
