@@ -1,6 +1,7 @@
 import type { ApiClient } from '@tenon/api-client';
 import type { User } from '@tenon/domain';
 import type { DeviceStorage, KeyValueStore } from '../infrastructure/storage';
+import { cacheReplaced } from '../redux/cache';
 import { accountOpened } from '../redux/session';
 import type { AppStore } from '../redux/store';
 import { CacheStore } from './cache/cacheStore';
@@ -49,7 +50,10 @@ export async function wipeAccount(userId: string, { storage, photoFiles }: Devic
 }
 
 /** Reads an account from storage. `show` puts it on screen. */
-export async function loadAccount(user: User, options: AccountOptions): Promise<Account & { show(): void }> {
+export async function loadAccount(
+  user: User,
+  options: AccountOptions,
+): Promise<Account & { show(): Promise<void> }> {
   const { store, photoFiles, deviceId } = options;
   const home = folder(options.storage, user.id);
   const cacheStore = new CacheStore(folder(home, 'cache'), options.newId);
@@ -59,7 +63,13 @@ export async function loadAccount(user: User, options: AccountOptions): Promise<
   const notes = new NoteStore(store, folder(ownWork, 'notes'));
   const workspace = { ...options, userId: user.id, outbox, keptPhotos, cacheStore, notes };
   const sync = new SyncLoop(workspace);
-  const [queue, storedNotes, cache] = await Promise.all([outbox.read(), notes.read(), cacheStore.load()]);
+  // Tutors and referents open on their apprentices. That list shows no ratings, so it does not wait for them.
+  const postponed = user.role === 'apprentice' ? undefined : 'ratings';
+  const [queue, storedNotes, cache] = await Promise.all([
+    outbox.read(),
+    notes.read(),
+    cacheStore.load(postponed),
+  ]);
   // Tidying can wait for the next start if it fails.
   await keptPhotos.removeAllBut(queue.changes.flatMap(photoIdsOf)).catch(() => undefined);
 
@@ -67,7 +77,13 @@ export async function loadAccount(user: User, options: AccountOptions): Promise<
     writes: new Writes(workspace, (urgency) => sync.afterWrite(urgency)),
     sync,
     notes,
-    show: () => store.dispatch(accountOpened({ user, deviceId, cache, notes: storedNotes, ...queue })),
+    async show() {
+      store.dispatch(accountOpened({ user, deviceId, cache, notes: storedNotes, ...queue }));
+      if (!postponed) return;
+      const loaded = cacheStore.load().then((whole) => store.dispatch(cacheReplaced(whole)));
+      sync.holdUntil(loaded);
+      await loaded;
+    },
     saveDrafts() {
       sync.afterWrite('now');
       return outbox.flush();

@@ -94,7 +94,7 @@ export class Engine {
       deviceId: await openInstall(device),
     });
     this.account = account;
-    account.show();
+    await account.show();
   }
 
   private endSession(reason: SessionEnd): Promise<void> {

@@ -26,6 +26,11 @@ export class SyncLoop {
     this.uploads = new PhotoUploads(workspace);
   }
 
+  /** No sync begins until this work is done. */
+  holdUntil(work: Promise<unknown>): void {
+    this.running = work.then(() => true);
+  }
+
   start(): void {
     this.started = true;
     void this.now();

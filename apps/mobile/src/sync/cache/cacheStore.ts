@@ -59,13 +59,17 @@ export class CacheStore {
     private readonly newId: () => string,
   ) {}
 
-  /** All or nothing: a copy with a hole would show forms that take no answers. The next pull fetches it afresh. */
-  async load(): Promise<Cache> {
+  /**
+   * All or nothing: a copy with a hole would show forms that take no answers. The next pull fetches it afresh.
+   * A `postponed` list is left for a second call, which must come before any save.
+   */
+  async load(postponed?: 'ratings'): Promise<Cache> {
     const index = indexSchema.safeParse(await this.read([indexKey])).data;
     if (!index) return emptyCache;
-    const listed = Object.entries(index.shelves);
+    const listed = Object.entries(index.shelves).filter(([name]) => name.split(':')[0] !== postponed);
+    const unread = listed.filter(([name]) => !this.stored.has(name));
     await Promise.all(
-      listed.map(async ([name, pieceKeys]) => {
+      unread.map(async ([name, pieceKeys]) => {
         const content = await this.read(pieceKeys);
         if (typeof content === 'object') this.stored.set(name, { content, pieceKeys });
       }),
