@@ -44,6 +44,11 @@ describe('cohorts', () => {
     });
   });
 
+  test('a past one can be created closed', async () => {
+    const { admin, cohort } = await createCenter(server);
+    expect(await admin.post('/admin/cohorts', { ...cohort, closed: true })).toMatchObject({ closed: true });
+  });
+
   test('a mistaken enrollment, and then its empty cohort, can be deleted', async () => {
     const { admin, tutor, cohort, enrollment, distribute } = await createCenter(server);
     await distribute();

@@ -11,7 +11,7 @@ const cohortFieldsSchema = z.object({
 });
 
 export const cohortInputSchema = cohortFieldsSchema
-  .extend({ frameworkId: idSchema.nullable().default(null) })
+  .extend({ frameworkId: idSchema.nullable().default(null), closed: z.boolean().optional() })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],
     message: 'The end date is before the start date',
