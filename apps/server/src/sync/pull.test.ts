@@ -140,6 +140,21 @@ test('pages deliver each row once, and then what was written between them', asyn
   expect(copies.at(-1).answers).toEqual({ goal: 'Newer' });
 });
 
+test('a page is one snapshot, even of a form that is being saved all the while', async () => {
+  const { apprentice, tutor, distribute } = await createCenter(server);
+  const { activity } = await distribute();
+  let pulling = true;
+  async function keepSaving() {
+    while (pulling) await apprentice.push(activityChange(activity, 'save'));
+  }
+  const saving = Promise.all([keepSaving(), keepSaving()]);
+  const pages = [];
+  while (pages.length < 60) pages.push(await tutor.get('/sync'));
+  pulling = false;
+  await saving;
+  expect(pages.filter(({ more, activities }) => more || activities?.length !== 1)).toHaveLength(0);
+});
+
 test('a cursor that this organization never gave out starts the phone afresh', async () => {
   const { apprentice, enrollment } = await createCenter(server);
   const foreign = (await (await createCenter(server)).apprentice.get('/sync')).cursor;

@@ -44,6 +44,12 @@ async function pullFrom(
     after,
     last: last ?? after,
   });
+  if (incomplete) {
+    // A write came between the two reads. It is too rare to make every pull pay for a transaction.
+    const snapshot = db.transaction().setIsolationLevel('repeatable read');
+    return snapshot.execute((trx) => pullFrom({ ...services, db: trx }, caller, cursor, reset));
+  }
+
   const full = ranges.reduce((rows, { count }) => rows + count, 0) === rowsPerPage;
   const { progress, ...stop } = last ?? { ...after, progress: 0 };
   return {
@@ -53,7 +59,7 @@ async function pullFrom(
       wrote: cursor?.paging && cursor.wrote,
     }),
     // What changed while the pages were being read is still to come.
-    more: full || incomplete || upTo.value < latest.value,
+    more: full || upTo.value < latest.value,
     reset,
     progress: full ? progress : undefined,
     organization: organization ? withSupportUrl(services, organization[0]) : undefined,
