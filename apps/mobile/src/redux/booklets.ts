@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
+  foldText,
   templateKey,
   type Activity,
   type Author,
@@ -91,6 +92,17 @@ export function selectBooklet(state: AppState, enrollmentId: string): Booklet | 
 
 export function selectBooklets(state: AppState): Booklet[] {
   return sameList(...state.cache.enrollments.flatMap(({ id }) => selectBooklet(state, id) ?? []));
+}
+
+const byName = weakMapMemoize((booklets: Booklet[]) =>
+  booklets
+    .map((booklet) => ({ booklet, name: foldText(booklet.apprentice.displayName) }))
+    .sort((one, other) => (one.name < other.name ? -1 : 1))
+    .map(({ booklet }) => booklet),
+);
+
+export function selectBookletsByName(state: AppState): Booklet[] {
+  return byName(selectBooklets(state));
 }
 
 export function selectActivityViews(state: AppState, enrollmentId: string): ActivityView[] {

@@ -1,14 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { completionOf, hasLeft, isLate, isReadOnly, type BookletRole, type Day } from '@tenon/domain';
 import {
-  completionOf,
-  foldText,
-  hasLeft,
-  isLate,
-  isReadOnly,
-  type BookletRole,
-  type Day,
-} from '@tenon/domain';
-import { selectActivityViews, selectBooklets, type ActivityView, type Booklet } from '../../redux/booklets';
+  selectActivityViews,
+  selectBookletsByName,
+  type ActivityView,
+  type Booklet,
+} from '../../redux/booklets';
 import type { AppState } from '../../redux/store';
 import { selectUnreadCount } from '../../redux/unread';
 import { tasksIn, type Task } from '../activities/tasks';
@@ -41,13 +38,6 @@ const workIn = weakMapMemoize((views: ActivityView[], booklet: Booklet, role: Bo
   };
 });
 
-const byName = weakMapMemoize((booklets: Booklet[]) =>
-  booklets
-    .map((booklet) => ({ booklet, name: foldText(booklet.apprentice.displayName) }))
-    .sort((one, other) => (one.name < other.name ? -1 : 1))
-    .map(({ booklet }) => booklet),
-);
-
 export function waitingIn({ toValidate, toAnswer }: Standing): number {
   return toValidate + toAnswer;
 }
@@ -59,7 +49,7 @@ export function standingGroupOf(standing: Standing): (typeof standingGroups)[num
 
 /** Those with the most waiting come first, and the rest by name. */
 export function selectStandings(state: AppState, role: BookletRole, today: Day): Standing[] {
-  return byName(selectBooklets(state))
+  return selectBookletsByName(state)
     .map((booklet) => {
       const { id } = booklet.enrollment;
       const work = workIn(selectActivityViews(state, id), booklet, role, today);
