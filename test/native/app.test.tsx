@@ -112,7 +112,7 @@ test('under VoiceOver, which cannot enter the dropdown, a single choice lists it
   const row = await launch().findByText('First month');
   await AccessibilityInfo.isScreenReaderEnabled.withImplementation(
     async () => true,
-    () => act(async () => fireEvent.press(row)),
+    async () => act(async () => fireEvent.press(row)),
   );
   expect(screen.queryAllByRole('radio')).toHaveLength(Platform.OS === 'ios' ? 2 : 0);
 });
