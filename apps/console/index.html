@@ -3,6 +3,8 @@
   <head>
     <meta charset="UTF-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <!-- The app sets the icon. Until then, this keeps browsers from asking for /favicon.ico. -->
+    <link rel="icon" href="data:," />
     <title>Tenon</title>
   </head>
   <body>

@@ -55,7 +55,7 @@ export async function seedCohort(
   closed = false,
 ): Promise<{ cohort: Cohort; enrollments: Enrollment[] }> {
   const { services, orgId, random, today } = center;
-  const startDate = addDays(today, -daysSinceStart - (closed ? 366 : 0));
+  const startDate = addDays(today, -daysSinceStart - (closed ? 365 : 0));
   const endDate = addDays(startDate, 364);
 
   const seeded = await services.writeSynced(orgId, async (write) => {

@@ -1,15 +1,18 @@
 import { addDays } from '@tenon/domain';
+import { invite } from '../../support/accounts';
 import { button, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { signInOnPhone } from '../../support/browser/phone';
 
 test('a tutor searches, switches apprentice from a tab, and loses a booklet when unpaired', async ({
+  server,
   center,
   openPhone,
 }) => {
-  const enrollment = await center.enroll(await center.addPerson('apprentice', 'Inès Kaci'));
+  const enrollment = await center.enroll(await invite(server, center.admin, { displayName: 'Inès Kaci' }));
   const tutor = await openPhone(center.tutor);
 
+  await expect(row(tutor, 'Inès Kaci')).toContainText('Has not joined yet');
   await tutor.getByRole('searchbox').fill('LEA');
   await expect(row(tutor, 'Inès Kaci')).toBeHidden();
   await row(tutor, 'Léa Martin').click();

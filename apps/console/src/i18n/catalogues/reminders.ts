@@ -83,7 +83,7 @@ export const reminders = defineCatalogue({
     unattended_other:
       '{{count, number}} activités attendent un tuteur ou un référent, mais leurs apprentis n’en ont pas. Désignez-en sur la page de la promotion.',
     notJoined:
-      'Ceux qui n’ont pas accepté leur invitation peuvent recevoir un nouveau code, qui remplace l’ancien.',
+      'Ceux qui n’ont pas activé leur compte peuvent recevoir un nouveau code, qui remplace l’ancien.',
     nobody: 'Personne n’a besoin d’un rappel.',
     showMore: 'Afficher plus',
     send: 'Envoyer',

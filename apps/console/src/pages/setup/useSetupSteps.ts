@@ -23,6 +23,8 @@ export function useSetupSteps(): { steps: SetupStep[]; next: SetupStep; taken: n
     { name: 'calendar', done: setup.calendar, icon: Calendar, to: inCohort('calendar') },
     { name: 'distribution', done: setup.distribution, icon: Send2, to: inCohort('activities') },
   ];
-  const left = steps.filter(({ done }) => !done);
-  return { steps, next: left[0]!, taken: steps.length - left.length };
+  const taken = steps.filter(({ done }) => done);
+  // A step that was skipped comes up again only after those that follow it.
+  const onward = steps.slice(steps.findLastIndex(({ done }) => done) + 1);
+  return { steps, next: [...onward, ...steps].find(({ done }) => !done)!, taken: taken.length };
 }

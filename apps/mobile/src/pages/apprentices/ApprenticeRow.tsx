@@ -30,10 +30,11 @@ export const ApprenticeRow = memo(function ApprenticeRow({
   const { t } = useTranslation();
   const name = useNameOf()(booklet.apprentice.id);
   const chips = chipTones.filter(([kind]) => counts[kind] > 0);
+  const cohortName = chips.length === 0 ? booklet.cohort.name : undefined;
   return (
     <Row
       title={name}
-      caption={chips.length === 0 ? booklet.cohort.name : undefined}
+      caption={booklet.apprentice.status === 'invited' ? t('apprentices.notJoined') : cohortName}
       leading={<Avatar name={name} />}
       trailing={<ProgressRing percent={percent} size={48} />}
       onPress={() => onOpen(id)}

@@ -33,6 +33,10 @@
   @media (width >= 80rem) {
     & tr > :last-child {
       right: 0;
+      padding-left: 1rem;
+      box-shadow:
+        inset 1px 0 var(--tenon-hairline),
+        0 0 0.75rem 0.375rem var(--tenon-card);
     }
   }
 
