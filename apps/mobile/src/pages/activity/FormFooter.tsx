@@ -10,7 +10,7 @@ import { useActivity, useForm, useReadActivity } from './useActivity';
 export function FormFooter({ onSubmit }: { onSubmit(): void }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const { activityId, role, side, readOnly } = useForm();
+  const { activityId, role, readOnly } = useForm();
   const readActivity = useReadActivity();
   const write = useWrite();
   const task = useActivity(({ activity, template }) => openTaskOf(role, activity, template));

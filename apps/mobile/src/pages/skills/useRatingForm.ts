@@ -6,6 +6,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useMe } from '../../hooks/usePeople';
 import { useAccount } from '../../hooks/useServices';
 import { selectLatestRatings } from '../../redux/skills';
+import { RefusedWrite } from '../../sync/writes';
 
 export interface RatingForm {
   level: SkillLevel | undefined;
@@ -17,12 +18,19 @@ export interface RatingForm {
   save(): Promise<boolean>;
 }
 
+interface Entry {
+  level?: SkillLevel;
+  error?: string;
+  saving?: boolean;
+  queuedComment?: string;
+}
+
 /** It starts from the latest level given in the user's own role. */
 export function useRatingForm(enrollmentId: string, skillId: string): RatingForm {
   const { t } = useTranslation();
-  const { writes } = useAccount();
+  const { writes, saveDrafts } = useAccount();
   const { role } = useMe();
-  const [entry, setEntry] = useState<{ level?: SkillLevel; error?: string; saving?: boolean }>({});
+  const [entry, setEntry] = useState<Entry>({});
   const [comment, setComment] = useDraft('commentDrafts', `${enrollmentId}/${skillId}`);
   const standing = useAppSelector((state) => selectLatestRatings(state, enrollmentId).get(skillId)?.[role]);
   const { level = standing?.level, error, saving } = entry;
@@ -37,12 +45,16 @@ export function useRatingForm(enrollmentId: string, skillId: string): RatingForm
     if (level === undefined) return fail(t('skills.chooseLevel'));
     setEntry({ level, saving: true });
     try {
-      await writes.rate({ enrollmentId, skillId, level, comment, activityId: null });
+      if (entry.queuedComment === comment) await saveDrafts();
+      else await writes.rate({ enrollmentId, skillId, level, comment, activityId: null });
       setEntry({});
       setComment('');
       return true;
-    } catch {
-      return fail(t('common.notStored'));
+    } catch (failure) {
+      if (failure instanceof RefusedWrite) return fail(t('form.refused'));
+      // It is queued all the same, so saving again must only try the disk again.
+      setEntry({ level, error: t('common.notStored'), queuedComment: comment });
+      return false;
     }
   }
 
