@@ -21,7 +21,9 @@ export function useFrameworkEditor(
 ): Editor<FrameworkDraft> {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const [create] = useCreateFrameworkMutation();
+  const [create, { data: created }] = useCreateFrameworkMutation();
+  // Someone who types during the first save stays on the page for a new framework.
+  const stored = framework ?? created;
   const [edit] = useEditFrameworkMutation();
 
   return useEditor({
@@ -43,8 +45,7 @@ export function useFrameworkEditor(
         destructive: true,
       });
     },
-    save: (input, baseRev) =>
-      (framework ? edit({ ...input, id: framework.id, baseRev }) : create(input)).unwrap(),
+    save: (input, baseRev) => (stored ? edit({ ...input, id: stored.id, baseRev }) : create(input)).unwrap(),
     async onSaved({ id }) {
       notifyDone(t('frameworks.editor.saved'));
       if (!framework) await navigate(`/frameworks/${id}`, { replace: true });

@@ -38,7 +38,9 @@ export function TemplateEditor({
 }): ReactNode {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const [create] = useCreateTemplateMutation();
+  const [create, { data: created }] = useCreateTemplateMutation();
+  // Someone who types during the first save stays on the page for a new template.
+  const stored = template ?? created;
   const [edit] = useEditTemplateMutation();
   const [openId, setOpenId] = useState(draft.questions.find(({ label }) => label === '')?.id);
   const editor: Editor<TemplateDraft> = useEditor({
@@ -47,8 +49,7 @@ export function TemplateEditor({
     rev: template?.rev,
     rules: { options: t('templates.question.optionsRule') },
     reveal: (path) => setOpenId(editor.form.values.questions[Number(path.split('.')[1])]?.id ?? openId),
-    save: (input, baseRev) =>
-      (template ? edit({ ...input, id: template.id, baseRev }) : create(input)).unwrap(),
+    save: (input, baseRev) => (stored ? edit({ ...input, id: stored.id, baseRev }) : create(input)).unwrap(),
     async onSaved({ id, version }) {
       notifyDone(
         t(
