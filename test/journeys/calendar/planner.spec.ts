@@ -23,7 +23,11 @@ test('an admin plans by dragging, by keyboard and by form, with undo', async ({ 
   await cell(desk, '2027-05-14').focus();
   for (const key of ['ArrowDown', 'Shift+ArrowRight', 'Enter']) await desk.keyboard.press(key);
   await expect(menuItem(desk, /^At the center/)).toBeFocused();
-  for (const key of ['ArrowDown', 'ArrowDown', 'Enter']) await desk.keyboard.press(key);
+  // Mantine focuses a menu from two timers, and the second would undo a key pressed between them.
+  await desk.evaluate(() => new Promise((done) => requestAnimationFrame(() => setTimeout(done))));
+  for (const key of ['ArrowDown', 'ArrowDown']) await desk.keyboard.press(key);
+  await expect(menuItem(desk, /^Exam/)).toBeFocused();
+  await desk.keyboard.press('Enter');
   await expect(desk.getByLabel('Title')).toBeFocused();
   await desk.keyboard.type('Finals\n');
   await expectDay(desk, '2027-06-15', 'Exam: Finals. At the center');
