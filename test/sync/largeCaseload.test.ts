@@ -1,12 +1,13 @@
 import { afterAll, expect, test } from 'vitest';
 import { expo } from '../../apps/mobile/app.json';
 import { selectBooklets } from '../../apps/mobile/src/redux/booklets';
+import { selectStandings } from '../../apps/mobile/src/redux/standings';
 import { createEnrollments } from '../../apps/server/src/enrollments/save';
 import { addActiveUsers } from '../../dev/people';
 import { createCenter, simpleTemplate } from '../support/center';
 import { startTestServer } from '../support/server';
 import { createAndroidDevice } from '../support/virtualPhone/androidStore';
-import { killBefore, nth, on } from '../support/virtualPhone/faults';
+import { diskFull, killBefore, nth, on } from '../support/virtualPhone/faults';
 import { VirtualPhone } from '../support/virtualPhone/phone';
 
 const server = await startTestServer();
@@ -58,8 +59,9 @@ async function createCaseload() {
   return center;
 }
 
+const { admin, cohort, referent, enrollment, today } = await createCaseload();
+
 test("a referent with 100 full booklets works within Android's limits, and a cut first sync resumes", async () => {
-  const { referent, enrollment } = await createCaseload();
   const device = createAndroidDevice(megabytes);
   const phone = new VirtualPhone(server.url, device);
   await phone.launch();
@@ -93,4 +95,34 @@ test("a referent with 100 full booklets works within Android's limits, and a cut
   await phone.sync();
   expect(phone.queue).toEqual([]);
   expect(written).toBeLessThan(MB);
+});
+
+test('a start lists every apprentice before their booklets are read, and reads the chosen one next', async () => {
+  const phone = await VirtualPhone.signedIn(server.url, referent);
+  const standingsIn = (state) => selectStandings(state, 'referent', today);
+  const before = standingsIn(phone.state);
+  const chosen = before.at(-1).id;
+  // So that the sync begun during the start has a page to take in.
+  await admin.patch(`/admin/cohorts/${cohort.id}`, { name: cohort.name });
+
+  const states = [];
+  let earlySync;
+  // On a full disk, storing the choice evicts the cache, which must wait until all of it has been read.
+  phone.fault = diskFull;
+  const launched = phone.launch();
+  phone.engine.store.subscribe(() => {
+    if (states.push(phone.state) > 1) return;
+    phone.engine.account.notes.set('chosenEnrollmentId', chosen).catch(() => undefined);
+    earlySync = phone.engine.account.sync.now();
+  });
+  await launched;
+  expect(await earlySync).toBe(true);
+
+  const opened = [...new Set(states.map(({ cache }) => cache.activities))].map(Object.keys);
+  expect(standingsIn(states[0])).toEqual(before);
+  expect(opened[0]).toHaveLength(5);
+  expect(opened.findIndex((ids) => ids.includes(chosen))).toBe(1);
+  expect(opened.at(-1)).toHaveLength(100);
+  expect(phone.state.cache.unopened).toEqual({});
+  expect(standingsIn(phone.state)).toEqual(before);
 });

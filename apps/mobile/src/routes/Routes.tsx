@@ -1,6 +1,6 @@
 import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { ActivityScreen } from '../pages/activity/ActivityScreen';
 import { ApprenticesScreen } from '../pages/apprentices/ApprenticesScreen';
@@ -16,6 +16,7 @@ import { SyncScreen } from '../pages/sync/SyncScreen';
 import { FirstRunScreen, TutorialScreen, useIsFirstRun } from '../pages/tutorial/TutorialScreen';
 import { selectMe } from '../redux/lookups';
 import { navigationTheme } from '../theme/themes';
+import { AfterOpening } from './AfterOpening';
 import { homeTabs } from './homeTabs';
 import { withBooklet } from './withBooklet';
 
@@ -23,6 +24,10 @@ const useIsSignedIn = (): boolean => useAppSelector(({ session }) => session.sta
 const useIsSignedOut = (): boolean => !useIsSignedIn();
 const useFollowsApprentices = (): boolean =>
   useAppSelector((state) => selectMe(state)?.role !== 'apprentice');
+
+const acrossBooklets = ({ children }: { children: ReactNode }): ReactElement => (
+  <AfterOpening>{children}</AfterOpening>
+);
 
 // The app opens on the first screen whose conditions hold.
 const rootStack = createNativeStackNavigator({
@@ -48,8 +53,8 @@ const rootStack = createNativeStackNavigator({
         Support: SupportScreen,
         Deletion: DeletionScreen,
         Security: SecurityScreen,
-        Sync: SyncScreen,
-        Week: WeekScreen,
+        Sync: { screen: SyncScreen, layout: acrossBooklets },
+        Week: { screen: WeekScreen, layout: acrossBooklets },
         Tutorial: TutorialScreen,
       },
     },

@@ -8,6 +8,7 @@ import { BackHeader } from '../components/Header';
 import { Screen } from '../components/Screen';
 import { useBooklet } from '../hooks/useBooklet';
 import type { Booklet } from '../redux/booklets';
+import { AfterOpening } from './AfterOpening';
 
 /** Hands a screen the chosen booklet, and starts it afresh when another is chosen. */
 export function withBooklet(BookletScreen: ComponentType<{ booklet: Booklet }>): () => ReactNode {
@@ -15,7 +16,13 @@ export function withBooklet(BookletScreen: ComponentType<{ booklet: Booklet }>):
     const { t } = useTranslation();
     const booklet = useBooklet();
     const inTabs = useRoute().name !== 'Messages';
-    if (booklet) return <BookletScreen key={booklet.enrollment.id} booklet={booklet} />;
+    if (booklet) {
+      return (
+        <AfterOpening enrollmentId={booklet.enrollment.id}>
+          <BookletScreen key={booklet.enrollment.id} booklet={booklet} />
+        </AfterOpening>
+      );
+    }
     return (
       <Screen refreshable header={!inTabs && <BackHeader title={t('shell.messages')} />}>
         <AfterFirstSync>

@@ -1,10 +1,10 @@
 import type { ApiClient } from '@tenon/api-client';
 import type { User } from '@tenon/domain';
 import type { DeviceStorage, KeyValueStore } from '../infrastructure/storage';
-import { cacheReplaced } from '../redux/cache';
 import { accountOpened } from '../redux/session';
 import type { AppStore } from '../redux/store';
 import { CacheStore } from './cache/cacheStore';
+import { openFirstBooklets, openOtherBooklets } from './cache/opening';
 import { emptyFolder, folder } from './folder';
 import { NoteStore } from './notes';
 import { KeptPhotos } from './outbox/keptPhotos';
@@ -63,13 +63,13 @@ export async function loadAccount(
   const notes = new NoteStore(store, folder(ownWork, 'notes'));
   const workspace = { ...options, userId: user.id, outbox, keptPhotos, cacheStore, notes };
   const sync = new SyncLoop(workspace);
-  // Tutors and referents open on their apprentices. That list shows no ratings, so it does not wait for them.
-  const postponed = user.role === 'apprentice' ? undefined : 'ratings';
-  const [queue, storedNotes, cache] = await Promise.all([
+  const [queue, storedNotes, firstBooklets] = await Promise.all([
     outbox.read(),
     notes.read(),
-    cacheStore.load(postponed),
+    openFirstBooklets(cacheStore),
   ]);
+  // A photo that was being taken needs its form at once, whichever booklet that is in.
+  const cache = storedNotes.awaitedPhoto ? await cacheStore.load({}) : firstBooklets;
   // Tidying can wait for the next start if it fails.
   await keptPhotos.removeAllBut(queue.changes.flatMap(photoIdsOf)).catch(() => undefined);
 
@@ -79,10 +79,7 @@ export async function loadAccount(
     notes,
     async show() {
       store.dispatch(accountOpened({ user, deviceId, cache, notes: storedNotes, ...queue }));
-      if (!postponed) return;
-      const loaded = cacheStore.load().then((whole) => store.dispatch(cacheReplaced(whole)));
-      sync.holdUntil(loaded);
-      await loaded;
+      await openOtherBooklets(workspace);
     },
     saveDrafts() {
       sync.afterWrite('now');

@@ -1,5 +1,6 @@
 import { failureCodeOf, retryDelayMs } from '@tenon/api-client';
 import { syncStatusChanged } from '../redux/syncStatus';
+import { keepSummaries } from './cache/opening';
 import { attemptsBeforeAlarm, type Amendment, type PendingChange } from './outbox/pendingChange';
 import { PhotoUploads } from './photoUploads';
 import { checkLostCursor, pull } from './pull';
@@ -24,11 +25,6 @@ export class SyncLoop {
 
   constructor(private readonly workspace: Workspace) {
     this.uploads = new PhotoUploads(workspace);
-  }
-
-  /** No sync begins until this work is done. */
-  holdUntil(work: Promise<unknown>): void {
-    this.running = work.then(() => true);
   }
 
   start(): void {
@@ -69,16 +65,23 @@ export class SyncLoop {
   }
 
   private async run(): Promise<boolean> {
-    const { store, outbox, notes } = this.workspace;
+    const { store, outbox, notes, cacheStore } = this.workspace;
+    // After a start, booklets may still be coming from storage.
+    await cacheStore.whenIdle();
     if (this.stopping.signal.aborted) return false;
     clearTimeout(this.nextRun);
     const beganOffline = store.getState().syncStatus.offline;
     store.dispatch(syncStatusChanged({ syncing: true }));
-    const lastFailure = await this.exchange().then(() => null, failureCodeOf);
+    const failure = await this.exchange().then(
+      () => null,
+      (error: unknown) => ({ error }),
+    );
+    const lastFailure = failure && failureCodeOf(failure.error);
     const { cursor } = store.getState().cache;
     if (cursor && cursor !== notes.get('lastCursor'))
       await notes.set('lastCursor', cursor).catch(() => undefined);
     if (this.stopping.signal.aborted) return false;
+    await keepSummaries(this.workspace);
 
     const status = store.getState().syncStatus;
     // The system's "offline" can stick, so a sync that begins under it and gets an answer overrules it.
@@ -86,7 +89,8 @@ export class SyncLoop {
     const failed = lastFailure !== null && !offline;
     const failures = lastFailure ? status.failures + Number(failed) : 0;
     store.dispatch(syncStatusChanged({ syncing: false, offline, failures, lastFailure, photoUpload: null }));
-    if (this.started) this.nextRun = setTimeout(() => this.now(), failed ? retryDelayMs(failures) : pollMs);
+    const delayMs = failed ? retryDelayMs(failures, failure?.error) : pollMs;
+    if (this.started) this.nextRun = setTimeout(() => this.now(), delayMs);
     if (failed) await outbox.amend(countFailure).catch(() => undefined);
     return !lastFailure;
   }

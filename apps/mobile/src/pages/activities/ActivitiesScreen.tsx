@@ -11,11 +11,11 @@ import { useBooklet } from '../../hooks/useBooklet';
 import { useMe } from '../../hooks/usePeople';
 import { useToday } from '../../hooks/useToday';
 import { selectActivityViews } from '../../redux/booklets';
+import { tasksIn } from '../../redux/tasks';
 import { ActivitiesHeader } from './ActivitiesHeader';
 import { ActivityRow } from './ActivityRow';
 import { BookletProgress } from './BookletProgress';
 import { compareSummaries, summaryOf, type ActivitySummary } from './summaries';
-import { tasksIn } from './tasks';
 import { TaskShortcut } from './TaskShortcut';
 
 /** About as many as a phone shows before any scrolling. */

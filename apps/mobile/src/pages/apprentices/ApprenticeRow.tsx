@@ -6,8 +6,8 @@ import { Chip } from '../../components/Chip';
 import { ProgressRing } from '../../components/Progress';
 import { Row } from '../../components/Row';
 import { useNameOf } from '../../hooks/usePeople';
+import type { Standing } from '../../redux/standings';
 import { layout } from '../../theme/layout';
-import type { Standing } from './standings';
 
 const chipTones = [
   ['toValidate', 'accent'],

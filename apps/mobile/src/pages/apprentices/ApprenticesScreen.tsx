@@ -16,10 +16,10 @@ import { sameItems, useAppSelector } from '../../hooks/useAppSelector';
 import { selectChosenBooklet, useChooseBooklet } from '../../hooks/useBooklet';
 import { useMe } from '../../hooks/usePeople';
 import { useToday } from '../../hooks/useToday';
+import { selectStandings, standingGroupOf, standingGroups, waitingIn } from '../../redux/standings';
 import type { TabName } from '../../routes/TabBar';
 import { WeekEntry } from '../calendar/week/WeekEntry';
 import { ApprenticeRow } from './ApprenticeRow';
-import { selectStandings, standingGroupOf, standingGroups, waitingIn } from './standings';
 
 /** `tab` is where the user came from, and where the next apprentice's booklet opens. */
 export function ApprenticesScreen({ route }: StaticScreenProps<{ tab: TabName } | undefined>): ReactNode {

@@ -12,6 +12,19 @@ import type {
   User,
 } from '@tenon/domain';
 
+/** What a list of apprentices shows of one booklet. */
+export interface BookletSummary {
+  percent: number | null;
+  toValidate: number;
+  toAnswer: number;
+  late: number;
+  unread: number;
+  finished: boolean;
+}
+
+/** By enrollment id. */
+export type Summaries = Record<string, BookletSummary>;
+
 /** The server's records as this phone last saw them. Queued changes are laid over it, never written into it. */
 export interface Cache {
   /** Empty until the first page of a pull has been taken in. */
@@ -30,6 +43,8 @@ export interface Cache {
   activities: Record<string, Activity[]>;
   ratings: Record<string, Rating[]>;
   messages: Record<string, Message[]>;
+  /** For the first moments after a start: the booklets still to be read from storage, as they last stood. */
+  unopened: Summaries;
 }
 
 export const bookletLists = ['activities', 'ratings', 'messages'] as const;
@@ -48,4 +63,5 @@ export const emptyCache: Cache = {
   activities: {},
   ratings: {},
   messages: {},
+  unopened: {},
 };

@@ -2,11 +2,11 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { KeyValueStore } from '../../infrastructure/storage';
 import { emptyFolder, parseStored } from '../folder';
-import { bookletLists, emptyCache, type Cache } from './cache';
+import { emptyCache, type Cache, type Summaries } from './cache';
+import { cacheOf, enrollmentIdOf, piecesOf, shelvesOf, type StoredShelf } from './shelves';
 
-/** Android fails to read a value of 2 MB. This stays under 1 MB even at three bytes a character. */
-const pieceLength = 300_000;
 const indexKey = 'index';
+const summariesKey = 'summaries';
 
 /** Names the pieces of each shelf. Writing it is the one step that replaces a stored cache with the next. */
 const indexSchema = z.object({
@@ -15,43 +15,11 @@ const indexSchema = z.object({
   shelves: z.record(z.string(), z.array(z.string())),
 });
 
-interface StoredShelf {
-  content: unknown;
-  pieceKeys: string[];
-}
-
-/** Splits a cache into what is stored apart: each shared list, and each list of each booklet. */
-function shelvesOf(cache: Cache): [name: string, content: unknown][] {
-  const { cursor, complete, activities, ratings, messages, ...shared } = cache;
-  return [
-    ...Object.entries(shared),
-    ...bookletLists.flatMap((list) =>
-      Object.entries(cache[list]).map(([id, records]): [string, unknown] => [`${list}:${id}`, records]),
-    ),
-  ];
-}
-
-function cacheOf(shelves: Map<string, StoredShelf>): Cache {
-  const cache: Cache = { ...emptyCache, activities: {}, ratings: {}, messages: {} };
-  for (const [name, { content }] of shelves) {
-    const [list, id] = name.split(':') as [(typeof bookletLists)[number], string?];
-    Object.assign(id ? cache[list] : cache, { [id ?? list]: content });
-  }
-  return cache;
-}
-
-function* piecesOf(text: string): Generator<string> {
-  for (let start = 0, end; start < text.length; start = end) {
-    end = start + pieceLength;
-    // The native stores would damage half an emoji.
-    if (/[\uDC00-\uDFFF]/.test(text.charAt(end))) end--;
-    yield text.slice(start, end);
-  }
-}
-
 export class CacheStore {
+  private indexAtStart: z.infer<typeof indexSchema> | undefined;
   private stored = new Map<string, StoredShelf>();
   private storedIndex = '';
+  private storedSummaries = '';
   private readonly turn = new Mutex();
 
   constructor(
@@ -61,12 +29,12 @@ export class CacheStore {
 
   /**
    * All or nothing: a copy with a hole would show forms that take no answers. The next pull fetches it afresh.
-   * A `postponed` list is left for a second call, which must come before any save.
+   * The `unopened` booklets are left for further calls, which must come before any save.
    */
-  async load(postponed?: 'ratings'): Promise<Cache> {
-    const index = indexSchema.safeParse(await this.read([indexKey])).data;
+  async load(unopened: Summaries): Promise<Cache> {
+    const index = (this.indexAtStart ??= indexSchema.safeParse(await this.read([indexKey])).data);
     if (!index) return emptyCache;
-    const listed = Object.entries(index.shelves).filter(([name]) => name.split(':')[0] !== postponed);
+    const listed = Object.entries(index.shelves).filter(([name]) => !unopened[enrollmentIdOf(name)]);
     const unread = listed.filter(([name]) => !this.stored.has(name));
     await Promise.all(
       unread.map(async ([name, pieceKeys]) => {
@@ -75,7 +43,30 @@ export class CacheStore {
       }),
     );
     if (this.stored.size < listed.length) return emptyCache;
-    return { ...cacheOf(this.stored), cursor: index.cursor, complete: index.complete };
+    return { ...cacheOf(this.stored), cursor: index.cursor, complete: index.complete, unopened };
+  }
+
+  /** Holds any eviction back until the reading is done. */
+  keepDuring(reading: () => Promise<void>): Promise<void> {
+    return this.turn.runExclusive(reading);
+  }
+
+  whenIdle(): Promise<void> {
+    return this.turn.waitForUnlock();
+  }
+
+  async loadSummaries(): Promise<Summaries> {
+    return ((await this.read([summariesKey])) ?? {}) as Summaries;
+  }
+
+  /** They only speed up the next start, so a failure is let pass. */
+  saveSummaries(summaries: Summaries): Promise<void> {
+    return this.turn.runExclusive(async () => {
+      const text = JSON.stringify(summaries);
+      if (text !== this.storedSummaries)
+        await this.storage.setItem(summariesKey, text).catch(() => undefined);
+      this.storedSummaries = text;
+    });
   }
 
   /** Writes the shelves that changed. On a full disk it evicts the cache, so that no stale copy outlives it. */
@@ -86,7 +77,7 @@ export class CacheStore {
   evict(): Promise<void> {
     return this.turn.runExclusive(async () => {
       this.stored = new Map();
-      this.storedIndex = '';
+      this.storedIndex = this.storedSummaries = '';
       await this.storage.removeItem(indexKey);
       await emptyFolder(this.storage);
     });
@@ -110,7 +101,7 @@ export class CacheStore {
     this.stored = next;
     this.storedIndex = index;
 
-    const inUse = new Set([indexKey, ...Object.values(shelves).flat()]);
+    const inUse = new Set([indexKey, summariesKey, ...Object.values(shelves).flat()]);
     for (const key of await this.storage.getAllKeys()) {
       if (!inUse.has(key)) await this.storage.removeItem(key);
     }

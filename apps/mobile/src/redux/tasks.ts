@@ -1,5 +1,5 @@
 import { addDays, dueSoonDays, turnOf, type BookletRole, type Day } from '@tenon/domain';
-import type { ActivityView } from '../../redux/booklets';
+import type { ActivityView } from './booklets';
 
 /** An activity that is waiting for the user now. */
 export interface Task {

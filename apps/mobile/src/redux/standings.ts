@@ -1,25 +1,15 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { completionOf, hasLeft, isLate, isReadOnly, type BookletRole, type Day } from '@tenon/domain';
-import {
-  selectActivityViews,
-  selectBookletsByName,
-  type ActivityView,
-  type Booklet,
-} from '../../redux/booklets';
-import type { AppState } from '../../redux/store';
-import { selectUnreadCount } from '../../redux/unread';
-import { tasksIn, type Task } from '../activities/tasks';
+import type { BookletSummary } from '../sync/cache/cache';
+import { selectActivityViews, selectBookletsByName, type ActivityView, type Booklet } from './booklets';
+import type { AppState } from './store';
+import { tasksIn, type Task } from './tasks';
+import { selectUnreadCount } from './unread';
 
 /** Where one apprentice stands, for the tutor or referent who follows them. */
-export interface Standing {
+export interface Standing extends BookletSummary {
   id: string;
   booklet: Booklet;
-  percent: number | null;
-  toValidate: number;
-  toAnswer: number;
-  late: number;
-  unread: number;
-  finished: boolean;
 }
 
 export const standingGroups = ['needYou', 'upToDate', 'finished'] as const;
@@ -52,6 +42,8 @@ export function selectStandings(state: AppState, role: BookletRole, today: Day):
   return selectBookletsByName(state)
     .map((booklet) => {
       const { id } = booklet.enrollment;
+      const remembered = state.cache.unopened[id];
+      if (remembered) return { id, booklet, ...remembered };
       const work = workIn(selectActivityViews(state, id), booklet, role, today);
       return { id, booklet, unread: selectUnreadCount(state, id), ...work };
     })
