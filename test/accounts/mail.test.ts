@@ -1,11 +1,11 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { afterAll, afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { startInbox } from '../../dev/inbox';
 import { freePort } from '../../dev/ports';
+import { startServerProcess } from '../../dev/serverProcess';
 import { codeIn, newAddress, newPassword, visitor } from '../support/accounts';
 import { createOrganization } from '../support/center';
-import { startInbox } from '../support/inbox';
 import { allRows } from '../support/rows';
 import { startTestServer } from '../support/server';
 
@@ -79,14 +79,11 @@ test('a mail that a killed server was sending is sent by the next', async () => 
       smtpPort,
       '127.0.0.1',
     );
-    const doomed = spawn(process.execPath, ['--import=tsx', 'apps/server/src/main.ts'], {
-      env: { ...process.env, ...server.environment },
-      stdio: 'ignore',
-    });
-    onTestFinished(() => doomed.kill('SIGKILL'));
-    await once(silent, 'connection');
-    doomed.kill('SIGKILL');
-    await Promise.all([once(doomed, 'exit'), once(silent.close(), 'close')]);
+    const [doomed] = await Promise.all([
+      startServerProcess('source', server.environment),
+      once(silent, 'connection'),
+    ]);
+    await Promise.all([doomed.stop('SIGKILL'), once(silent.close(), 'close')]);
     inbox = await startInbox(smtpPort);
   });
 

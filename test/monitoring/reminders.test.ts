@@ -1,9 +1,9 @@
 import { addDays } from '@tenon/domain';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { queueDigests } from '../../apps/server/src/reminders/digests';
+import { startInbox } from '../../dev/inbox';
 import { createCenter, createOrganization, signIn, simpleTemplate } from '../support/center';
 import { activityChange } from '../support/changes';
-import { startInbox } from '../support/inbox';
 import { startTestServer } from '../support/server';
 
 const firstDay = '2031-01-06';

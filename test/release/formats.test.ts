@@ -10,9 +10,10 @@ import {
 import { Engine } from '../../apps/mobile/src/sync/engine';
 import { createMemoryDevice } from '../../dev/memoryDevice';
 import { samplePassword } from '../../dev/people';
+import { prepareSite } from '../../dev/site';
 import { newPassword } from '../support/accounts';
 import { httpClient } from '../support/http';
-import { prepareSite, startServerOn } from '../support/server';
+import { startServerOn } from '../support/server';
 
 const formats = `${import.meta.dirname}/formats`;
 

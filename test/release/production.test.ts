@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
@@ -7,10 +7,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { startServerProcess } from '../../dev/serverProcess';
+import { prepareSite } from '../../dev/site';
 import { newPassword } from '../support/accounts';
 import { httpClient, multipart } from '../support/http';
 import { pagesOf } from '../support/pdf';
-import { prepareSite } from '../support/server';
 import { liveATerm } from './term';
 
 const run = promisify(execFile);
@@ -23,14 +24,9 @@ async function newSite(overrides) {
   return site;
 }
 
-/** The built server, given nothing but its settings. */
-async function startBuild({ url, environment }) {
-  const child = spawn(process.execPath, [main], { env: environment });
-  const exited = once(child, 'close');
-  onTestFinished(() => child.kill('SIGKILL') && exited);
-  const server = { log: '', stop: () => child.kill('SIGTERM') && exited };
-  for (const output of [child.stdout, child.stderr]) output.on('data', (text) => (server.log += text));
-  await vi.waitFor(() => fetch(`${url}/health`), 50_000);
+async function startBuild({ environment }) {
+  const server = await startServerProcess('build', environment);
+  onTestFinished(() => server.stop('SIGKILL'));
   return server;
 }
 
@@ -89,7 +85,7 @@ test('the build runs a center from org:create, logs no secret, stops cleanly, an
 
   await site.inbox.stop();
   await admin.post('/admin/users', rows[0]);
-  await vi.waitFor(() => expect(server.log).toContain('A mail was not sent'), 30_000);
+  await vi.waitFor(() => expect(server.log.join()).toContain('A mail was not sent'), 30_000);
 
   const dump = path.join(tmpdir(), `${randomUUID()}.dump`);
   onTestFinished(() => rm(dump, { force: true }));
@@ -103,14 +99,9 @@ test('the build runs a center from org:create, logs no secret, stops cleanly, an
     redeemed.body.accessToken,
     site.environment.AUTH_SECRET,
   ]) {
-    expect(server.log).not.toContain(secret);
+    expect(server.log.join()).not.toContain(secret);
   }
-  expect(
-    server.log
-      .trim()
-      .split('\n')
-      .map((line) => JSON.parse(line).msg),
-  ).toContain('Stopped');
+  expect(server.log.map((line) => JSON.parse(line).msg)).toContain('Stopped');
 
   const spare = await newSite({ AUTH_SECRET: site.environment.AUTH_SECRET, PUBLIC_URL: site.url });
   await run('pg_restore', [

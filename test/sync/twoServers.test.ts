@@ -1,10 +1,8 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { watchLive } from '@tenon/api-client';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { selectMessages } from '../../apps/mobile/src/redux/booklets';
-import { freePort } from '../../dev/ports';
+import { startServerProcess } from '../../dev/serverProcess';
 import { activityChange } from '../support/changes';
 import { startTestServer } from '../support/server';
 import { on } from '../support/virtualPhone/faults';
@@ -15,25 +13,11 @@ vi.stubGlobal('WebSocket', WebSocket);
 const eventually = (check) => vi.waitFor(check, 55_000);
 
 const server = await startTestServer();
-
-/** The production entry point, as a process of its own on the test's database. */
-async function startProcess() {
-  const port = await freePort();
-  const env = { ...process.env, ...server.environment, PORT: String(port), PGAPPNAME: 'tenon-process' };
-  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts'], {
-    env,
-    stdio: 'ignore',
-  });
-  const exited = once(child, 'exit');
-  const kill = () => child.kill('SIGKILL') && exited;
-  afterAll(kill);
-  const url = `http://127.0.0.1:${port}`;
-  await eventually(() => fetch(`${url}/health`));
-  return { url, kill };
-}
-
 afterAll(server.stop);
-const [first, second] = await Promise.all([startProcess(), startProcess()]);
+
+const environment = { ...server.environment, PORT: undefined, PGAPPNAME: 'tenon-process' };
+const [first, second] = await Promise.all([1, 2].map(() => startServerProcess('source', environment)));
+afterAll(() => Promise.all([first.stop('SIGKILL'), second.stop('SIGKILL')]));
 
 test('a submission through one server wakes a phone and a console on the other', async () => {
   const { apprentice, tutor, admin, activity } = await createScene(server);
@@ -92,7 +76,7 @@ test('50 phones lose and repeat nothing when a server is killed and the database
   );
 
   const disasters = {
-    'A server is killed': () => first.kill().then(() => healthy.shift()),
+    'A server is killed': () => first.stop('SIGKILL').then(() => healthy.shift()),
     'The connections are cut': () =>
       pool.query(`select pg_terminate_backend(pid) from pg_stat_activity
         where datname = current_database() and application_name = 'tenon-process'`),
