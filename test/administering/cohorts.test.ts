@@ -1,5 +1,8 @@
 import { addDays, repeatDueDate } from '@tenon/domain';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { selectActivityView } from '../../apps/mobile/src/redux/booklets';
+import { Engine } from '../../apps/mobile/src/sync/engine';
+import { createMemoryDevice } from '../../dev/memoryDevice';
 import { createCenter, simpleTemplate } from '../support/center';
 import { activityChange, messageChange } from '../support/changes';
 import { followChanges } from '../support/pulls';
@@ -25,8 +28,10 @@ describe('cohorts', () => {
     ]);
   });
 
-  test('a closed one takes no apprentice or activity until it is reopened', async () => {
-    const { admin, tutor, cohort, addPerson, enroll, distribute } = await createCenter(server);
+  test('a closed one takes no change from an admin until it is reopened', async () => {
+    const { admin, tutor, cohort, enrollment, today, addPerson, enroll, distribute } =
+      await createCenter(server);
+    const { distribution, activity } = await distribute();
     const noah = await addPerson('apprentice', 'Noah Garcia');
     const pull = await followChanges(tutor);
 
@@ -35,6 +40,13 @@ describe('cohorts', () => {
     expect((await admin.get('/admin/cohorts?closed=false')).total).toBe(0);
     await expect(enroll(noah)).rejects.toThrow('cohort_closed');
     await expect(distribute()).rejects.toThrow('cohort_closed');
+    for (const [path, edit] of [
+      [`cohorts/${cohort.id}`, { endDate: today }],
+      [`enrollments/${enrollment.id}`, { tutorIds: [] }],
+      [`distributions/${distribution.id}`, { dueDate: today }],
+      [`activities/${activity.id}`, { withdrawn: true }],
+    ])
+      await expect(admin.patch(`/admin/${path}`, edit), path).rejects.toThrow('cohort_closed');
 
     await admin.patch(`/admin/cohorts/${cohort.id}`, { closed: false });
     await enroll(noah);
@@ -132,16 +144,40 @@ describe('distributions', () => {
     expect([untouched.activities, untouched.removed]).toEqual([undefined, undefined]);
   });
 
-  test('sent back whole, it leaves the dates and withdrawals of single apprentices alone', async () => {
+  test('one apprentice’s date and withdrawal outlast the cohort’s changes, until they are set back', async () => {
     const { admin, today, distribute } = await createCenter(server);
     const { distribution, activity } = await distribute();
-    const own = await admin.patch(`/admin/activities/${activity.id}`, {
-      dueDate: addDays(today, 40),
-      withdrawn: true,
-    });
+    const forCohort = (change) => admin.patch(`/admin/distributions/${distribution.id}`, change);
+    const forOne = (change) => admin.patch(`/admin/activities/${activity.id}`, change);
+    const read = async () => (await admin.get(`/admin/monitoring/activities/${activity.id}`)).activity;
+    async function moveWithdrawAndRestore(dueDate) {
+      for (const change of [{ dueDate }, { withdrawn: true }, { withdrawn: false }]) await forCohort(change);
+    }
 
-    await admin.patch(`/admin/distributions/${distribution.id}`, distribution);
-    expect((await admin.get(`/admin/monitoring/activities/${activity.id}`)).activity).toMatchObject(own);
+    const own = { dueDate: addDays(today, 40), withdrawn: true };
+    await forOne(own);
+    await forCohort({ dueDate: own.dueDate });
+    await moveWithdrawAndRestore(today);
+    expect(await read()).toMatchObject(own);
+
+    await forOne({ dueDate: today, withdrawn: false });
+    await moveWithdrawAndRestore(distribution.dueDate);
+    expect(await read()).toMatchObject({ dueDate: distribution.dueDate, withdrawn: false });
+  });
+
+  test('a move never shortens a late joiner’s 14 days, and may lengthen them', async () => {
+    const { admin, today, addPerson, enroll, distribute } = await createCenter(server);
+    const { distribution } = await distribute({}, addDays(today, -5));
+    const noah = await addPerson('apprentice', 'Noah Garcia');
+    await enroll(noah);
+
+    for (const [moved, expected] of [
+      [30, 30],
+      [2, 14],
+    ]) {
+      await admin.patch(`/admin/distributions/${distribution.id}`, { dueDate: addDays(today, moved) });
+      expect((await noah.get('/sync')).activities).toMatchObject([{ dueDate: addDays(today, expected) }]);
+    }
   });
 
   test.each(['distributions', 'activities'])(
@@ -158,6 +194,71 @@ describe('distributions', () => {
       expect((await apprentice.get('/sync')).activities).toMatchObject([{ state: 'validated' }]);
     },
   );
+});
+
+describe('a template’s new version', () => {
+  /** A template distributed on these days from today, and a way to revise it and use the new version. */
+  async function centerWithSeries(...offsets) {
+    const center = await createCenter(server);
+    const { admin, cohort, today, addPerson, enroll } = center;
+    const noah = await addPerson('apprentice', 'Noah Garcia');
+    await enroll(noah);
+    const { id } = await admin.post('/admin/templates', simpleTemplate);
+    const dueDates = offsets.map((offset) => addDays(today, offset));
+    await admin.post('/admin/distributions/series', { cohortId: cohort.id, templateId: id, dueDates });
+    async function revise(label) {
+      await admin.patch(`/admin/templates/${id}`, { questions: [{ id: 'new', type: 'text', label }] });
+      return (await admin.post(`/admin/templates/${id}/redistribute`)).count;
+    }
+    return { ...center, noah, dueDates, revise };
+  }
+  const activitiesOf = async (person) =>
+    (await person.get('/sync')).activities.sort((one, other) => one.dueDate.localeCompare(other.dueDate));
+
+  test('goes to the dates to come that nobody has started, on each apprentice’s own terms', async () => {
+    const { admin, apprentice, noah, enrollment, today, dueDates, addPerson, enroll, revise } =
+      await centerWithSeries(-1, 10, 20, 30);
+    const [, started, extended, excused] = await activitiesOf(apprentice);
+    await apprentice.push(activityChange(started, 'save', answered));
+    await admin.patch(`/admin/activities/${extended.id}`, { dueDate: addDays(today, 25) });
+    await admin.patch(`/admin/activities/${excused.id}`, { withdrawn: true });
+
+    expect(await revise('How is it going?')).toBe(2);
+    expect(await activitiesOf(apprentice)).toMatchObject([
+      { templateVersion: 1 },
+      { templateVersion: 1, ...answered },
+      { templateVersion: 2, dueDate: addDays(today, 25) },
+    ]);
+    const newcomer = await addPerson('apprentice', 'Inès Moreau');
+    await enroll(newcomer);
+    const plan = dueDates.map((dueDate, index) => ({ dueDate, templateVersion: index < 2 ? 1 : 2 }));
+    expect(await activitiesOf(noah)).toMatchObject(plan);
+    expect(await activitiesOf(newcomer)).toHaveLength(4);
+    expect((await admin.get('/admin/distributions')).items).toMatchObject(plan);
+    expect((await admin.get(`/admin/monitoring/enrollments/${enrollment.id}`)).activities).toHaveLength(4);
+  });
+
+  test('gives way to answers that were still on a phone, even two versions later', async () => {
+    const { admin, apprentice, noah, today, revise } = await centerWithSeries(10);
+    const [offline] = await activitiesOf(apprentice);
+    const phone = new Engine(server.url, createMemoryDevice());
+    await phone.signIn(apprentice.signedIn);
+    const { sync, writes } = phone.account;
+    await sync.now();
+    await writes.answer(offline.id, answered.answers);
+    await writes.command(offline.id, 'submit', offline.rev);
+    expect([await revise('Second'), await revise('Third')]).toEqual([1, 1]);
+
+    await sync.now();
+    expect(selectActivityView(phone.store.getState(), offline.id).activity).toMatchObject(answered);
+    const [{ id }] = (await admin.get('/admin/distributions')).items;
+    for (const change of [{ dueDate: today }, { withdrawn: true }, { withdrawn: false }])
+      await admin.patch(`/admin/distributions/${id}`, change);
+    expect(await activitiesOf(apprentice)).toMatchObject([
+      { id: offline.id, templateVersion: 1, state: 'submitted', dueDate: today, ...answered },
+    ]);
+    expect(await activitiesOf(noah)).toMatchObject([{ templateVersion: 3, dueDate: today }]);
+  });
 });
 
 test('a record cannot be moved to another cohort, apprentice or template, and says so', async () => {
@@ -240,8 +341,8 @@ describe('enrollments', () => {
     expect((await pullNew()).activities).toMatchObject([{ id: activity.id }]);
   });
 
-  test('a hand-over covers one cohort or all the open ones, between people of one role', async () => {
-    const { admin, apprentice, tutor, referent, cohort, enrollment, addPerson, enroll } =
+  test('a hand-over covers one cohort or all the open ones, between people of one role, without those who left', async () => {
+    const { admin, apprentice, tutor, referent, cohort, enrollment, today, addPerson, enroll } =
       await createCenter(server);
     const successor = await addPerson('referent', 'Paul Girard');
     const [second, closed] = [
@@ -250,6 +351,7 @@ describe('enrollments', () => {
     ];
     await enroll(apprentice, { cohortId: second.id, referentIds: [referent.id, successor.id] });
     await enroll(apprentice, { cohortId: closed.id });
+    const left = await enroll(await addPerson('apprentice', 'Noah Garcia'), { endedOn: addDays(today, -1) });
     await admin.patch(`/admin/cohorts/${closed.id}`, { closed: true });
     const [pullFormer, pullNew] = await Promise.all([referent, successor].map(followChanges));
     const handOver = (extra) =>
@@ -266,6 +368,7 @@ describe('enrollments', () => {
     ]);
     expect((await admin.get(`/admin/enrollments?userId=${referent.id}`)).items).toMatchObject([
       { cohortId: closed.id },
+      { id: left.id },
     ]);
   });
 

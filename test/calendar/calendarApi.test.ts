@@ -184,6 +184,20 @@ describe('the feed', () => {
     expect((await fetchFeed(url)).body.toString()).not.toContain('Croissants');
   });
 
+  test('a supervisor’s event keeps its id whoever joins or leaves it', async () => {
+    const { admin, addPerson, enroll, tutor, distribute } = await createCenter(server);
+    const { distribution, activity } = await distribute();
+    const { url } = await tutor.post('/calendar-feed');
+    const [{ uid }] = await readFeed(url);
+
+    await enroll(await addPerson('apprentice', 'Hugo Petit'));
+    await admin.patch(`/admin/activities/${activity.id}`, { dueDate: addDays(distribution.dueDate, 7) });
+    expect(await readFeed(url)).toMatchObject([
+      { uid, summary: 'Due: Follow-up point (Hugo Petit)' },
+      { summary: 'Due: Follow-up point (Léa Martin)' },
+    ]);
+  });
+
   test('a link ends when it is replaced or turned off, and the database cannot give it back', async () => {
     const { apprentice } = await centerWithFortnight();
     const [first, second] = [

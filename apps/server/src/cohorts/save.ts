@@ -5,6 +5,7 @@ import {
   type CohortEdit,
   type CohortInput,
 } from '@tenon/domain';
+import { changesTo } from '../db/changes';
 import { fieldsOf } from '../db/columns';
 import { findOwned, type OrgScope } from '../db/owned';
 import { Refusal } from '../http/refusal';
@@ -27,7 +28,9 @@ export async function editCohort(
   id: string,
   { baseRev, ...edit }: CohortEdit,
 ): Promise<AdminCohort> {
-  const { startDate, endDate } = { ...(await findOwned(write, 'cohorts', id, baseRev)), ...edit };
+  const current = await findOwned(write, 'cohorts', id, baseRev);
+  const { startDate, endDate, closed } = { ...current, ...edit };
+  if (closed && Object.keys(changesTo(current, edit, [])).length > 0) await findOpenCohort(write, id);
   if (endDate < startDate)
     throw new Refusal('invalid_request', 'endDate: The end date is before the start date');
   if (edit.frameworkId) await findOwned(write, 'frameworks', edit.frameworkId);

@@ -3,6 +3,7 @@ import type {
   ActivityAction,
   AnswerEdits,
   Cohort,
+  Day,
   DeletionRequest,
   Distribution,
   Enrollment,
@@ -27,7 +28,14 @@ type Stamped<Row> = Row & { stamp: number };
 type Owned<Row> = Stamped<Row> & { orgId: string };
 
 type UserRow = Stamped<User> & { passwordHash: string | null; lastSyncAt: string | null };
-type ActivityRow = Owned<Activity> & { distributionId: string };
+type DistributionRow = Owned<Distribution> & { frameworkIds: string[]; replacedBy: string | null };
+type ActivityRow = Owned<Activity> & {
+  distributionId: string;
+  withdrawnAlone: Generated<boolean>;
+  ownDueDate: Day | null;
+  catchUpDate: Day | null;
+  superseded: Generated<boolean>;
+};
 type ActivityDefaults = Exclude<
   keyof Activity,
   'enrollmentId' | 'templateId' | 'templateVersion' | 'dueDate'
@@ -70,7 +78,7 @@ export interface Tables extends SignInTables, ReminderTables {
   cohorts: Defaults<Stamped<Cohort>, 'id' | 'closed'>;
   enrollments: Defaults<Owned<Enrollment>, 'id'>;
   memberships: Stamped<{ userId: string; enrollmentId: string; active: boolean }>;
-  distributions: Defaults<Owned<Distribution> & { frameworkIds: string[] }, 'id' | 'withdrawn'>;
+  distributions: Defaults<DistributionRow, 'id' | 'withdrawn'>;
   activities: Defaults<ActivityRow, ActivityDefaults>;
   activityEvents: ActivityEvent;
   ratings: Stamped<Rating>;

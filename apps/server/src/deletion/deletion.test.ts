@@ -68,8 +68,13 @@ test('asking twice makes one request, and a rejection reaches the person with it
   expect((await tutor.get('/sync')).deletionRequests).toBeUndefined();
 
   await apprentice.post('/deletion-requests');
-  const { items } = await admin.get('/admin/deletion-requests');
-  expect(items.map(({ state }) => state)).toEqual(['pending', 'rejected']);
+  await tutor.post('/deletion-requests');
+  const listed = async (query) =>
+    (await admin.get(`/admin/deletion-requests?${query}`)).items.map(({ role, state }) => `${role} ${state}`);
+  const [first, second, third] = ['apprentice rejected', 'apprentice pending', 'tutor pending'];
+  expect(await listed('')).toEqual([second, third, first]);
+  expect(await listed('sort=requestedAt')).toEqual([first, second, third]);
+  expect(await listed('sort=displayName&order=desc')).toEqual([third, second, first]);
 });
 
 test('an erased apprentice is found neither in the database nor on their tutor’s phone', async () => {

@@ -5,8 +5,9 @@ import {
   type DeletionRequestQuery,
   type Page,
 } from '@tenon/domain';
+import { sql } from 'kysely';
 import { fieldsOf } from '../db/columns';
-import { matching, pageOf } from '../db/lists';
+import { folded, matching, pageOf } from '../db/lists';
 import { findOwned, type OrgScope } from '../db/owned';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
@@ -24,7 +25,13 @@ function withPeople({ db, orgId }: OrgScope) {
     .where('deletionRequests.orgId', '=', orgId);
 }
 
-/** Those that wait come first, the oldest on top. Then come the latest decisions. */
+const sortKeys = {
+  // Those that wait come first, then the latest decisions.
+  state: sql`coalesce(-extract(epoch from decided_at), '-infinity')`,
+  displayName: folded('displayName'),
+  requestedAt: sql`requested_at`,
+};
+
 export function listRequests(
   scope: OrgScope,
   query: DeletionRequestQuery,
@@ -32,7 +39,7 @@ export function listRequests(
   const requests = withPeople(scope)
     .where((row) => row.and({ state: query.state }))
     .where(matching(query.search, 'displayName', 'email'))
-    .orderBy('decidedAt', (order) => order.desc().nullsFirst())
+    .orderBy(sortKeys[query.sort], query.order)
     .orderBy('requestedAt', query.order)
     .orderBy('deletionRequests.id');
   return pageOf(requests, query);

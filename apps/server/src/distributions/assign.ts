@@ -22,11 +22,10 @@ interface Assignment {
   dueDate: Day;
 }
 
-/** Gives a template's current version to each apprentice still in a cohort. */
-export async function distribute(
+/** Stores a distribution of a template's current version, without its activities. */
+export async function addDistribution(
   write: SyncedWrite,
   input: DistributionInput,
-  today: Day,
 ): Promise<AdminDistribution> {
   const { db, orgId, stamp } = write;
   await findOpenCohort(write, input.cohortId);
@@ -35,13 +34,21 @@ export async function distribute(
   const frameworkIds = sql<string[]>`array(
     select distinct framework_id from template_versions join skills on skills.id = any(skill_ids)
     where template_versions.id = ${id} and version = ${version})`;
-  const distribution = await db
+  return db
     .insertInto('distributions')
     .values({ ...input, orgId, templateVersion: version, frameworkIds, stamp })
     .returning([...fieldsOf(distributionSchema), 'stamp as rev'])
     .executeTakeFirstOrThrow();
+}
 
-  const enrollments = await db
+/** Gives a template's current version to each apprentice still in a cohort. */
+export async function distribute(
+  write: SyncedWrite,
+  input: DistributionInput,
+  today: Day,
+): Promise<AdminDistribution> {
+  const distribution = await addDistribution(write, input);
+  const enrollments = await write.db
     .selectFrom('enrollments')
     .select(fieldsOf(enrollmentSchema))
     .where('cohortId', '=', input.cohortId)
@@ -66,6 +73,7 @@ export async function catchUp(write: SyncedWrite, enrollments: Enrollment[], tod
     .selectFrom('distributions')
     .select(['id', 'cohortId', 'dueDate'])
     .where('cohortId', '=', anyOf(present.map(({ cohortId }) => cohortId)))
+    .where('replacedBy', 'is', null)
     .execute();
   const assignments = distributions.flatMap((distribution) => {
     const dueDate = dueDateOnJoining(distribution.dueDate, today);
@@ -78,9 +86,10 @@ export async function catchUp(write: SyncedWrite, enrollments: Enrollment[], tod
 
 async function addActivities({ db, stamp }: SyncedWrite, assignments: Assignment[]): Promise<void> {
   await sql`
-    insert into activities
-      (org_id, enrollment_id, distribution_id, template_id, template_version, due_date, withdrawn, stamp)
-    select org_id, "enrollmentId", id, template_id, template_version, "dueDate", withdrawn, ${stamp}
+    insert into activities (org_id, enrollment_id, distribution_id, template_id, template_version, withdrawn, stamp,
+      due_date, catch_up_date)
+    select org_id, "enrollmentId", id, template_id, template_version, withdrawn, ${stamp},
+      "dueDate", nullif("dueDate", due_date)
     from json_to_recordset(${JSON.stringify(assignments)})
       as assignment ("distributionId" uuid, "enrollmentId" uuid, "dueDate" date)
     join distributions on id = "distributionId"

@@ -6,6 +6,7 @@ import {
   type DistributionEdit,
 } from '@tenon/domain';
 import { sql } from 'kysely';
+import { findOpenCohort } from '../cohorts/save';
 import { changesTo } from '../db/changes';
 import { fieldsOf } from '../db/columns';
 import { findOwned } from '../db/owned';
@@ -14,18 +15,50 @@ import { Refusal } from '../http/refusal';
 import { wakeBooklets } from '../live/wake';
 import type { SyncedWrite } from '../sync/writeSynced';
 
-type AssignmentChange = Omit<AssignmentEdit, 'baseRev'>;
+function updateActivities({ db, stamp }: SyncedWrite) {
+  return db
+    .updateTable('activities')
+    .set((row) => ({ stamp, rev: row('rev', '+', 1) }))
+    .where('superseded', '=', false)
+    .where(sql.raw<boolean>(notErased));
+}
 
-/** Moves or withdraws a distribution for its whole cohort. A field sent as it is leaves each apprentice's own alone. */
+/** Moves or withdraws a distribution for its cohort, sparing what is validated and what was set for one apprentice. */
 export async function editDistribution(
   write: SyncedWrite,
   id: string,
   { baseRev, ...edit }: DistributionEdit,
 ): Promise<AdminDistribution> {
   const distribution = await findOwned(write, 'distributions', id, baseRev);
+  const { cohortId, replacedBy } = distribution;
+  await findOpenCohort(write, cohortId);
+  if (replacedBy) throw new Refusal('wrong_state', `The distribution ${replacedBy} has replaced this one.`);
   const change = changesTo(distribution, edit, ['cohortId', 'templateId']);
-  await editActivities(write, { distributionId: id }, change);
-  await wakeBooklets(write, { cohortId: distribution.cohortId });
+  const { dueDate, withdrawn } = change;
+
+  const withPredecessors = write.db
+    .selectFrom('distributions')
+    .select('id')
+    .where('cohortId', '=', cohortId)
+    .where((row) => row.or({ id, replacedBy: id }));
+  const all = updateActivities(write).where('distributionId', 'in', withPredecessors);
+  const unvalidated = all.where('state', '<>', 'validated');
+  if (dueDate) {
+    await unvalidated
+      .set({ dueDate: sql`greatest(${dueDate}, catch_up_date)` })
+      .where('ownDueDate', 'is', null)
+      .execute();
+  }
+  if (withdrawn) await unvalidated.set({ withdrawn }).execute();
+  // A validated one is restored too, since a queued validation can arrive while it is withdrawn.
+  if (withdrawn === false) {
+    await all
+      .set({ withdrawn })
+      .where((row) => row.and({ withdrawn: true, withdrawnAlone: false }))
+      .execute();
+  }
+
+  await wakeBooklets(write, { cohortId });
   return write.db
     .updateTable('distributions')
     .set({ ...change, stamp: write.stamp })
@@ -34,37 +67,29 @@ export async function editDistribution(
     .executeTakeFirstOrThrow();
 }
 
-/** Moves or withdraws one apprentice's activity. */
+/** Moves or withdraws one apprentice's activity. Set back to what the cohort has, it follows the cohort again. */
 export async function editAssignment(
   write: SyncedWrite,
   id: string,
   { baseRev, ...edit }: AssignmentEdit,
 ): Promise<Activity> {
   const activity = await findOwned(write, 'activities', id);
-  const change = changesTo(activity, edit, []);
-  if (activity.state === 'validated' && (change.dueDate || change.withdrawn))
+  const distribution = await findOwned(write, 'distributions', activity.distributionId);
+  await findOpenCohort(write, distribution.cohortId);
+  const { dueDate, withdrawn } = changesTo(activity, edit, []);
+  if (activity.state === 'validated' && (dueDate || withdrawn))
     throw new Refusal('wrong_state', 'This activity is validated, and no longer changes.');
   if (baseRev !== undefined && baseRev !== activity.rev) {
     throw new Refusal('edit_conflict', 'Someone else has changed this activity since you loaded it.');
   }
-  await editActivities(write, { id }, change);
+
+  const own = updateActivities(write).where('id', '=', id);
+  if (dueDate) {
+    const ownDueDate = dueDate === distribution.dueDate ? null : dueDate;
+    await own.set({ dueDate, ownDueDate, catchUpDate: null }).execute();
+  }
+  if (withdrawn !== undefined)
+    await own.set({ withdrawn, withdrawnAlone: withdrawn && !distribution.withdrawn }).execute();
   await wakeBooklets(write, { id: activity.enrollmentId });
   return findOwned(write, 'activities', id);
-}
-
-/** What is validated is neither moved nor withdrawn. It is restored, as a queued validation can arrive meanwhile. */
-async function editActivities(
-  { db, stamp }: SyncedWrite,
-  which: { id: string } | { distributionId: string },
-  { dueDate, withdrawn }: AssignmentChange,
-): Promise<void> {
-  const all = db
-    .updateTable('activities')
-    .set((row) => ({ stamp, rev: row('rev', '+', 1) }))
-    .where((row) => row.and(which))
-    .where(sql.raw<boolean>(notErased));
-  const unvalidated = all.where('state', '<>', 'validated');
-  if (dueDate) await unvalidated.set({ dueDate }).execute();
-  if (withdrawn) await unvalidated.set({ withdrawn }).execute();
-  if (withdrawn === false) await all.set({ withdrawn }).where('withdrawn', '=', true).execute();
 }

@@ -17,6 +17,7 @@ export async function listDistributions(
     .where((row) =>
       row.and({ 'distributions.orgId': orgId, cohortId: query.cohortId, withdrawn: query.withdrawn }),
     )
+    .where('replacedBy', 'is', null)
     .where(matching(query.search, 'title'))
     .orderBy(query.sort === 'title' ? folded('title') : 'dueDate', query.order)
     .orderBy('dueDate')

@@ -8,8 +8,10 @@ import {
   distributionRowSchema,
   distributionSeriesSchema,
   idParamsSchema,
+  outdatedDistributionSchema,
   pageSchema,
 } from '@tenon/domain';
+import { z } from 'zod';
 import { admins } from '../auth/access';
 import type { Api } from '../http/api';
 import { dayScope } from '../monitoring/scope';
@@ -18,6 +20,7 @@ import type { Services } from '../services';
 import { distribute } from './assign';
 import { editAssignment, editDistribution } from './edit';
 import { listDistributions } from './list';
+import { listOutdated, redistribute } from './redistribute';
 
 export function distributionRoutes(api: Api, { db, writeSynced, now }: Services): void {
   const response = { 200: adminDistributionSchema };
@@ -63,6 +66,38 @@ export function distributionRoutes(api: Api, { db, writeSynced, now }: Services)
         for (const dueDate of dueDates) items.push(await distribute(write, { ...target, dueDate }, today));
         return { items, total: items.length };
       }),
+  );
+
+  api.get(
+    '/admin/templates/:id/outdated',
+    {
+      config: admins,
+      schema: {
+        summary: 'List a template’s dates to come that use an earlier version',
+        params,
+        response: { 200: outdatedDistributionSchema.array() },
+      },
+    },
+    async ({ caller, params }) => {
+      const scope = await dayScope({ db, now }, caller.orgId);
+      return listOutdated(scope, params.id, scope.today);
+    },
+  );
+
+  api.post(
+    '/admin/templates/:id/redistribute',
+    {
+      config: admins,
+      schema: {
+        summary: 'Use a template’s current version on the dates to come that nobody has started',
+        params,
+        response: { 200: z.object({ count: z.int() }) },
+      },
+    },
+    ({ caller, params }) =>
+      writeSynced(caller.orgId, async (write) => ({
+        count: await redistribute(write, params.id, await todayFor(write, now())),
+      })),
   );
 
   api.patch(

@@ -1,13 +1,18 @@
-import type { Handover } from '@tenon/domain';
+import type { Day, Handover } from '@tenon/domain';
 import { sql } from 'kysely';
 import { findOpenCohort } from '../cohorts/save';
 import { findOwned } from '../db/owned';
 import { Refusal } from '../http/refusal';
+import { isPresent } from '../monitoring/counting';
 import type { SyncedWrite } from '../sync/writeSynced';
 import { alignMemberships } from './memberships';
 
-/** Puts one referent or tutor in another's place, and returns for how many apprentices. Erased ones go to nobody. */
-export async function handOver(write: SyncedWrite, { fromId, toId, cohortId }: Handover): Promise<number> {
+/** Puts one referent or tutor in another's place, and returns for how many apprentices. Those who have left go to nobody. */
+export async function handOver(
+  write: SyncedWrite,
+  { fromId, toId, cohortId }: Handover,
+  today: Day,
+): Promise<number> {
   const { db, orgId, stamp } = write;
   if (cohortId) await findOpenCohort(write, cohortId);
   const { role } = await findOwned(write, 'users', fromId);
@@ -29,7 +34,7 @@ export async function handOver(write: SyncedWrite, { fromId, toId, cohortId }: H
     )
     .set({ stamp })
     .where('cohortId', 'in', openCohorts)
-    .where(sql<boolean>`(select not deleted from users where id = apprentice_id)`)
+    .where(isPresent(today))
     .where(sql.val(fromId), '=', sql<string>`any(${seats})`)
     .returning('id')
     .execute();

@@ -87,8 +87,9 @@ export function enrollmentRoutes(api: Api, { db, writeSynced, now }: Services): 
         response: { 200: z.object({ count: z.int() }) },
       },
     },
-    async ({ caller, body }) => ({
-      count: await writeSynced(caller.orgId, (write) => handOver(write, body)),
-    }),
+    ({ caller, body }) =>
+      writeSynced(caller.orgId, async (write) => ({
+        count: await handOver(write, body, await todayFor(write, now())),
+      })),
   );
 }

@@ -78,7 +78,7 @@ export async function editEnrollment(
 ): Promise<AdminEnrollment> {
   const current = await findOwned(write, 'enrollments', id, baseRev);
   const change = changesTo(current, edit, ['cohortId', 'apprenticeId']);
-  checkEarlyEnd(await findOwned(write, 'cohorts', current.cohortId), change.endedOn);
+  checkEarlyEnd(await findOpenCohort(write, current.cohortId), change.endedOn);
   const apprentice = await findOwned(write, 'users', current.apprenticeId);
   if (apprentice.deleted) checkErasedBooklet(current, change);
   else await checkRoles(write, [{ ...current, ...change }]);

@@ -1,4 +1,5 @@
 import { settleChanges, type ChangesResponse } from '@tenon/domain';
+import { reviveSuperseded } from '../distributions/redistribute';
 import type { Services } from '../services';
 import { encodeCursor } from './cursor';
 import { changesPerCommit, readLedger, type Delivery } from './readLedger';
@@ -21,6 +22,7 @@ function commit(services: Services, orgId: string, deliveries: Delivery[]): Prom
     });
     const applied = settled.flatMap((delivery) => delivery.applied);
     await storeChanges(write, applied);
+    await reviveSuperseded(write, applied);
     write.concerns(applied.flatMap(({ record }) => ledger.membersOf(record.enrollmentId)));
     const wrote = { value: write.stamp, tag: write.tag };
     return settled.map(({ results, cursor }) => ({

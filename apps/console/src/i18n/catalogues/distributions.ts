@@ -36,8 +36,8 @@ export const distributions = defineCatalogue({
       action: 'Move the due date',
       effect: {
         cohort:
-          'The date moves for everyone whose activity is not yet validated, even if they had a date of their own.',
-        apprentice: 'The date moves for this apprentice only.',
+          'The date moves wherever the activity is not yet validated. An apprentice who has a date of their own keeps it.',
+        apprentice: 'The date moves for this apprentice only, and stays theirs if the cohort’s date moves.',
       },
       done: 'Due date moved',
     },
@@ -53,11 +53,11 @@ export const distributions = defineCatalogue({
       done: 'Activity withdrawn',
     },
     restore: {
-      cohort: 'Restore for everyone',
+      cohort: 'Restore for the cohort',
       apprentice: 'Restore',
       question: 'Restore {{title}}?',
       effect:
-        'It returns to every booklet of the cohort, even those from which it was withdrawn one by one. If its due date has passed, it shows as late at once.',
+        'It returns to every booklet of the cohort, except those from which it was withdrawn one by one. If its due date has passed, it shows as late at once.',
       done: 'Activity restored',
     },
   },
@@ -96,8 +96,8 @@ export const distributions = defineCatalogue({
       action: 'Déplacer l’échéance',
       effect: {
         cohort:
-          'La date change pour tous ceux dont l’activité n’est pas encore validée, même s’ils avaient une date à eux.',
-        apprentice: 'La date ne change que pour cet apprenti.',
+          'La date change partout où l’activité n’est pas encore validée. Un apprenti qui a sa propre échéance la garde.',
+        apprentice: 'La date ne change que pour cet apprenti, qui la garde si celle de la promotion change.',
       },
       done: 'Échéance déplacée',
     },
@@ -113,11 +113,11 @@ export const distributions = defineCatalogue({
       done: 'Activité retirée',
     },
     restore: {
-      cohort: 'Rétablir pour tous',
+      cohort: 'Rétablir pour la promotion',
       apprentice: 'Rétablir',
       question: 'Rétablir {{title}} ?',
       effect:
-        'L’activité revient dans tous les livrets de la promotion, même ceux dont elle avait été retirée un par un. Si son échéance est passée, elle apparaît aussitôt en retard.',
+        'L’activité revient dans tous les livrets de la promotion, sauf ceux dont elle avait été retirée un par un. Si son échéance est passée, elle apparaît aussitôt en retard.',
       done: 'Activité rétablie',
     },
   },

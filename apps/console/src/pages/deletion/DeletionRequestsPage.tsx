@@ -29,20 +29,22 @@ export default function DeletionRequestsPage(): ReactNode {
   const format = useFormat();
   const { timeZone } = useOrganization();
   const dayOf = (instant: string): string => format.day(dayIn(timeZone, new Date(instant)));
-  const list = useListState({ filters: ['state'] });
+  const list = useListState({ sort: 'state', filters: ['state'] });
   const requests = useDeletionRequestsQuery(list.params);
   const rejecting = useRowDialog(requests);
 
   const columns: Column<AdminDeletionRequest>[] = [
     {
       header: t('deletion.columns.person'),
+      sort: 'displayName',
       cell: ({ displayName, email, role }) => (
         <Person name={displayName} detail={[t(`terms.role.${role}`), email].filter(Boolean).join(' · ')} />
       ),
     },
     {
       header: t('deletion.columns.requested'),
-      width: '8rem',
+      sort: 'requestedAt',
+      width: '9rem',
       cell: ({ requestedAt }) => (
         <>
           {format.daysAgo(requestedAt)}
@@ -52,6 +54,7 @@ export default function DeletionRequestsPage(): ReactNode {
     },
     {
       header: t('common.status'),
+      sort: 'state',
       width: '22%',
       cell: ({ state, decidedAt, reason }) => (
         <>

@@ -69,28 +69,31 @@ export async function readHighlightEvents(db: Db, subscriber: Subscriber): Promi
   });
 }
 
-/** For someone who follows several apprentices, what they all owe on one day is one event. */
+/** For someone who follows several apprentices, a cohort's due date is one event, and one apprentice's own is another. */
 export async function readDueEvents(db: Db, subscriber: Subscriber): Promise<FeedEvent[]> {
+  const isApprentice = subscriber.role === 'apprentice';
+  const eventId = sql<string>`case
+    when ${isApprentice} or activities.due_date <> distributions.due_date then activities.id else distributions.id end`;
   const dues = await bookletsOf(db, subscriber)
     .innerJoin('activities', 'activities.enrollmentId', 'enrollments.id')
     .innerJoin('templateVersions', (join) => join.on(isItsVersion))
+    .innerJoin('distributions', 'distributions.id', 'distributionId')
     .select([
       'title',
-      'dueDate',
-      sql<string>`min(activities.id::text)`.as('id'),
+      'activities.dueDate',
+      eventId.as('eventId'),
       sql<string>`min(display_name)`.as('apprentice'),
       sql<number>`count(*)`.as('count'),
       sql<boolean>`bool_or(state = ${anyOf(openStates)})`.as('open'),
     ])
-    .where('withdrawn', '=', false)
-    .where(sql<boolean>`(ended_on is null or due_date <= ended_on)`)
-    .groupBy(['distributionId', 'title', 'dueDate'])
+    .where('activities.withdrawn', '=', false)
+    .where(sql<boolean>`(ended_on is null or activities.due_date <= ended_on)`)
+    .groupBy(['eventId', 'title', 'activities.dueDate'])
     .execute();
 
   const say = words[subscriber.language];
-  return dues.map(({ id, title, dueDate, apprentice, count, open }) => {
-    const whose =
-      subscriber.role === 'apprentice' ? '' : ` (${count > 1 ? say.apprentices(count) : apprentice})`;
+  return dues.map(({ eventId: id, title, dueDate, apprentice, count, open }) => {
+    const whose = isApprentice ? '' : ` (${count > 1 ? say.apprentices(count) : apprentice})`;
     return { id, title: (open ? say.due : say.done)(title) + whose, start: dueDate, end: dueDate };
   });
 }

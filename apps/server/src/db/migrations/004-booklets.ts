@@ -45,6 +45,8 @@ create table distributions (
   template_version integer not null,
   due_date date not null,
   withdrawn boolean not null default false,
+  -- The distribution of a newer version that took its place.
+  replaced_by uuid references distributions,
   -- The frameworks of the template's linked skills, which phones need in order to show them.
   framework_ids uuid[] not null,
   stamp bigint not null,
@@ -69,6 +71,12 @@ create table activities (
   validated_by uuid,
   validated_at timestamptz,
   withdrawn boolean not null default false,
+  -- What sets this apprentice apart, and outlasts a change made for the whole cohort.
+  withdrawn_alone boolean not null default false,
+  own_due_date date,
+  catch_up_date date,
+  -- Withdrawn while blank, for a newer version. It is kept because a phone may still hold answers to it.
+  superseded boolean not null default false,
   timeline jsonb not null default '[]',
   updated_at timestamptz not null default now(),
   rev integer not null default 1,

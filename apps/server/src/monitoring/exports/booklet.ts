@@ -29,7 +29,7 @@ async function answerLines({ db, today, words }: ExportScope, enrollmentId: stri
   const activities = await db
     .selectFrom('activities')
     .select(['templateId', 'templateVersion', 'dueDate', 'state', 'withdrawn', 'answers'])
-    .where('enrollmentId', '=', enrollmentId)
+    .where((row) => row.and({ enrollmentId, superseded: false }))
     .orderBy('dueDate')
     .orderBy('distributionId')
     .execute();
@@ -74,10 +74,11 @@ function skillLines({ words, timeCell }: ExportScope, { blocks, ratings, people 
 async function historyLines(scope: ExportScope, enrollmentId: string): Promise<Line[]> {
   const { words, timeCell } = scope;
   const { items } = await readHistory(scope, enrollmentId, { page: 1, pageSize: Number.MAX_SAFE_INTEGER });
-  return items.toReversed().flatMap(({ title, action, comment, author, createdAt, changes }) => {
+  return items.toReversed().flatMap(({ title, dueDate, action, comment, author, createdAt, changes }) => {
     const event = {
       section: words.history,
       activityOrBlock: title,
+      dueDate,
       state: words.actions[action],
       comment,
       by: nameCell(author, words),

@@ -5,6 +5,7 @@ import { deletionRequestSchema, userSchema } from '../../records/people';
 import { listQuerySchema, revField } from '../lists';
 
 export const deletionRequestQuerySchema = listQuerySchema.extend({
+  sort: z.enum(['state', 'displayName', 'requestedAt']).default('state'),
   state: deletionRequestSchema.shape.state.optional(),
 });
 export type DeletionRequestQuery = z.infer<typeof deletionRequestQuerySchema>;

@@ -46,6 +46,12 @@ export const distributionRowSchema = adminDistributionSchema.extend({
 });
 export type DistributionRow = z.infer<typeof distributionRowSchema>;
 
+/** A date to come that uses an earlier version of its template. Once anyone has started, it keeps that version. */
+export const outdatedDistributionSchema = distributionSchema
+  .pick({ id: true, cohortId: true, dueDate: true })
+  .extend({ cohortName: z.string(), started: z.boolean() });
+export type OutdatedDistribution = z.infer<typeof outdatedDistributionSchema>;
+
 /** Moves a due date or withdraws, for a whole distribution or for one apprentice's activity. */
 export const assignmentEditSchema = z.object({
   ...baseRevField,

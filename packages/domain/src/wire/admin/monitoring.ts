@@ -109,6 +109,7 @@ export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 export const historyEventSchema = z.object({
   activityId: idSchema,
   title: z.string(),
+  dueDate: daySchema,
   rev: z.int(),
   action: activityActionSchema,
   author: monitoredPersonSchema,
