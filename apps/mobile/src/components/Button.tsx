@@ -2,33 +2,34 @@ import { colors, radii, sizes, tones } from '@tenon/brand';
 import type { Icon } from 'iconsax-react-nativejs';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
+import { usePress } from '../hooks/usePress';
 import { layout } from '../theme/layout';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
 
 const looks = {
-  primary: { ground: colors.accent, ink: colors.card },
-  dark: { ground: colors.timber, ink: colors.card },
-  soft: { ground: colors.field, ink: colors.text },
-  danger: { ground: tones.late.ink, ink: colors.card },
-  link: { ground: 'transparent', ink: colors.accent },
-};
+  primary: { mode: 'contained' },
+  dark: { mode: 'contained', buttonColor: colors.timber },
+  soft: { mode: 'contained-tonal' },
+  danger: { mode: 'contained', buttonColor: tones.late.ink },
+  link: { mode: 'text' },
+} as const;
 
 export interface Action {
   label: string;
   onPress(): void;
 }
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
-  label: string;
+export interface ButtonProps extends Action {
   variant?: keyof typeof looks;
   icon?: Icon;
   /** Puts the label at the start and an arrow at the end, for a step that leads on. */
   arrow?: boolean;
   compact?: boolean;
   busy?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Button({
@@ -40,52 +41,66 @@ export function Button({
   busy,
   disabled,
   style,
-  ...props
+  onPress,
 }: ButtonProps): ReactNode {
-  const ink = disabled ? colors.secondaryText : looks[variant].ink;
-  const backgroundColor = disabled && variant !== 'link' ? colors.hairline : looks[variant].ground;
-  return (
-    <Touchable
-      {...props}
-      disabled={disabled || busy}
-      aria-busy={busy}
-      style={[styles.button, compact && styles.compact, { backgroundColor }, style]}
-    >
+  const { handlers, feedback } = usePress();
+
+  // Paper cuts its own label after one line. Drawn with the icon, ours can wrap.
+  const face = ({ color }: { color: string }): ReactNode => (
+    <View style={[layout.row, styles.face]}>
       {busy ? (
-        <ActivityIndicator aria-hidden size={18} color={ink} />
+        <ActivityIndicator aria-hidden size={18} color={color} />
       ) : (
-        Glyph && <Glyph size={20} color={ink} />
+        Glyph && <Glyph size={20} color={color} />
       )}
       <Text
         size={compact ? 14 : 16}
         weight={compact ? 600 : 700}
-        color={ink}
+        color={color}
         centered={!arrow}
-        style={arrow ? layout.fill : styles.label}
+        style={arrow ? styles.leading : styles.label}
       >
         {label}
       </Text>
       {arrow && (
         <View style={[layout.centered, styles.arrow]}>
-          <ArrowRight2 size={16} color={ink} />
+          <ArrowRight2 size={16} color={color} />
         </View>
       )}
-    </Touchable>
+    </View>
+  );
+
+  return (
+    <Animated.View aria-busy={busy} style={[style, feedback]}>
+      <PaperButton
+        {...looks[variant]}
+        {...(!busy && { ...handlers, onPress })}
+        compact
+        disabled={disabled}
+        icon={face}
+        rippleColor="transparent"
+        style={{ borderRadius: compact ? radii.icon : radii.card }}
+        contentStyle={[styles.content, compact && styles.compact]}
+        labelStyle={styles.unused}
+      >
+        {null}
+      </PaperButton>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 8,
+  content: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
     minHeight: sizes.button,
-    borderRadius: radii.card,
-    paddingHorizontal: 16,
     paddingVertical: 6,
+    paddingRight: 8,
   },
-  compact: { minHeight: sizes.touch, borderRadius: radii.icon, paddingHorizontal: 12 },
+  compact: { minHeight: sizes.touch, paddingVertical: 3 },
+  face: { justifyContent: 'center', gap: 8, paddingHorizontal: 4 },
   label: { flexShrink: 1 },
+  leading: { flex: 1, marginLeft: 4 },
   arrow: { width: 34, height: 34, borderRadius: radii.icon, backgroundColor: 'rgba(255, 255, 255, 0.16)' },
+  unused: { display: 'none' },
 });

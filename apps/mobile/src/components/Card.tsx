@@ -1,17 +1,20 @@
 import { colors, radii } from '@tenon/brand';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { Surface } from 'react-native-paper';
 import { Touchable } from './Touchable';
 
 interface Props extends ViewProps {
   /** The rounder card that heads a screen. */
   summary?: boolean;
+  children: ReactNode;
   onPress?(): void;
 }
 
 export function Card({ summary, onPress, style, ...props }: Props): ReactNode {
   const look = [styles.card, summary && styles.summary, style];
-  return onPress ? <Touchable {...props} onPress={onPress} style={look} /> : <View {...props} style={look} />;
+  if (onPress) return <Touchable {...props} onPress={onPress} style={look} />;
+  return <Surface {...props} mode="flat" elevation={0} style={look} />;
 }
 
 const styles = StyleSheet.create({

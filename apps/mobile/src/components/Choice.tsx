@@ -3,10 +3,9 @@ import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import TickSquare from 'iconsax-react-nativejs/dist/esm/TickSquare';
 import Stop from 'iconsax-react-nativejs/dist/esm/Stop';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { field } from '../theme/field';
+import { ListItem } from './ListItem';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -29,24 +28,18 @@ export function Choice({
   onPress,
 }: Props): ReactNode {
   const Tick = role === 'radio' ? TickCircle : TickSquare;
+  const box = role === 'checkbox' && <Stop size={22} color={colors.secondaryText} />;
   return (
-    <Touchable
+    <ListItem
       role={role}
       aria-checked={checked}
+      leading={leading}
+      trailing={checked ? <Tick size={22} variant="Bold" color={colors.accent} /> : box}
       onPress={onPress}
       style={[field.box, checked && field.chosen, invalid && field.invalid]}
     >
-      {leading}
-      <View style={styles.words}>
-        <Text variant="input">{label}</Text>
-        {!!caption && <Text variant="caption">{caption}</Text>}
-      </View>
-      {checked && <Tick size={22} variant="Bold" color={colors.accent} />}
-      {!checked && role === 'checkbox' && <Stop size={22} color={colors.secondaryText} />}
-    </Touchable>
+      <Text variant="input">{label}</Text>
+      {!!caption && <Text variant="caption">{caption}</Text>}
+    </ListItem>
   );
 }
-
-const styles = StyleSheet.create({
-  words: { flex: 1, paddingVertical: 8 },
-});

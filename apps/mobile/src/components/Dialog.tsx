@@ -1,13 +1,14 @@
 import { colors, radii, sizes } from '@tenon/brand';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Modal as PaperModal } from 'react-native-paper';
+import { Dialog as PaperDialog, Modal as PaperModal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fontOf } from '../theme/fonts';
 import { layout } from '../theme/layout';
 import { Button, type ButtonProps } from './Button';
 import { Overlay, type OverlayProps } from './Overlay';
-import { Text } from './Text';
+import { LargestTextScale, Text } from './Text';
 
 interface Props extends OverlayProps {
   message?: string;
@@ -29,17 +30,19 @@ export function Dialog({ message, actions, children, ...overlay }: Props): React
           onDismiss={overlay.onDismiss}
           contentContainerStyle={[styles.dialog, { maxHeight }]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text role="heading" variant="heading">
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <PaperDialog.Title maxFontSizeMultiplier={use(LargestTextScale)} style={styles.title}>
               {overlay.title}
-            </Text>
-            {!!message && <Text muted>{message}</Text>}
-            {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} {...action} />
-              ))}
-            </View>
+            </PaperDialog.Title>
+            <PaperDialog.Content style={styles.content}>
+              {!!message && <Text muted>{message}</Text>}
+              {children}
+              <View style={styles.actions}>
+                {actions.map((action) => (
+                  <Button key={action.label} {...action} />
+                ))}
+              </View>
+            </PaperDialog.Content>
           </ScrollView>
         </PaperModal>
       </View>
@@ -55,6 +58,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  content: { gap: 10, paddingHorizontal: sizes.gutter },
+  title: {
+    ...fontOf('heading'),
+    lineHeight: 23,
+    marginHorizontal: sizes.gutter,
+    marginTop: 0,
+    marginBottom: 10,
+  },
+  content: { gap: 10, paddingHorizontal: sizes.gutter, paddingBottom: 0 },
   actions: { gap: 8, marginTop: 8 },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useVoiceOverAlert } from '../hooks/useVoiceOver';
 import { layout } from '../theme/layout';
-import { Text } from './Text';
+import { FieldNote } from './labels';
 
 interface Props {
   message: string;
@@ -17,9 +17,7 @@ export function FieldError({ message, silent }: Props): ReactNode {
   return (
     <View role="alert" aria-live={silent ? 'off' : 'polite'} style={[layout.row, { gap: 6 }]}>
       <Warning2 size={16} color={tones.late.ink} />
-      <Text variant="caption" tone="late" style={layout.fill}>
-        {message}
-      </Text>
+      <FieldNote type="error">{message}</FieldNote>
     </View>
   );
 }

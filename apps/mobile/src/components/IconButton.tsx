@@ -1,12 +1,12 @@
 import { colors, sizes } from '@tenon/brand';
 import type { Icon } from 'iconsax-react-nativejs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { layout } from '../theme/layout';
-import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Animated, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Badge, IconButton as PaperIconButton } from 'react-native-paper';
+import { usePress } from '../hooks/usePress';
+import { fontOf } from '../theme/fonts';
 
-interface Props extends Omit<TouchableProps, 'children'> {
+interface Props {
   icon: Icon;
   /** What a screen reader says. */
   label: string;
@@ -15,6 +15,9 @@ interface Props extends Omit<TouchableProps, 'children'> {
   plain?: boolean;
   /** Shows as a badge. Say it in the label too. */
   count?: number;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
 }
 
 export function IconButton({
@@ -26,35 +29,38 @@ export function IconButton({
   style,
   ...props
 }: Props): ReactNode {
+  const { handlers, feedback } = usePress();
   return (
-    <Touchable
-      {...props}
-      aria-label={label}
-      style={[layout.centered, styles.button, !plain && styles.disc, style]}
-    >
-      <Glyph size={21} color={props.disabled ? colors.onTimberInactive : color} />
+    <Animated.View style={[styles.frame, !plain && styles.disc, style, feedback]}>
+      <PaperIconButton
+        {...props}
+        {...handlers}
+        accessibilityLabel={label}
+        icon={() => <Glyph size={21} color={props.disabled ? colors.onTimberInactive : color} />}
+        rippleColor="transparent"
+        style={styles.button}
+      />
       {count > 0 && (
-        <View style={styles.badge}>
-          <Text size={11} weight={700} color={colors.card} centered maxFontSizeMultiplier={1.3}>
-            {count > 99 ? '99+' : count}
-          </Text>
-        </View>
+        <Badge aria-hidden size={19} allowFontScaling={false} style={styles.badge}>
+          {count > 99 ? '99+' : count}
+        </Badge>
       )}
-    </Touchable>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.touch, height: sizes.touch, borderRadius: sizes.touch / 2 },
+  frame: { width: sizes.touch, height: sizes.touch, borderRadius: sizes.touch / 2 },
   disc: { backgroundColor: colors.card },
+  button: { width: '100%', height: '100%', margin: 0 },
   badge: {
+    ...fontOf('chip', 700, 11),
     position: 'absolute',
     top: -3,
     right: -3,
-    minWidth: 19,
     paddingHorizontal: 5,
-    paddingVertical: 2,
-    borderRadius: 12,
+    lineHeight: 19,
     backgroundColor: colors.accent,
+    pointerEvents: 'none',
   },
 });

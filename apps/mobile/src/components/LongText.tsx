@@ -10,4 +10,4 @@ export function LongText({ limit, ...props }: TextFieldProps & { value: string; 
   return <TextField {...props} multiline maxLength={limit} hint={hint} style={styles.input} />;
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 72, maxHeight: 260 } });
+const styles = StyleSheet.create({ input: { minHeight: 76, maxHeight: 264 } });

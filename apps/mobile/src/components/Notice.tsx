@@ -1,10 +1,11 @@
-import { radii, tones, type Tone } from '@tenon/brand';
+import { tones, type Tone } from '@tenon/brand';
 import type { Icon } from 'iconsax-react-nativejs';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useVoiceOverAlert } from '../hooks/useVoiceOver';
 import { Button, type Action } from './Button';
+import { Card } from './Card';
 import { Text } from './Text';
 
 interface Props {
@@ -25,7 +26,7 @@ export function Notice({
 }: Props): ReactNode {
   useVoiceOverAlert(tone === 'late' && [title, message].filter(Boolean).join('. '));
   return (
-    <View
+    <Card
       role={tone === 'late' ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.notice, { backgroundColor: tones[tone].ground }]}
@@ -40,12 +41,12 @@ export function Notice({
         {!!message && <Text size={14}>{message}</Text>}
         {action && <Button {...action} compact variant="dark" style={styles.action} />}
       </View>
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 10, padding: 14, borderRadius: radii.card },
+  notice: { flexDirection: 'row' },
   words: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', marginTop: 8 },
 });

@@ -1,10 +1,13 @@
-import { colors } from '@tenon/brand';
+import { colors, sizes } from '@tenon/brand';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
-import type { ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Searchbar } from 'react-native-paper';
+import { field, inputColors } from '../theme/field';
 import { IconButton } from './IconButton';
-import { TextField } from './TextField';
+import { LargestTextScale } from './Text';
 
 interface Props {
   label: string;
@@ -12,29 +15,41 @@ interface Props {
   onChangeText(text: string): void;
 }
 
-export function SearchField(props: Props): ReactNode {
+export function SearchField({ label, value, onChangeText }: Props): ReactNode {
   const { t } = useTranslation();
+  const [focused, setFocused] = useState(false);
   return (
-    <TextField
-      {...props}
-      hideLabel
-      onCanvas
+    <Searchbar
+      {...inputColors}
       role="searchbox"
-      icon={SearchNormal1}
-      placeholder={props.label}
+      aria-label={label}
+      placeholder={label}
+      value={value}
       autoCorrect={false}
-      enterKeyHint="search"
-      trailing={
-        props.value !== '' && (
+      maxFontSizeMultiplier={use(LargestTextScale)}
+      icon={({ color }) => <SearchNormal1 size={20} color={color} />}
+      searchAccessibilityLabel={t('common.search')}
+      right={() =>
+        value !== '' && (
           <IconButton
             plain
             icon={CloseCircle}
             color={colors.secondaryText}
             label={t('common.clearSearch')}
-            onPress={() => props.onChangeText('')}
+            onPress={() => onChangeText('')}
           />
         )
       }
+      onChangeText={onChangeText}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={[field.box, field.onCanvas, focused && field.focused, styles.bar]}
+      inputStyle={styles.input}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { gap: 0, height: sizes.field, paddingHorizontal: 0 },
+  input: { minHeight: 0, marginLeft: -6, paddingVertical: 0, color: colors.text },
+});

@@ -1,22 +1,21 @@
-import { colors, sizes } from '@tenon/brand';
+import { colors, radii, sizes } from '@tenon/brand';
 import type { Icon } from 'iconsax-react-nativejs';
 import { use, useState, type ReactNode, type Ref } from 'react';
 import {
-  Platform,
   StyleSheet,
-  TextInput,
   View,
   type StyleProp,
+  type TextInput,
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { field } from '../theme/field';
-import { fontOf } from '../theme/fonts';
+import { TextInput as PaperInput } from 'react-native-paper';
+import { field, inputColors } from '../theme/field';
 import { FieldError } from './FieldError';
-import { FieldLabel } from './labels';
-import { LargestTextScale, Text } from './Text';
+import { FieldLabel, FieldNote } from './labels';
+import { LargestTextScale } from './Text';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends Omit<TextInputProps, keyof typeof inputColors> {
   label: string;
   /** The label is then only for screen readers. */
   hideLabel?: boolean;
@@ -27,8 +26,6 @@ export interface TextFieldProps extends TextInputProps {
   error?: string;
   /** For an error that is shown elsewhere. */
   invalid?: boolean;
-  /** White, for a field that is not inside a card. */
-  onCanvas?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -41,7 +38,6 @@ export function TextField({
   hint,
   error,
   invalid = !!error,
-  onCanvas,
   containerStyle,
   style,
   ...props
@@ -50,16 +46,16 @@ export function TextField({
   return (
     <View style={[styles.container, containerStyle]}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
-      <View
-        style={[field.box, onCanvas && field.onCanvas, focused && field.focused, invalid && field.invalid]}
-      >
-        {Glyph && <Glyph size={20} color={colors.secondaryText} />}
-        <TextInput
+      <View style={styles.box}>
+        <PaperInput
+          {...inputColors}
+          dense
+          mode="outlined"
           aria-label={label}
           aria-invalid={invalid}
-          placeholderTextColor={colors.secondaryText}
-          cursorColor={colors.accent}
-          selectionColor={Platform.select({ ios: colors.accent })}
+          error={invalid}
+          outlineColor="transparent"
+          activeOutlineColor={colors.accentBright}
           maxFontSizeMultiplier={use(LargestTextScale)}
           {...props}
           onFocus={(event) => {
@@ -70,28 +66,35 @@ export function TextField({
             setFocused(false);
             props.onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && styles.multiline, style]}
+          outlineStyle={[styles.outline, focused && field.onCanvas]}
+          contentStyle={[
+            styles.input,
+            props.multiline && styles.multiline,
+            Glyph && styles.afterIcon,
+            !!trailing && styles.beforeTrailing,
+            style,
+          ]}
         />
+        {Glyph && (
+          <View style={styles.icon}>
+            <Glyph size={20} color={colors.secondaryText} />
+          </View>
+        )}
         {!!trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {error ? <FieldError message={error} /> : !!hint && <Text variant="caption">{hint}</Text>}
+      {error ? <FieldError message={error} /> : !!hint && <FieldNote type="info">{hint}</FieldNote>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: 8 },
-  // The box around it shows the focus.
-  input: {
-    ...fontOf('input'),
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.field - 4,
-    paddingHorizontal: 0,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  multiline: { paddingTop: 13, paddingBottom: 13, lineHeight: 22, textAlignVertical: 'top' },
-  trailing: { marginRight: -12 },
+  box: { justifyContent: 'center' },
+  outline: { borderRadius: radii.card, borderWidth: 2, backgroundColor: colors.field },
+  input: { height: 'auto', minHeight: sizes.field, minWidth: 0 },
+  multiline: { paddingTop: 15, paddingBottom: 15, lineHeight: 22 },
+  afterIcon: { paddingLeft: 46 },
+  beforeTrailing: { paddingRight: 52 },
+  icon: { position: 'absolute', left: 16, pointerEvents: 'none' },
+  trailing: { position: 'absolute', right: 4 },
 });

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Animated, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { usePress } from '../hooks/usePress';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -12,31 +12,8 @@ export interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
-/** Whatever can be tapped. It springs under the thumb, or only dims for those who ask for less motion. */
+/** Makes anything tappable. */
 export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactNode {
-  const reducedMotion = useReducedMotion();
-  const [{ pressure, feedback }] = useState(() => {
-    const pressure = new Animated.Value(0);
-    const downTo = (pressed: number) =>
-      pressure.interpolate({ inputRange: [0, 1], outputRange: [1, pressed] });
-    return {
-      pressure,
-      feedback: reducedMotion ? { opacity: downTo(0.85) } : { transform: [{ scale: downTo(0.97) }] },
-    };
-  });
-
-  function press(toValue: number): void {
-    if (reducedMotion) pressure.setValue(toValue);
-    else Animated.spring(pressure, { toValue, speed: 40, bounciness: 6, useNativeDriver: true }).start();
-  }
-
-  return (
-    <AnimatedPressable
-      {...props}
-      role={role}
-      onPressIn={() => press(1)}
-      onPressOut={() => press(0)}
-      style={[style, feedback]}
-    />
-  );
+  const { handlers, feedback } = usePress();
+  return <AnimatedPressable {...props} {...handlers} role={role} style={[style, feedback]} />;
 }

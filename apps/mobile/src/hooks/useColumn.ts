@@ -2,5 +2,5 @@ import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 /** For the items of a wrapping row: side by side at this width, and one under the other when the text is large. */
 export function useColumn(width: number): ViewStyle {
-  return { flexGrow: 1, flexShrink: 1, flexBasis: width * useWindowDimensions().fontScale };
+  return { flexGrow: 1, flexShrink: 1, width: width * useWindowDimensions().fontScale };
 }

@@ -1,5 +1,13 @@
 import { colors, radii, sizes, tones } from '@tenon/brand';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+
+export const inputColors = {
+  placeholderTextColor: colors.secondaryText,
+  cursorColor: colors.accent,
+  selectionHandleColor: colors.accent,
+  // iOS draws the caret in this color and thins it for a selection. Android uses it as it is.
+  selectionColor: Platform.OS === 'ios' ? colors.accent : `${colors.accentBright}55`,
+};
 
 /** The box of whatever takes an answer. Its border is always there, so that showing it moves nothing. */
 export const field = StyleSheet.create({

@@ -8,7 +8,9 @@ export const backdropColor = 'rgba(28, 25, 23, 0.42)';
 
 export const paperTheme: MD3Theme = {
   ...PaperDefaultTheme,
-  fonts: configureFonts({ config: { fontFamily: fontFamilies[400], fontWeight: 'normal' } }),
+  fonts: configureFonts({
+    config: { fontFamily: fontFamilies[400], fontWeight: 'normal', letterSpacing: 0 },
+  }),
   colors: {
     ...PaperDefaultTheme.colors,
     primary: colors.accent,
@@ -23,6 +25,8 @@ export const paperTheme: MD3Theme = {
     onSurface: colors.text,
     surfaceVariant: colors.field,
     onSurfaceVariant: colors.secondaryText,
+    surfaceDisabled: colors.hairline,
+    onSurfaceDisabled: colors.secondaryText,
     outline: colors.secondaryText,
     outlineVariant: colors.hairline,
     error: tones.late.ink,

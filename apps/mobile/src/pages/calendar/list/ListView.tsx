@@ -66,5 +66,5 @@ export function ListView({ schedule }: { schedule: BookletSchedule }): ReactNode
 
 const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between', marginTop: -6 },
-  turn: { marginBottom: -8, paddingHorizontal: 4 },
+  turn: { marginBottom: -8, marginRight: -8 },
 });
