@@ -6,11 +6,18 @@ export function folded(column: string): RawBuilder<string> {
   return sql`fold(${sql.ref(column)})`;
 }
 
-/** True when every word of the search is in one of the columns, whatever its case and accents. */
-export function matching(search: string, ...columns: string[]): RawBuilder<SqlBool> {
-  const text = sql`fold(concat_ws(' ', ${sql.join(columns.map(sql.ref))}))`;
-  const conditions = (search.match(/\S+/g) ?? []).map((word) => sql`strpos(${text}, fold(${word})) > 0`);
+/** True when every word of the search, whatever its case and accents, is in a text that is already folded. */
+export function holdingWords(foldedText: RawBuilder<unknown>, search: string): RawBuilder<SqlBool> {
+  // As patterns, which a trigram index can serve.
+  const conditions = (search.match(/\S+/g) ?? []).map(
+    (word) => sql`${foldedText} like '%' || regexp_replace(fold(${word}), '[%_\\\\]', '\\\\\\&', 'g') || '%'`,
+  );
   return sql`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
+}
+
+/** The same, for words in any of these columns. */
+export function matching(search: string, ...columns: string[]): RawBuilder<SqlBool> {
+  return holdingWords(sql`fold(concat_ws(' ', ${sql.join(columns.map(sql.ref))}))`, search);
 }
 
 /** Runs an ordered query for one page, and counts all that it would give. */

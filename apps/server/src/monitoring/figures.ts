@@ -1,5 +1,5 @@
-import { sumOfTallies, type CohortFigures, type Overview, type Tally } from '@tenon/domain';
-import { sql } from 'kysely';
+import { sumOfTallies, type CohortFigures, type Day, type Overview, type Tally } from '@tenon/domain';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { isPresent, tallyOn } from './counting';
 import type { DayScope } from './scope';
 
@@ -27,6 +27,19 @@ function lookUp(rows: { id: string | null; tally: Tally }[]): (id: string) => Ta
   return (id) => tallies.get(id) ?? sumOfTallies([]);
 }
 
+/** What `tallyOn` sums, for the chosen `distributions`. Their activities are counted in the order of an index. */
+function countedActivities(today: Day, chosen: RawBuilder<SqlBool>): RawBuilder<unknown> {
+  return sql`(
+    select cohort_id, distributions.id as distribution_id, counted.* from distributions, lateral (
+      select due_date, state, count(*)::integer as alike from activities
+      where distribution_id = distributions.id and not withdrawn and enrollment_id not in (
+        select id from enrollments
+        where cohort_id in (select cohort_id from distributions where ${chosen}) and not ${isPresent(today)})
+      group by due_date, state
+    ) as counted where ${chosen}
+  ) as activities`;
+}
+
 /** Tallies these cohorts' activities by cohort and by month, reading them once. */
 export async function tallyCohorts(
   { db, today }: DayScope,
@@ -34,12 +47,7 @@ export async function tallyCohorts(
 ): Promise<{ tallyOfCohort: (id: string) => Tally; months: Overview['months'] }> {
   const { rows } = await sql<{ id: string | null; month: string; tally: Tally }>`
     select cohort_id as id, date_trunc('month', due_date::timestamp)::date as month, ${tallyOn(today)} as tally
-    from (
-      select cohort_id, due_date, state, count(*)::integer as alike
-      from activities join enrollments on enrollments.id = enrollment_id
-      where cohort_id = any(${cohortIds}) and not withdrawn and ${isPresent(today)}
-      group by cohort_id, due_date, state
-    ) as activities
+    from ${countedActivities(today, sql`cohort_id = any(${cohortIds})`)}
     group by grouping sets (cohort_id, month) order by month`.execute(db);
   const months = rows.filter(({ id }) => id === null).map(({ month, tally }) => ({ month, tally }));
   return { tallyOfCohort: lookUp(rows), months };
@@ -51,12 +59,7 @@ export async function tallyDistributions(
 ): Promise<(distributionId: string) => Tally> {
   const { rows } = await sql<{ id: string; tally: Tally }>`
     select distribution_id as id, ${tallyOn(today)} as tally
-    from (
-      select distribution_id, due_date, state, count(*)::integer as alike
-      from activities join enrollments on enrollments.id = enrollment_id
-      where distribution_id = any(${distributionIds}) and not withdrawn and ${isPresent(today)}
-      group by distribution_id, due_date, state
-    ) as activities
+    from ${countedActivities(today, sql`distributions.id = any(${distributionIds})`)}
     group by distribution_id`.execute(db);
   return lookUp(rows);
 }

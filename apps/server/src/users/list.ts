@@ -1,28 +1,40 @@
-import {
-  userQuerySchema,
-  userSchema,
-  type AdminUser,
-  type InvitationState,
-  type Page,
-  type UserQuery,
-} from '@tenon/domain';
+import { userQuerySchema, userSchema, type AdminUser, type Page, type UserQuery } from '@tenon/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf, fieldsOf } from '../db/columns';
 import type { Db } from '../db/connect';
-import { folded, matching, pageOf } from '../db/lists';
+import { folded, holdingWords, pageOf } from '../db/lists';
 import type { OrgScope } from '../db/owned';
 import { Refusal } from '../http/refusal';
 
 const namesShown = 2;
 
-function invitationState(now: Date): RawBuilder<InvitationState | null> {
-  return sql`case
-    when users.password_hash is not null then 'accepted'
-    when codes.state = 'revoked' then 'revoked'
-    when mails.state = 'failed' then 'failed'
-    when codes.expires_at <= ${now} then 'expired'
-    else mails.state
-  end`;
+type Invitation = Pick<AdminUser, 'id' | 'invitation' | 'invitationExpiresAt' | 'invitationFailure'>;
+
+/** A table of what became of each user's invitation. */
+function invitationsIn(orgId: string, now: Date): RawBuilder<Invitation> {
+  return sql`(
+    select users.id, expires_at as invitation_expires_at, failure as invitation_failure, case
+        when password_hash is not null then 'accepted'
+        when codes.state = 'revoked' then 'revoked'
+        when mails.state = 'failed' then 'failed'
+        when expires_at <= ${now} then 'expired'
+        else mails.state
+      end as invitation
+    from users
+    left join codes on codes.user_id = users.id and purpose = 'invitation' and codes.state <> 'replaced'
+    left join mails on about_id = codes.id
+    where org_id = ${orgId}
+  ) as invitations`;
+}
+
+async function readInvitations(
+  { db, orgId }: OrgScope,
+  userIds: string[],
+  now: Date,
+): Promise<Map<string, Invitation>> {
+  const { rows } = await sql<Invitation>`
+    select * from ${invitationsIn(orgId, now)} where id = any(${userIds})`.execute(db);
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 async function readPairings(db: Db, userIds: string[]): Promise<Map<string, AdminUser['pairedWith']>> {
@@ -47,40 +59,38 @@ export async function listUsers(
   const { role, status, invitation, ids, search, sort, order } = query;
   let users = db
     .selectFrom('users')
-    .leftJoin('codes', (join) =>
-      join
-        .onRef('codes.userId', '=', 'users.id')
-        .on('purpose', '=', 'invitation')
-        .on('codes.state', '<>', 'replaced'),
-    )
-    .leftJoin('mails', 'mails.aboutId', 'codes.id')
-    .select(fieldsOf(userSchema).map((field) => `users.${field}` as const))
-    .select([
-      'stamp as rev',
-      'lastSyncAt',
-      'expiresAt as invitationExpiresAt',
-      'failure as invitationFailure',
-    ])
-    .select(invitationState(now).as('invitation'))
+    .select([...fieldsOf(userSchema), 'stamp as rev', 'lastSyncAt'])
     .where('orgId', '=', orgId)
-    .where((where) => (ids ? where('users.id', '=', anyOf(ids)) : where('deleted', '=', false)))
-    .where(matching(search, 'displayName', 'email'))
-    .orderBy(sort === 'displayName' ? folded(sort) : sql.ref(`users.${sort}`), (by) =>
+    .where((where) => (ids ? where('id', '=', anyOf(ids)) : where('deleted', '=', false)))
+    .where(holdingWords(sql`search_text`, search))
+    .orderBy(sort === 'displayName' ? folded(sort) : sort, (by) =>
       order === 'asc' ? by.asc().nullsFirst() : by.desc().nullsLast(),
     )
     .orderBy('email');
   if (role) users = users.where('role', '=', role);
   if (status) users = users.where('status', '=', status);
-  if (invitation)
-    users = users.where(invitationState(now), '=', invitation).where('status', '<>', 'disabled');
+  if (invitation) {
+    users = users
+      .where(
+        'id',
+        'in',
+        sql<string>`(select id from ${invitationsIn(orgId, now)} where invitation = ${invitation})`,
+      )
+      .where('status', '<>', 'disabled');
+  }
 
   const { items, total } = await pageOf(users, query);
-  const pairings = await readPairings(
-    db,
-    items.map(({ id }) => id),
-  );
+  const shownIds = items.map(({ id }) => id);
+  const [invitations, pairings] = await Promise.all([
+    readInvitations({ db, orgId }, shownIds, now),
+    readPairings(db, shownIds),
+  ]);
   return {
-    items: items.map((user) => ({ ...user, pairedWith: pairings.get(user.id) ?? { names: [], total: 0 } })),
+    items: items.map((user) => ({
+      ...user,
+      ...invitations.get(user.id)!,
+      pairedWith: pairings.get(user.id) ?? { names: [], total: 0 },
+    })),
     total,
   };
 }

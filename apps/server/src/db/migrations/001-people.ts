@@ -1,6 +1,9 @@
 // A `stamp` column holds the value of the organization's counter when the row last changed.
 export default `
--- Text without case or accents. It needs no extension, which a hosted PostgreSQL may not allow.
+-- It comes with PostgreSQL, and a database's owner may create it.
+create extension if not exists pg_trgm;
+
+-- Text without case or accents.
 create function fold(text) returns text language sql immutable parallel safe
   return translate(
     replace(replace(replace(
@@ -39,6 +42,7 @@ create table users (
   org_id uuid not null references organizations,
   email text not null,
   display_name text not null,
+  search_text text not null generated always as (fold(display_name || ' ' || email)) stored,
   role text not null check (role in ('apprentice', 'tutor', 'referent', 'admin')),
   status text not null default 'invited' check (status in ('invited', 'active', 'disabled')),
   language text not null,
@@ -51,6 +55,8 @@ create table users (
 );
 create unique index users_email on users (email) where email <> '';
 create index on users (org_id, role);
+create index on users (org_id, fold(display_name) nulls first) where not deleted;
+create index on users using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 256);
 -- Each write checks that its booklet has not been erased.
 create index on users (id) where deleted;
 `;

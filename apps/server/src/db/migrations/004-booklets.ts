@@ -82,9 +82,11 @@ create table activities (
   rev integer not null default 1,
   stamp bigint not null,
   unique (distribution_id, enrollment_id)
-) with (fillfactor = 80);
+) with (fillfactor = 80, autovacuum_vacuum_scale_factor = 0.02, autovacuum_vacuum_insert_scale_factor = 0.02);
 -- Without the stamp, so that saving an answer rewrites no index. A booklet has few activities.
 create index on activities (enrollment_id);
+-- Monitoring counts from this alone, without reading answers, on the pages that the early vacuum has visited.
+create index on activities (distribution_id, due_date, state) include (enrollment_id) where not withdrawn;
 
 -- The audit trail: every action with the answers that it wrote. The timeline is its summary.
 create table activity_events (
