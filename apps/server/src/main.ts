@@ -1,3 +1,5 @@
+// First, so that every schema is compiled when it is first used.
+import 'zod/compile';
 import closeWithGrace from 'close-with-grace';
 import { runCommand } from './command';
 import { createLog } from './log';

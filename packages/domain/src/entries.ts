@@ -15,23 +15,30 @@ function believedTime(claimed: string, arrival: Arrival): string {
 }
 
 export function ratingFrom(change: ChangeTo<'rating'>, author: Author, arrival: Arrival): Rating {
+  const { enrollmentId, skillId, level, comment, activityId, ratedAt } = change.payload;
   return {
-    ...change.payload,
     id: change.recordId,
+    enrollmentId,
+    skillId,
     raterId: author.userId,
     raterRole: author.role,
-    ratedAt: believedTime(change.payload.ratedAt, arrival),
+    level,
+    comment,
+    activityId,
+    ratedAt: believedTime(ratedAt, arrival),
     sequence: arrival.sequence,
   };
 }
 
 export function messageFrom(change: ChangeTo<'message'>, author: Author, arrival: Arrival): Message {
+  const { enrollmentId, body, sentAt } = change.payload;
   return {
-    ...change.payload,
     id: change.recordId,
+    enrollmentId,
     authorId: author.userId,
+    body,
+    sentAt: believedTime(sentAt, arrival),
     clientId: change.clientId,
-    sentAt: believedTime(change.payload.sentAt, arrival),
     sequence: arrival.sequence,
   };
 }

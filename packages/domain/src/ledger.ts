@@ -86,24 +86,23 @@ export function settleChanges(
   const applied: AppliedChange[] = [];
   const heldRecords = new Set<string>();
 
-  function settle(change: Change): ChangeResult {
+  function settle(change: CheckedChange): ChangeResult {
     const { clientId, recordId } = change;
+    if (change.entity === 'malformed') return rejection(clientId, 'invalid_change', change.problem);
     const key = receiptKey(author.userId, clientId);
     const earlier = ledger.receipts.get(key);
     if (earlier) return { clientId, status: earlier };
     const outcome = heldRecords.has(recordId) ? 'held_back' : apply(ledger, author, change);
     if (typeof outcome === 'string') return rejection(clientId, outcome);
     ledger.receipts.set(key, outcome.status);
-    applied.push({ ...outcome, clientId, userId: author.userId });
+    applied.push({ clientId, userId: author.userId, ...outcome });
     return { clientId, status: outcome.status };
   }
 
   const results = changes.map((change) => {
-    const result =
-      change.entity === 'malformed'
-        ? rejection(change.clientId, 'invalid_change', change.problem)
-        : { ...settle(change), record: visibleRecord(ledger, author, change) };
+    const result = settle(change);
     if (result.status === 'rejected') heldRecords.add(change.recordId);
+    if (change.entity !== 'malformed') result.record = visibleRecord(ledger, author, change);
     return result;
   });
   return { results, applied };

@@ -42,17 +42,17 @@ interface LedgerRows {
 const queries: Record<keyof LedgerRows, string> = {
   activities: `select ${selectList('named', activitySchema)} from named`,
   ratings: `select ${selectList('ratings', ratingSchema)} from ratings where id = any($3)`,
-  messages: `select ${selectList('messages', messageSchema)} from messages where id = any($3)`,
+  messages: `select ${selectList('messages', messageSchema)} from messages where id = any($4)`,
   receipts: `
     select user_id as "userId", client_id as "clientId", status
-    from unnest($4::uuid[], $5::text[]) as sent (user_id, client_id) join receipts using (user_id, client_id)`,
+    from unnest($5::uuid[], $6::text[]) as sent (user_id, client_id) join receipts using (user_id, client_id)`,
   members: `
     select enrollment_id as "enrollmentId", array_agg(user_id) as "userIds" from memberships
-    where active and enrollment_id = any($6::uuid[] || array(select enrollment_id from named)) and ${notErased}
+    where active and enrollment_id = any($7::uuid[] || array(select enrollment_id from named)) and ${notErased}
     group by enrollment_id`,
-  skills: `select id from skills where id = any($7) and org_id = $1`,
+  skills: `select id from skills where id = any($8) and org_id = $1`,
   photos: `select id, activity_id as "activityId" from files where activity_id = any($2)`,
-  marks: `select tag from sync_tags where org_id = $1 and value = any($8)`,
+  marks: `select tag from sync_tags where org_id = $1 and value = any($9)`,
 };
 
 const readRows = prepared<LedgerRows>(
@@ -65,7 +65,7 @@ const readRows = prepared<LedgerRows>(
 
 function idsNamedBy(deliveries: Delivery[]): string[][] {
   const activityIds = new Set<string>();
-  const entryIds = new Set<string>();
+  const entryIds = { rating: [] as string[], message: [] as string[] };
   const enrollmentIds = new Set<string>();
   const skillIds = new Set<string>();
   const userIds: string[] = [];
@@ -76,7 +76,7 @@ function idsNamedBy(deliveries: Delivery[]): string[][] {
       clientIds.push(change.clientId);
       if (change.entity === 'activity') activityIds.add(change.recordId);
       if (change.entity === 'rating' || change.entity === 'message') {
-        entryIds.add(change.recordId);
+        entryIds[change.entity].push(change.recordId);
         enrollmentIds.add(change.payload.enrollmentId);
       }
       if (change.entity === 'rating') {
@@ -85,7 +85,15 @@ function idsNamedBy(deliveries: Delivery[]): string[][] {
       }
     }
   }
-  return [[...activityIds], [...entryIds], userIds, clientIds, [...enrollmentIds], [...skillIds]];
+  return [
+    [...activityIds],
+    entryIds.rating,
+    entryIds.message,
+    userIds,
+    clientIds,
+    [...enrollmentIds],
+    [...skillIds],
+  ];
 }
 
 /** Reads, in one statement, all that the rules need in order to settle these deliveries. */

@@ -20,15 +20,15 @@ const storeRows = prepared(
    ), new_ratings as (
      insert into ratings (stamp, id, enrollment_id, skill_id, rater_id, rater_role, level, comment, activity_id,
        rated_at, sequence)
-     select $1, * from json_to_recordset($5) as new (id uuid, "enrollmentId" uuid, "skillId" uuid, "raterId" uuid,
+     select $1, * from jsonb_to_recordset($5) as new (id uuid, "enrollmentId" uuid, "skillId" uuid, "raterId" uuid,
        "raterRole" text, level smallint, comment text, "activityId" uuid, "ratedAt" timestamptz, sequence bigint)
    ), new_messages as (
      insert into messages (stamp, id, enrollment_id, author_id, body, sent_at, client_id, sequence)
-     select $1, * from json_to_recordset($6) as new (id uuid, "enrollmentId" uuid, "authorId" uuid, body text,
+     select $1, * from jsonb_to_recordset($6) as new (id uuid, "enrollmentId" uuid, "authorId" uuid, body text,
        "sentAt" timestamptz, "clientId" text, sequence bigint)
    )
    insert into receipts (user_id, client_id, status)
-   select * from json_to_recordset($7) as new ("userId" uuid, "clientId" text, status text)`,
+   select * from unnest($7::uuid[], $8::text[], $9::text[])`,
 );
 
 function eventOf({ record, answers, userId }: Extract<AppliedChange, { entity: 'activity' }>): ActivityEvent {
@@ -50,6 +50,8 @@ export async function storeChanges({ db, stamp }: SyncedWrite, applied: AppliedC
     JSON.stringify(actions.map(eventOf)),
     recordsOf('rating'),
     recordsOf('message'),
-    JSON.stringify(applied.map(({ userId, clientId, status }) => ({ userId, clientId, status }))),
+    applied.map(({ userId }) => userId),
+    applied.map(({ clientId }) => clientId),
+    applied.map(({ status }) => status),
   );
 }
