@@ -121,7 +121,7 @@ test('public holidays come by country or region, starting from the organizationâ
   expect(await refusalOf(easter('ZZ'))).toBe('not_found');
 });
 
-test('a preview writes nothing, and importing again adds only what is new', async () => {
+test('a preview writes nothing, and importing again adds what is new or updates what has changed', async () => {
   const { admin, cohort } = await createCenter(server);
   const events = [allDay('Final exam', '20270614', '20270617'), lesson('Maths', '20270111')];
   const { rows } = await admin.post('/admin/imports/calendar/preview', multipart(icsFile(...events)));
@@ -137,6 +137,26 @@ test('a preview writes nothing, and importing again adds only what is new', asyn
   expect(await add(icsFile(...events))).toBe(0);
   expect(await add(icsFile(...events, lesson('English', '20270112')))).toBe(1);
   expect((await admin.get('/admin/highlights')).items.flatMap(coveredDays)).toHaveLength(5);
+
+  const update = (...changed) =>
+    admin.post(
+      '/admin/imports/calendar',
+      multipart(icsFile(...changed), { cohortId: cohort.id, update: 'true' }),
+    );
+  const otherCalendars = [allDay('Labour day', '20270501', '20270502'), lesson('Summer class', '20270705')];
+  expect(await update(...otherCalendars)).toMatchObject({ added: 2, removed: 0 });
+  expect(
+    await update(lesson('English', '20270112'), allDay('Final exam', '20270621', '20270622')),
+  ).toMatchObject({ added: 1, removed: 2 });
+  await add(icsFile(allDay('At the company', '20270705', '20270706')));
+  expect((await admin.get('/admin/highlights')).items.map(({ title, start }) => `${start} ${title}`)).toEqual(
+    [
+      '2027-01-12 At the center',
+      '2027-05-01 Labour day',
+      '2027-06-21 Final exam',
+      '2027-07-05 At the company',
+    ],
+  );
 });
 
 describe('the feed', () => {

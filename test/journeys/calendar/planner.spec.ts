@@ -62,7 +62,7 @@ test('an admin plans by dragging, by keyboard and by form, with undo', async ({ 
   await expectDay(desk, '2027-02-09', 'At the company');
 });
 
-test('an admin imports a timetable, twice, and copies another cohort', async ({ bakery }) => {
+test('an admin imports a timetable, updates it, and copies another cohort', async ({ bakery }) => {
   const other = await bakery.admin.post('/admin/cohorts', {
     name: 'Pastry 2026',
     startDate: '2026-09-07',
@@ -88,7 +88,12 @@ test('an admin imports a timetable, twice, and copies another cohort', async ({ 
   await button(desk, 'Import .ics').click();
   await dropFile(desk, 'timetable.ics', timetable);
   await expect(desk.getByText('Everything in this file is already on the calendar.')).toBeVisible();
-  await button(desk, 'Cancel').click();
+  await button(desk, 'Choose another file').click();
+  const changed = icsFile(lesson('English', '20270112'), allDay('Jury', '20270621', '20270622'));
+  await dropFile(desk, 'timetable.ics', changed);
+  await button(desk, 'Add 1 and remove 2').click();
+  for (const day of ['2027-01-11', '2027-06-14']) await expectDay(desk, day, 'Nothing planned');
+  await expectDay(desk, '2027-06-21', 'Other: Jury');
 
   await button(desk, 'Copy a cohort').click();
   await desk.getByRole('textbox', { name: 'Copy from' }).click();

@@ -125,6 +125,12 @@ for (const language of tourLanguages) {
     );
     await expect(desk.getByText(words.import.known)).toBeVisible();
     await checkScreen(desk, 'planner-import-preview');
+    await button(desk, words.add_other.replace('{{count}}', 3)).click();
+    await button(desk, words.import.open).click();
+    const changed = ['20270112', '20270215'].map((day) => lesson('Technologie professionnelle', day));
+    await dropFile(desk, 'timetable.ics', icsFile(...changed, allDay('Examen oral', '20270322', '20270323')));
+    await expect(desk.getByText(words.import.stays)).toBeVisible();
+    await checkScreen(desk, 'planner-import-again');
     await close();
     await button(desk, words.copy.open).click();
     await desk.getByRole('textbox', { name: words.copy.from }).click();

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays } from '../days';
+import { planAdditions } from './additions';
 import { copyHighlights, weeksApart } from './copy';
-import { changesNothing, planAdditions, planClear, planRhythm, planSave, withEdit } from './edits';
+import { changesNothing, planClear, planRhythm, planSave, withEdit } from './edits';
 import { highlightsOn, isPeriod } from './highlights';
 import { fillRhythm } from './rhythm';
 import { coveredDays, covers, daysIn, firstCoveredDay, isWithin, mondayToFriday } from './spans';

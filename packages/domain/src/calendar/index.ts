@@ -1,3 +1,4 @@
+export * from './additions';
 export * from './agenda';
 export * from './copy';
 export * from './dues';

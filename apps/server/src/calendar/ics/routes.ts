@@ -1,7 +1,9 @@
 import {
   calendarChoicesSchema,
   calendarPreviewSchema,
+  leftoversOf,
   limits,
+  missingFrom,
   planAdditions,
   type CalendarChoices,
   type CalendarPreview,
@@ -44,24 +46,26 @@ export function calendarImportRoutes(api: Api, { db, previewer, writeSynced }: S
       config: admins,
       schema: {
         summary: 'Add to a cohort the highlights of an .ics file that it does not have yet',
-        description: 'Takes `file` and `cohortId`, and optionally `language` for the messages.',
+        description:
+          'Takes `file` and `cohortId`, optionally `language` for the messages, and `update=true` to also remove what the file has moved or cancelled since an earlier import.',
         consumes,
-        response: { 200: calendarPreviewSchema.extend({ added: z.int() }) },
+        response: { 200: calendarPreviewSchema.extend({ added: z.int(), removed: z.int() }) },
       },
     },
     async (request) => {
       const { orgId } = request.caller;
       const upload = await readUpload(
         request,
-        calendarChoicesSchema.required({ cohortId: true }),
+        calendarChoicesSchema.required({ cohortId: true }).extend({ update: z.stringbool().optional() }),
         limits.importBytes,
       );
-      const { cohortId } = upload.fields;
+      const { cohortId, update } = upload.fields;
       const read = await preview(orgId, upload);
       const { highlights, rev } = await readHighlights({ db, orgId }, cohortId);
-      const edit = planAdditions(highlights, read.rows);
+      const dropped = update ? leftoversOf(highlights, read.rows).filter(({ outdated }) => outdated) : [];
+      const edit = planAdditions(highlights, read.rows, dropped);
       await writeSynced(orgId, (write) => editCalendar(write, cohortId, { ...edit, baseRev: rev }));
-      return { ...read, added: edit.after.filter(({ source }) => source === 'import').length };
+      return { ...read, added: read.rows.flatMap(missingFrom(highlights)).length, removed: dropped.length };
     },
   );
 }

@@ -1,6 +1,7 @@
 import { Button, Checkbox, NativeSelect, Table } from '@mantine/core';
 import {
   highlightKinds,
+  leftoversOf,
   limits,
   missingFrom,
   type CalendarPreview,
@@ -16,6 +17,7 @@ import { KindSwatch } from '../marks';
 import type { PlannerDialogProps } from '../usePlannerEdits';
 import { usePlannerWords } from '../usePlannerWords';
 import { ImportProblems } from './ImportProblems';
+import { Leftovers } from './Leftovers';
 
 interface ImportPreviewProps extends PlannerDialogProps {
   preview: CalendarPreview;
@@ -30,6 +32,7 @@ export function ImportPreview({ preview, edits, onStartAgain, onClose }: ImportP
   const { failures } = usePlannerWords();
   const tooMany = preview.rows.length > limits.highlightsPerCohort;
   const [rows, setRows] = useState<Row[]>(tooMany ? [] : preview.rows);
+  const [leftovers, setLeftovers] = useState(() => leftoversOf(edits.highlights, rows));
   const missing = missingFrom(edits.highlights);
   const isKnown = (row: Row): boolean => missing(row).length === 0;
 
@@ -48,6 +51,7 @@ export function ImportPreview({ preview, edits, onStartAgain, onClose }: ImportP
                 <Table.Th w="10rem">{t('calendar.form.kind')}</Table.Th>
               </Table.Tr>
             </Table.Thead>
+            <Leftovers leftovers={leftovers} onChange={setLeftovers} />
             <Table.Tbody>
               {rows.map((row, index) => (
                 <Table.Tr key={index}>
@@ -79,7 +83,12 @@ export function ImportPreview({ preview, edits, onStartAgain, onClose }: ImportP
           </Table>
         </Table.ScrollContainer>
       )}
-      <AdditionButtons drafts={rows.filter(({ skipped }) => !skipped)} edits={edits} onClose={onClose}>
+      <AdditionButtons
+        drafts={rows.filter(({ skipped }) => !skipped)}
+        dropped={leftovers.filter(({ outdated }) => outdated)}
+        edits={edits}
+        onClose={onClose}
+      >
         <Button variant="subtle" mr="auto" onClick={onStartAgain}>
           {t('imports.file.another')}
         </Button>
