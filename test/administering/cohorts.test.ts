@@ -1,4 +1,4 @@
-import { addDays, repeatDueDate } from '@tenon/domain';
+import { addDays, mondayToFriday, repeatDueDate } from '@tenon/domain';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { selectActivityView } from '../../apps/mobile/src/redux/booklets';
 import { Engine } from '../../apps/mobile/src/sync/engine';
@@ -56,6 +56,53 @@ describe('cohorts', () => {
     });
   });
 
+  test('a copy has the calendar and activities a year later, and may take the apprentices on', async () => {
+    const { admin, apprentice, tutor, addPerson, enroll } = await createCenter(server);
+    const dates = (year) => ({ startDate: `${year}-09-01`, endDate: `${year + 1}-08-31` });
+    const { id: cohortId } = await admin.post('/admin/cohorts', { name: 'First year', ...dates(2076) });
+    const oral = { title: 'Oral', kind: 'exam', start: '2077-06-14', end: '2077-06-14' };
+    await admin.patch(`/admin/cohorts/${cohortId}/calendar`, {
+      after: [oral, { ...oral, title: 'From a timetable', source: 'import' }],
+      rhythm: {
+        pattern: 'weeks',
+        centerWeeks: 1,
+        companyWeeks: 2,
+        centerDays: mondayToFriday,
+        companyDays: mondayToFriday,
+        firstCenterDay: '2076-09-14',
+        until: '2077-06-18',
+        closures: [],
+        holidayRegion: 'FR',
+      },
+    });
+    const { id: templateId } = await admin.post('/admin/templates', simpleTemplate);
+    const dueDates = ['2076-09-01', '2076-11-20', '2077-02-05'];
+    const { items } = await admin.post('/admin/distributions/series', { cohortId, templateId, dueDates });
+    await admin.patch(`/admin/distributions/${items[2].id}`, { withdrawn: true });
+    await admin.patch(`/admin/templates/${templateId}`, { title: 'Second version' });
+    await enroll(apprentice, { cohortId });
+    await enroll(await addPerson('apprentice', 'Noah Garcia'), { cohortId, endedOn: '2076-12-01' });
+    await admin.patch(`/admin/cohorts/${cohortId}`, { closed: true });
+
+    const copy = (extra) =>
+      admin.post(`/admin/cohorts/${cohortId}/copy`, { name: 'Next', ...dates(2077), ...extra });
+    const list = async (things, { id }) =>
+      (await admin.get(`/admin/${things}?cohortId=${id}&pageSize=200`)).items;
+    expect(await list('enrollments', await copy())).toEqual([]);
+    const next = await copy({ withApprentices: true });
+    expect(await list('enrollments', next)).toMatchObject([
+      { apprenticeId: apprentice.id, tutorIds: [tutor.id] },
+    ]);
+    expect(await list('distributions', next)).toMatchObject(
+      ['2077-09-01', '2077-11-19'].map((dueDate) => ({ dueDate, templateVersion: 2, tally: { todo: 1 } })),
+    );
+    const highlights = await list('highlights', next);
+    const startsOf = (kind) => highlights.filter((each) => each.kind === kind).map(({ start }) => start);
+    expect(startsOf('exam')).toEqual(['2078-06-13']);
+    expect(startsOf('center')[0]).toBe('2077-09-13');
+    expect(startsOf('other')).toContain('2077-11-11');
+  });
+
   test('a past one can be created closed', async () => {
     const { admin, cohort } = await createCenter(server);
     expect(await admin.post('/admin/cohorts', { ...cohort, closed: true })).toMatchObject({ closed: true });
@@ -107,6 +154,7 @@ describe('distributions', () => {
 
     await expect(series(days(3, 3))).rejects.toThrow('twice');
     await series(days(-2, 0, 30));
+    await expect(series(days(20, 30))).rejects.toThrow('already_exists');
     await admin.patch(`/admin/templates/${template.id}`, { title: 'Second version' });
     const noah = await addPerson('apprentice', 'Noah Garcia');
     await enroll(noah);

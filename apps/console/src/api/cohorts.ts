@@ -1,4 +1,4 @@
-import type { AdminCohort, CohortEdit, CohortInput, CohortRow, Page } from '@tenon/domain';
+import type { AdminCohort, CohortCopy, CohortEdit, CohortRow, Page } from '@tenon/domain';
 import type { ListParams } from '../components/table/useListState';
 import { api } from './api';
 
@@ -14,8 +14,12 @@ export const {
       query: (params) => ({ url: '/admin/cohorts', params }),
     }),
     cohort: build.query<AdminCohort, string>({ query: (id) => `/admin/cohorts/${encodeURIComponent(id)}` }),
-    createCohort: build.mutation<AdminCohort, CohortInput>({
-      query: (data) => ({ method: 'POST', url: '/admin/cohorts', data }),
+    createCohort: build.mutation<AdminCohort, CohortCopy & { modelId: string | null }>({
+      query: ({ modelId, ...data }) => ({
+        method: 'POST',
+        url: modelId ? `/admin/cohorts/${modelId}/copy` : '/admin/cohorts',
+        data,
+      }),
     }),
     editCohort: build.mutation<AdminCohort, CohortEdit & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/admin/cohorts/${id}`, data }),

@@ -1,5 +1,6 @@
 import {
   adminCohortSchema,
+  cohortCopySchema,
   cohortEditSchema,
   cohortInputSchema,
   cohortListQuerySchema,
@@ -11,10 +12,12 @@ import { admins } from '../auth/access';
 import { findOwned } from '../db/owned';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
+import { copyCohort } from './copy';
 import { listCohorts } from './list';
 import { createCohort, deleteCohort, editCohort } from './save';
 
-export function cohortRoutes(api: Api, { db, writeSynced }: Services): void {
+export function cohortRoutes(api: Api, services: Services): void {
+  const { db, writeSynced } = services;
   const params = idParamsSchema;
   const response = { 200: adminCohortSchema };
 
@@ -44,6 +47,20 @@ export function cohortRoutes(api: Api, { db, writeSynced }: Services): void {
     '/admin/cohorts',
     { config: admins, schema: { summary: 'Create a cohort', body: cohortInputSchema, response } },
     ({ caller, body }) => writeSynced(caller.orgId, (write) => createCohort(write, body)),
+  );
+
+  api.post(
+    '/admin/cohorts/:id/copy',
+    {
+      config: admins,
+      schema: {
+        summary: 'Create a cohort with this one’s calendar and activities',
+        params,
+        body: cohortCopySchema,
+        response,
+      },
+    },
+    ({ caller, params, body }) => copyCohort(services, caller.orgId, params.id, body),
   );
 
   api.patch(

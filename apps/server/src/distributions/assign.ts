@@ -7,6 +7,7 @@ import {
   type Day,
   type AdminDistribution,
   type DistributionInput,
+  type DistributionSeries,
   type Enrollment,
 } from '@tenon/domain';
 import { sql } from 'kysely';
@@ -64,6 +65,24 @@ export async function distribute(
   );
   write.concerns(present.flatMap(memberIdsOf));
   return distribution;
+}
+
+/** Refuses a date that the cohort already has for this template, since nobody could tell the two apart. */
+export async function distributeSeries(
+  write: SyncedWrite,
+  { dueDates, ...target }: DistributionSeries,
+  today: Day,
+): Promise<AdminDistribution[]> {
+  const twin = await write.db
+    .selectFrom('distributions')
+    .select('dueDate')
+    .where((row) => row.and({ ...target, orgId: write.orgId, withdrawn: false }))
+    .where('dueDate', '=', anyOf(dueDates))
+    .executeTakeFirst();
+  if (twin) throw new Refusal('already_exists', `The cohort already has this template on ${twin.dueDate}.`);
+  const distributions = [];
+  for (const dueDate of dueDates) distributions.push(await distribute(write, { ...target, dueDate }, today));
+  return distributions;
 }
 
 /** Gives those who join a cohort, or come back to it, the distributions that they lack. */

@@ -17,7 +17,7 @@ import type { Api } from '../http/api';
 import { dayScope } from '../monitoring/scope';
 import { todayFor } from '../organizations/read';
 import type { Services } from '../services';
-import { distribute } from './assign';
+import { distribute, distributeSeries } from './assign';
 import { editAssignment, editDistribution } from './edit';
 import { listDistributions } from './list';
 import { listOutdated, redistribute } from './redistribute';
@@ -59,11 +59,9 @@ export function distributionRoutes(api: Api, { db, writeSynced, now }: Services)
         response: { 200: pageSchema(adminDistributionSchema) },
       },
     },
-    ({ caller, body: { dueDates, ...target } }) =>
+    ({ caller, body }) =>
       writeSynced(caller.orgId, async (write) => {
-        const today = await todayFor(write, now());
-        const items = [];
-        for (const dueDate of dueDates) items.push(await distribute(write, { ...target, dueDate }, today));
+        const items = await distributeSeries(write, body, await todayFor(write, now()));
         return { items, total: items.length };
       }),
   );

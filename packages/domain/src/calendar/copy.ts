@@ -30,6 +30,15 @@ export function weeksApart(from: Day, to: Day): number {
   return Math.round(daysBetween(from, to) / 7);
 }
 
+/** Cohorts that start within a term of each other are taken to share their dates. */
+export function isSameIntake(weeks: number): boolean {
+  return Math.abs(weeks) <= 13;
+}
+
+export function movedByWeeks<Range extends DayRange>(range: Range, weeks: number): Range {
+  return { ...range, start: addDays(range.start, weeks * 7), end: addDays(range.end, weeks * 7) };
+}
+
 /** Gives each of a rhythm's public holidays back to the period that it interrupted. */
 function withoutHolidays(highlights: HighlightDraft[]): HighlightDraft[] {
   const filled = highlights.filter(({ source }) => source === 'rhythm');
@@ -57,10 +66,8 @@ export function copyHighlights(
   training: DayRange,
   weeksLater: number,
 ): HighlightDraft[] {
-  const moved = (weeksLater === 0 ? highlights : withoutHolidays(highlights)).map((highlight) => ({
-    ...highlight,
-    start: addDays(highlight.start, weeksLater * 7),
-    end: addDays(highlight.end, weeksLater * 7),
-  }));
+  const moved = (weeksLater === 0 ? highlights : withoutHolidays(highlights)).map((highlight) =>
+    movedByWeeks(highlight, weeksLater),
+  );
   return clipTo(training, moved);
 }

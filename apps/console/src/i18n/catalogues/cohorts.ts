@@ -21,6 +21,9 @@ export const cohorts = defineCatalogue({
       apprentices: 'Apprentices',
       settings: 'Settings',
     },
+    endedNotice:
+      'The training is over, and apprentices can download their record. Close the cohort once the last activities are validated.',
+    prepareNext: 'Prepare the next year',
     closedNotice: 'This cohort is closed, so it is read-only. You can reopen it in its settings.',
     form: {
       title: 'Name, dates and framework',
@@ -30,6 +33,16 @@ export const cohorts = defineCatalogue({
       endDate: 'End date',
       endBeforeStart: 'The end cannot come before the start.',
       frameworkHint: 'Skill progress counts this framework only. Ratings are kept if you change it.',
+      model: {
+        label: 'Start from',
+        placeholder: 'A blank cohort',
+        description: 'Another cohort’s calendar and activities are moved to the new dates, for you to check.',
+      },
+      withApprentices: {
+        label: 'Its apprentices go on to this cohort',
+        description:
+          'Each gets a new booklet, with the same company, tutors and referents. Those who left early do not.',
+      },
       create: 'Create cohort',
     },
     close: {
@@ -81,6 +94,9 @@ export const cohorts = defineCatalogue({
       apprentices: 'Apprentis',
       settings: 'Paramètres',
     },
+    endedNotice:
+      'La formation est terminée et les apprentis peuvent télécharger leur relevé. Clôturez la promotion une fois les dernières activités validées.',
+    prepareNext: 'Préparer l’année suivante',
     closedNotice:
       'Cette promotion est clôturée, donc en lecture seule. Vous pouvez la rouvrir dans ses paramètres.',
     form: {
@@ -92,6 +108,17 @@ export const cohorts = defineCatalogue({
       endBeforeStart: 'La fin ne peut pas précéder le début.',
       frameworkHint:
         'La progression ne compte que ce référentiel. Les évaluations sont conservées si vous en changez.',
+      model: {
+        label: 'Partir de',
+        placeholder: 'Une promotion vierge',
+        description:
+          'Le calendrier et les activités d’une autre promotion sont décalés aux nouvelles dates. Vérifiez-les ensuite.',
+      },
+      withApprentices: {
+        label: 'Ses apprentis passent dans cette promotion',
+        description:
+          'Chacun reçoit un nouveau livret, avec la même entreprise et les mêmes encadrants, sauf en cas de fin anticipée.',
+      },
       create: 'Créer la promotion',
     },
     close: {

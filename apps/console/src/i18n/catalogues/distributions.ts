@@ -4,6 +4,7 @@ export const distributions = defineCatalogue({
   en: {
     activity: 'Activity',
     dueDate: 'Due date',
+    dated: '{{title}}, due {{day}}',
     search: 'Search activities',
     distribute: 'Distribute a template',
     filters: { assigned: 'Assigned', withdrawn: 'Withdrawn' },
@@ -13,7 +14,12 @@ export const distributions = defineCatalogue({
     },
     form: {
       effect: 'Each apprentice gets its current version, as does anyone who joins later.',
-      noTemplates: 'There is no template to distribute yet. Create one first.',
+      lacking: {
+        templates: 'There is no template to distribute yet. Create one first.',
+        cohorts: 'There is no open cohort yet. Create one first.',
+      },
+      alreadyPlanned: 'The cohort already has this template on one of these dates.',
+      outside: 'A date falls outside the cohort’s training. Check its year.',
       nthDate: 'Due date {{position}}',
       addDate: 'Add a date',
       removeDate: 'Remove date {{position}}',
@@ -64,6 +70,7 @@ export const distributions = defineCatalogue({
   fr: {
     activity: 'Activité',
     dueDate: 'Échéance',
+    dated: '{{title}} du {{day}}',
     search: 'Rechercher une activité',
     distribute: 'Distribuer un modèle',
     filters: { assigned: 'Attribuées', withdrawn: 'Retirées' },
@@ -73,7 +80,12 @@ export const distributions = defineCatalogue({
     },
     form: {
       effect: 'Chaque apprenti en reçoit la version actuelle, y compris ceux qui arriveront plus tard.',
-      noTemplates: 'Il n’y a encore aucun modèle à distribuer. Créez-en un d’abord.',
+      lacking: {
+        templates: 'Il n’y a encore aucun modèle à distribuer. Créez-en un d’abord.',
+        cohorts: 'Il n’y a encore aucune promotion ouverte. Créez-en une d’abord.',
+      },
+      alreadyPlanned: 'La promotion a déjà ce modèle à l’une de ces dates.',
+      outside: 'Une date tombe hors de la formation. Vérifiez son année.',
       nthDate: 'Échéance {{position}}',
       addDate: 'Ajouter une date',
       removeDate: 'Retirer la date {{position}}',

@@ -15,6 +15,7 @@ export const templates = defineCatalogue({
     times_zero: 'Never',
     times_one: 'Once',
     times_other: '{{count, number}} times',
+    distribute: 'Distribute to a cohort',
     duplicate: 'Duplicate',
     copyOf: '{{title}} (copy)',
     filters: { current: 'In use', archived: 'Archived' },
@@ -35,6 +36,17 @@ export const templates = defineCatalogue({
       undo: 'Restore',
       undone: 'Template restored',
       notice: 'This template is archived. Restore it from its menu to distribute it again.',
+    },
+    outdated_one: 'One due date to come still uses an earlier version.',
+    outdated_other: '{{count, number}} due dates to come still use an earlier version.',
+    started_one: 'One other date keeps its version, because someone has started it.',
+    started_other: '{{count, number}} other dates keep their version, because someone has started them.',
+    redistribute: {
+      action: 'Use version {{version}}',
+      question: 'Use version {{version}} on these dates?',
+      effect:
+        'Their blank activities are replaced, with the same due dates. Someone who has been answering offline keeps their form and their answers.',
+      done: 'Those dates now use version {{version}}',
     },
     versions: {
       title: 'Versions',
@@ -120,6 +132,7 @@ export const templates = defineCatalogue({
     times_zero: 'Jamais',
     times_one: 'Une fois',
     times_other: '{{count, number}} fois',
+    distribute: 'Distribuer à une promotion',
     duplicate: 'Dupliquer',
     copyOf: '{{title}} (copie)',
     filters: { current: 'En service', archived: 'Archivés' },
@@ -141,6 +154,17 @@ export const templates = defineCatalogue({
       undo: 'Rétablir',
       undone: 'Modèle rétabli',
       notice: 'Ce modèle est archivé. Rétablissez-le depuis son menu pour le distribuer à nouveau.',
+    },
+    outdated_one: 'Une échéance à venir utilise encore une version antérieure.',
+    outdated_other: '{{count, number}} échéances à venir utilisent encore une version antérieure.',
+    started_one: 'Une autre échéance garde sa version, car quelqu’un l’a commencée.',
+    started_other: '{{count, number}} autres échéances gardent leur version, car quelqu’un les a commencées.',
+    redistribute: {
+      action: 'Utiliser la version {{version}}',
+      question: 'Utiliser la version {{version}} à ces dates ?',
+      effect:
+        'Leurs activités vierges sont remplacées, aux mêmes échéances. Une personne qui a répondu hors connexion garde son formulaire et ses réponses.',
+      done: 'Ces échéances utilisent maintenant la version {{version}}',
     },
     versions: {
       title: 'Versions',

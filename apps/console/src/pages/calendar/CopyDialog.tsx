@@ -1,6 +1,6 @@
 import { Checkbox, Select, Stack } from '@mantine/core';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { copyHighlights, missingFrom, trainingOf, weeksApart } from '@tenon/domain';
+import { copyHighlights, isSameIntake, missingFrom, trainingOf, weeksApart } from '@tenon/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCalendarQuery } from '../../api/calendar';
@@ -12,9 +12,6 @@ import { useFormat } from '../../i18n/useFormat';
 import { useCohort } from '../cohorts/cohortTab';
 import { AdditionButtons } from './AdditionButtons';
 import type { PlannerDialogProps } from './usePlannerEdits';
-
-/** Cohorts that start closer together than this are taken to share their dates. */
-const sameIntakeWeeks = 13;
 
 export function CopyDialog({ edits, onClose }: PlannerDialogProps): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +25,7 @@ export function CopyDialog({ edits, onClose }: PlannerDialogProps): ReactNode {
   const others = cohorts.data?.items.filter(({ id }) => id !== cohort.id) ?? [];
   const source = others.find(({ id }) => id === sourceId);
   const weeks = source ? weeksApart(source.startDate, cohort.startDate) : 0;
-  const shift = shiftChosen ?? Math.abs(weeks) > sameIntakeWeeks;
+  const shift = shiftChosen ?? !isSameIntake(weeks);
   const drafts = copyHighlights(calendar?.highlights ?? [], trainingOf(cohort), shift ? weeks : 0);
   const count = drafts.flatMap(missingFrom(edits.highlights)).length;
 

@@ -1,12 +1,15 @@
 import { SimpleGrid, TextInput } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
-import type { CohortInput } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayInput } from '../../components/forms/DayInput';
 import { FrameworkSelect } from '../../components/forms/FrameworkSelect';
 
-export function CohortFields({ form }: { form: UseFormReturnType<CohortInput> }): ReactNode {
+export function CohortFields({
+  form,
+}: {
+  form: Pick<UseFormReturnType<unknown>, 'getInputProps'>;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <>

@@ -1,15 +1,14 @@
 import { Group } from '@mantine/core';
-import { Lock1 } from 'iconsax-reactjs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, useParams } from 'react-router';
 import { useCohortQuery } from '../../api/cohorts';
-import { Notice } from '../../components/Notice';
 import { PageHeader } from '../../components/PageHeader';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Loaded } from '../../components/states';
 import { useFormat } from '../../i18n/useFormat';
 import type { CohortTabContext } from './cohortTab';
+import { EndNotice } from './EndNotice';
 
 const tabs = ['calendar', 'activities', 'apprentices', 'settings'] as const;
 
@@ -34,11 +33,7 @@ export default function CohortPage(): ReactNode {
             label={cohort.name}
             tabs={tabs.map((to) => ({ to, label: t(`cohorts.tabs.${to}`) }))}
           />
-          {cohort.closed && (
-            <Notice tone="other" icon={Lock1}>
-              {t('cohorts.closedNotice')}
-            </Notice>
-          )}
+          <EndNotice cohort={cohort} />
           <Outlet key={cohort.id} context={{ cohort, actionsSlot } satisfies CohortTabContext} />
         </>
       )}

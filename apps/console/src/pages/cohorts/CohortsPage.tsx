@@ -1,12 +1,13 @@
-import { Button } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import type { CohortRow } from '@tenon/domain';
-import { Add, Calendar } from 'iconsax-reactjs';
+import { Add, Calendar, Teacher } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, Outlet } from 'react-router';
 import { useCohortsQuery } from '../../api/cohorts';
 import { EmptyState } from '../../components/EmptyState';
 import { FilterChips } from '../../components/FilterChips';
+import { IconSquare } from '../../components/IconSquare';
 import { PageHeader } from '../../components/PageHeader';
 import { DataTable, type Column } from '../../components/table/DataTable';
 import { useListState } from '../../components/table/useListState';
@@ -25,7 +26,10 @@ export default function CohortsPage(): ReactNode {
       header: t('cohorts.one'),
       sort: 'name',
       cell: (cohort) => (
-        <Titled title={cohort.name} detail={cohort.frameworkTitle ?? t('cohorts.noFramework')} />
+        <Group gap="sm" wrap="nowrap">
+          <IconSquare icon={Teacher} tone={cohort.closed ? 'other' : 'accent'} />
+          <Titled title={cohort.name} detail={cohort.frameworkTitle ?? t('cohorts.noFramework')} />
+        </Group>
       ),
     },
     {

@@ -1,6 +1,6 @@
 import { Menu, type ActionIconProps } from '@mantine/core';
 import type { AdminTemplate } from '@tenon/domain';
-import { Archive, Clock, Copy } from 'iconsax-reactjs';
+import { Archive, Clock, Copy, Send2 } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -11,9 +11,10 @@ import { RowMenu } from '../../components/RowMenu';
 
 interface TemplateMenuProps extends ActionIconProps {
   template: Pick<AdminTemplate, 'id' | 'title' | 'archived'>;
+  onDistribute(): void;
 }
 
-export function TemplateMenu({ template, ...button }: TemplateMenuProps): ReactNode {
+export function TemplateMenu({ template, onDistribute, ...button }: TemplateMenuProps): ReactNode {
   const { t } = useTranslation();
   const [edit] = useEditTemplateMutation();
   const { id, title, archived } = template;
@@ -24,6 +25,11 @@ export function TemplateMenu({ template, ...button }: TemplateMenuProps): ReactN
 
   return (
     <RowMenu name={title} {...button}>
+      {!archived && (
+        <Menu.Item leftSection={<Send2 size={18} aria-hidden />} onClick={onDistribute}>
+          {t('templates.distribute')}
+        </Menu.Item>
+      )}
       <Menu.Item
         component={Link}
         to={`/templates/new?from=${id}`}

@@ -12,8 +12,10 @@ import { PageHeader } from '../../components/PageHeader';
 import { PlaceChip } from '../../components/PlaceChip';
 import { DataTable, type Column } from '../../components/table/DataTable';
 import { useListState } from '../../components/table/useListState';
+import { useRowDialog } from '../../components/table/useRowDialog';
 import { Titled } from '../../components/Titled';
 import { useFormat } from '../../i18n/useFormat';
+import { DistributeDialog } from '../cohorts/activities/DistributeDialog';
 import { kindIcons } from './icons';
 import { TemplateMenu } from './TemplateMenu';
 
@@ -22,6 +24,7 @@ export default function TemplatesPage(): ReactNode {
   const format = useFormat();
   const list = useListState({ sort: 'title', filters: ['archived'] });
   const query = useTemplatesQuery({ ...list.params, archived: list.params.archived ?? 'false' });
+  const distributing = useRowDialog(query);
 
   const columns: Column<TemplateRow>[] = [
     {
@@ -78,7 +81,9 @@ export default function TemplatesPage(): ReactNode {
         query={query}
         columns={columns}
         rowLink={({ id }) => id}
-        rowActions={(template) => <TemplateMenu template={template} />}
+        rowActions={(template) => (
+          <TemplateMenu template={template} onDistribute={() => distributing.open(template)} />
+        )}
         toolbar={
           <FilterChips
             value={list.params.archived}
@@ -95,6 +100,9 @@ export default function TemplatesPage(): ReactNode {
           </EmptyState>
         }
       />
+      {distributing.row && (
+        <DistributeDialog from={{ templateId: distributing.row.id }} onClose={distributing.close} />
+      )}
     </>
   );
 }

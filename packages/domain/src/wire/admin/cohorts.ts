@@ -18,6 +18,10 @@ export const cohortInputSchema = cohortFieldsSchema
   });
 export type CohortInput = z.infer<typeof cohortInputSchema>;
 
+/** A new cohort on the model of another, which may also take its apprentices on for another year. */
+export const cohortCopySchema = cohortInputSchema.safeExtend({ withApprentices: z.boolean().optional() });
+export type CohortCopy = z.infer<typeof cohortCopySchema>;
+
 export const cohortEditSchema = cohortFieldsSchema.extend({ closed: z.boolean(), ...baseRevField }).partial();
 export type CohortEdit = z.infer<typeof cohortEditSchema>;
 

@@ -101,7 +101,7 @@ export default function ActivitiesTab(): ReactNode {
           </EmptyState>
         }
       />
-      {distributing && <DistributeDialog cohort={cohort} onClose={dialog.close} />}
+      {distributing && <DistributeDialog from={{ cohortId: cohort.id }} onClose={dialog.close} />}
       {moving.row && (
         <MoveDueDateDialog scope="cohort" assignment={moving.row} edit={edit} onClose={moving.close} />
       )}

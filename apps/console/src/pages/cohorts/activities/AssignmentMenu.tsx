@@ -6,6 +6,7 @@ import { confirmAndRun } from '../../../components/confirm';
 import { notifyOutcome } from '../../../components/notify';
 import { RowMenu } from '../../../components/RowMenu';
 import type { AssignmentProps } from './MoveDueDateDialog';
+import { useDatedTitle } from './useDatedTitle';
 
 interface AssignmentMenuProps extends AssignmentProps {
   editable?: boolean;
@@ -18,7 +19,8 @@ interface AssignmentMenuProps extends AssignmentProps {
 export function AssignmentMenu(props: AssignmentMenuProps): ReactNode {
   const { scope, assignment, edit, editable = true, onMove, children } = props;
   const { t } = useTranslation();
-  const { id, title, withdrawn } = assignment;
+  const { id, withdrawn } = assignment;
+  const title = useDatedTitle(assignment);
 
   function withdraw(): Promise<boolean> {
     const words = t('distributions.withdraw', { returnObjects: true, title });
@@ -36,7 +38,7 @@ export function AssignmentMenu(props: AssignmentMenuProps): ReactNode {
   }
 
   return (
-    <RowMenu name={title}>
+    <RowMenu name={assignment.title}>
       {children}
       {editable && withdrawn && (
         <Menu.Item leftSection={<Eye size={18} aria-hidden />} onClick={restore}>

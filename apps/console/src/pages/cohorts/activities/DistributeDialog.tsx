@@ -1,10 +1,10 @@
 import { Anchor, Select } from '@mantine/core';
-import { distributionSeriesSchema, type Cohort, type DistributionSeries } from '@tenon/domain';
+import { distributionSeriesSchema, type DistributionSeries } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { useCohortsQuery } from '../../../api/cohorts';
 import { useDistributeMutation } from '../../../api/distributions';
-import { useToday } from '../../../api/organization';
 import { useTemplatesQuery } from '../../../api/templates';
 import { FormDialog } from '../../../components/forms/FormDialog';
 import { useEditor } from '../../../components/forms/useEditor';
@@ -12,16 +12,23 @@ import { Notice } from '../../../components/Notice';
 import { notifyDone } from '../../../components/notify';
 import { DueDatesField } from './DueDatesField';
 
-export function DistributeDialog({ cohort, onClose }: { cohort: Cohort; onClose(): void }): ReactNode {
+interface DistributeDialogProps {
+  /** The cohort or the template whose page opened it. */
+  from: { cohortId: string } | { templateId: string };
+  onClose(): void;
+}
+
+export function DistributeDialog({ from, onClose }: DistributeDialogProps): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
-  const templates = useTemplatesQuery({ archived: 'false', pageSize: 1_000 }).data;
+  const templates = useTemplatesQuery({ archived: 'false', pageSize: 1_000 }).data?.items;
+  const cohorts = useCohortsQuery({ closed: 'false', pageSize: 1_000 }).data?.items;
   const [distribute] = useDistributeMutation();
-  const values: DistributionSeries = { cohortId: cohort.id, templateId: '', dueDates: [''] };
+  const values: DistributionSeries = { cohortId: '', templateId: '', dueDates: [''], ...from };
   const editor = useEditor({
     schema: distributionSeriesSchema,
     values,
     rules: { dueDates: t('distributions.form.sameDate') },
+    failures: { already_exists: t('distributions.form.alreadyPlanned') },
     save: (series) => distribute(series).unwrap(),
     onSaved({ total }) {
       notifyDone(t('distributions.form.done', { count: total }));
@@ -29,6 +36,7 @@ export function DistributeDialog({ cohort, onClose }: { cohort: Cohort; onClose(
     },
   });
   const { form } = editor;
+  const lacking = (templates?.length === 0 && 'templates') || (cohorts?.length === 0 && 'cohorts');
 
   return (
     <FormDialog
@@ -37,12 +45,22 @@ export function DistributeDialog({ cohort, onClose }: { cohort: Cohort; onClose(
       editor={editor}
       onClose={onClose}
     >
-      {templates?.total === 0 && (
+      {lacking && (
         <Notice>
-          <Anchor component={Link} to="/templates" inherit c="inherit" underline="always">
-            {t('distributions.form.noTemplates')}
+          <Anchor component={Link} to={`/${lacking}`} inherit c="inherit" underline="always">
+            {t(`distributions.form.lacking.${lacking}`)}
           </Anchor>
         </Notice>
+      )}
+      {'templateId' in from && (
+        <Select
+          searchable
+          label={t('cohorts.one')}
+          placeholder={t('cohorts.search')}
+          nothingFoundMessage={t(cohorts ? 'common.table.noMatch' : 'common.loading')}
+          data={cohorts?.map(({ id, name }) => ({ value: id, label: name }))}
+          {...form.getInputProps('cohortId')}
+        />
       )}
       <Select
         searchable
@@ -50,13 +68,10 @@ export function DistributeDialog({ cohort, onClose }: { cohort: Cohort; onClose(
         placeholder={t('templates.search')}
         description={t('distributions.form.effect')}
         nothingFoundMessage={t(templates ? 'common.table.noMatch' : 'common.loading')}
-        data={templates?.items.map(({ id, title }) => ({ value: id, label: title }))}
+        data={templates?.map(({ id, title }) => ({ value: id, label: title }))}
         {...form.getInputProps('templateId')}
       />
-      <DueDatesField form={form} lastDay={cohort.endDate} />
-      {form.values.dueDates.some((day) => day && day < today) && (
-        <Notice tone="pending">{t('distributions.form.past')}</Notice>
-      )}
+      <DueDatesField form={form} cohort={cohorts?.find(({ id }) => id === form.values.cohortId)} />
     </FormDialog>
   );
 }

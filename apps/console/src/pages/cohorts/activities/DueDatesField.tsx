@@ -1,10 +1,19 @@
 import { Button, CloseButton, Group, Input, Menu, SimpleGrid } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
-import { limits, repeatDueDate, type Day, type DistributionSeries } from '@tenon/domain';
+import {
+  isWithin,
+  limits,
+  repeatDueDate,
+  trainingOf,
+  type Cohort,
+  type DistributionSeries,
+} from '@tenon/domain';
 import { Add, Repeat } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../api/organization';
 import { DayInput } from '../../../components/forms/DayInput';
+import { Notice } from '../../../components/Notice';
 
 const intervals = [
   { count: 1, unit: 'weeks' },
@@ -17,14 +26,19 @@ const intervals = [
 
 interface DueDatesFieldProps {
   form: UseFormReturnType<DistributionSeries>;
-  lastDay: Day;
+  cohort?: Cohort;
 }
 
-export function DueDatesField({ form, lastDay }: DueDatesFieldProps): ReactNode {
+export function DueDatesField({ form, cohort }: DueDatesFieldProps): ReactNode {
   const { t } = useTranslation();
   const { dueDates } = form.values;
   const [first = ''] = dueDates;
   const several = dueDates.length > 1;
+  const today = useToday();
+  const typed = dueDates.filter(Boolean);
+  const caution =
+    (typed.some((day) => day < today) && 'past') ||
+    (cohort && typed.some((day) => !isWithin(trainingOf(cohort), day)) && 'outside');
 
   return (
     <>
@@ -64,7 +78,7 @@ export function DueDatesField({ form, lastDay }: DueDatesFieldProps): ReactNode 
               variant="light"
               size="xs"
               leftSection={<Repeat size={16} aria-hidden />}
-              disabled={!first}
+              disabled={!first || !cohort}
             >
               {t('distributions.form.repeat')}
             </Button>
@@ -74,7 +88,9 @@ export function DueDatesField({ form, lastDay }: DueDatesFieldProps): ReactNode 
             {intervals.map(({ count, unit }) => (
               <Menu.Item
                 key={count + unit}
-                onClick={() => form.setValues({ dueDates: repeatDueDate(first, count, unit, lastDay) })}
+                onClick={() =>
+                  form.setValues({ dueDates: repeatDueDate(first, count, unit, cohort!.endDate) })
+                }
               >
                 {t(`distributions.form.every.${unit}`, { count })}
               </Menu.Item>
@@ -82,6 +98,7 @@ export function DueDatesField({ form, lastDay }: DueDatesFieldProps): ReactNode 
           </Menu.Dropdown>
         </Menu>
       </Group>
+      {caution && <Notice tone="pending">{t(`distributions.form.${caution}`)}</Notice>}
     </>
   );
 }

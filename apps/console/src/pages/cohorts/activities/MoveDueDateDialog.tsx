@@ -8,6 +8,7 @@ import { useEditor } from '../../../components/forms/useEditor';
 import { Notice } from '../../../components/Notice';
 import { notifyDone } from '../../../components/notify';
 import { Titled } from '../../../components/Titled';
+import { useDatedTitle } from './useDatedTitle';
 
 export interface AssignmentProps {
   scope: 'cohort' | 'apprentice';
@@ -26,7 +27,8 @@ export function MoveDueDateDialog(props: MoveDueDateDialogProps): ReactNode {
   const { scope, assignment, edit, proposed, onClose } = props;
   const today = useToday();
   const { t } = useTranslation();
-  const { id, rev, title, dueDate } = assignment;
+  const { id, rev, dueDate } = assignment;
+  const title = useDatedTitle(assignment);
   const editor = useEditor({
     schema: assignmentEditSchema,
     values: { dueDate },

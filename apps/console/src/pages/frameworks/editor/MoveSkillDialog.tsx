@@ -1,4 +1,4 @@
-import { Button, NumberInput, Select, Stack } from '@mantine/core';
+import { Button, Group, NumberInput, Select, Stack } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../../components/Dialog';
@@ -40,9 +40,14 @@ export function MoveSkillDialog({ blocks, from, onMove, onClose }: MoveSkillDial
           value={to.skill + 1 || ''}
           onChange={(position) => setTo({ ...to, skill: Number(position) - 1 })}
         />
-        <Button ml="auto" disabled={to.skill < 0} onClick={() => onMove(to)}>
-          {t('frameworks.editor.move.action')}
-        </Button>
+        <Group gap="sm" justify="flex-end" mt="xs">
+          <Button variant="default" onClick={onClose}>
+            {t('common.cancel')}
+          </Button>
+          <Button disabled={to.skill < 0} onClick={() => onMove(to)}>
+            {t('frameworks.editor.move.action')}
+          </Button>
+        </Group>
       </Stack>
     </Dialog>
   );

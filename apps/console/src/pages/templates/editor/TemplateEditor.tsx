@@ -1,4 +1,4 @@
-import { useCallbackRef, useDebouncedValue } from '@mantine/hooks';
+import { useCallbackRef, useDebouncedValue, useDisclosure } from '@mantine/hooks';
 import type { AdminTemplate, LinkedSkill } from '@tenon/domain';
 import { Archive } from 'iconsax-reactjs';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
@@ -12,6 +12,8 @@ import { Notice } from '../../../components/Notice';
 import { notifyDone } from '../../../components/notify';
 import { PageHeader } from '../../../components/PageHeader';
 import { TwoPanes } from '../../../components/TwoPanes';
+import { DistributeDialog } from '../../cohorts/activities/DistributeDialog';
+import { OutdatedNotice } from '../OutdatedNotice';
 import { TemplateMenu } from '../TemplateMenu';
 import { TemplatePreview } from '../TemplatePreview';
 import { draftSchema, inputOf, type TemplateDraft } from './draft';
@@ -42,6 +44,7 @@ export function TemplateEditor({
   // Someone who types during the first save stays on the page for a new template.
   const stored = template ?? created;
   const [edit] = useEditTemplateMutation();
+  const [distributing, dialog] = useDisclosure();
   const [openId, setOpenId] = useState(draft.questions.find(({ label }) => label === '')?.id);
   const editor: Editor<TemplateDraft> = useEditor({
     schema: draftSchema,
@@ -77,7 +80,13 @@ export function TemplateEditor({
       }
     >
       {template && !editor.dirty && (
-        <TemplateMenu template={template} variant="default" size={42} radius={14} />
+        <TemplateMenu
+          template={template}
+          variant="default"
+          size={42}
+          radius={14}
+          onDistribute={dialog.open}
+        />
       )}
       <SaveButton editor={editor} />
     </PageHeader>
@@ -89,6 +98,7 @@ export function TemplateEditor({
           {t('templates.archive.notice')}
         </Notice>
       )}
+      {template && !template.archived && <OutdatedNotice template={template} />}
       <TwoPanes
         widths={[32, 23]}
         first={
@@ -106,6 +116,9 @@ export function TemplateEditor({
         }
         second={<DraftPreview draft={previewed} />}
       />
+      {template && distributing && (
+        <DistributeDialog from={{ templateId: template.id }} onClose={dialog.close} />
+      )}
     </EditorForm>
   );
 }

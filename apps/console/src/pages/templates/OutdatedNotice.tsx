@@ -1,0 +1,46 @@
+import { Button, Stack } from '@mantine/core';
+import type { AdminTemplate } from '@tenon/domain';
+import { Clock } from 'iconsax-reactjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOutdatedQuery, useRedistributeMutation } from '../../api/distributions';
+import { confirmAndRun } from '../../components/confirm';
+import { Notice } from '../../components/Notice';
+import { Titled } from '../../components/Titled';
+import { useFormat } from '../../i18n/useFormat';
+import { ActionNotice } from '../cohorts/ActionNotice';
+
+/** Offers a template's current version to its dates to come. */
+export function OutdatedNotice({ template: { id, version } }: { template: AdminTemplate }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [redistribute, { isLoading }] = useRedistributeMutation();
+  const outdated = useOutdatedQuery(id).data ?? [];
+  const blank = outdated.filter(({ started }) => !started);
+  if (blank.length === 0) return null;
+
+  const words = t('templates.redistribute', { returnObjects: true, version });
+  const cohorts = new Map(blank.map(({ cohortId, cohortName }) => [cohortId, cohortName]));
+  const datesIn = (cohortId: string): string =>
+    blank.flatMap((date) => (date.cohortId === cohortId ? format.day(date.dueDate) : [])).join(' · ');
+  const effect = (
+    <Stack gap="sm">
+      {words.effect}
+      {[...cohorts].map(([cohortId, name]) => (
+        <Titled key={cohortId} title={name} detail={datesIn(cohortId)} />
+      ))}
+      {blank.length < outdated.length && (
+        <Notice>{t('templates.started', { count: outdated.length - blank.length })}</Notice>
+      )}
+    </Stack>
+  );
+  const run = () => confirmAndRun({ ...words, effect }, () => redistribute(id));
+
+  return (
+    <ActionNotice tone="pending" icon={Clock} text={t('templates.outdated', { count: blank.length })}>
+      <Button variant="white" size="xs" loading={isLoading} onClick={run}>
+        {words.action}
+      </Button>
+    </ActionNotice>
+  );
+}
