@@ -24,7 +24,10 @@ import type { Services } from '../services';
 import { isItsVersion } from '../templates/versions';
 
 type Training = Enrollment & Omit<Cohort, 'id'>;
-export type RecordedActivity = Pick<Activity, 'state' | 'withdrawn' | 'validatedBy' | 'validatedAt'> &
+export type RecordedActivity = Pick<
+  Activity,
+  'dueDate' | 'state' | 'withdrawn' | 'validatedBy' | 'validatedAt'
+> &
   Pick<Template, 'title' | 'place'>;
 
 /** All that an apprenticeship record says. */
@@ -65,7 +68,7 @@ function readActivities(db: Db, enrollmentId: string): Promise<RecordedActivity[
   return db
     .selectFrom('activities')
     .innerJoin('templateVersions', (join) => join.on(isItsVersion))
-    .select(['title', 'place', 'state', 'withdrawn', 'validatedBy', 'validatedAt'])
+    .select(['title', 'place', 'dueDate', 'state', 'withdrawn', 'validatedBy', 'validatedAt'])
     .where((row) => row.and({ enrollmentId, withdrawn: false }))
     .orderBy('validatedAt')
     .orderBy('dueDate')

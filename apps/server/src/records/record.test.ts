@@ -80,7 +80,7 @@ test('asking again, even at once, keeps one file at one address', async () => {
 test('it gives the latest levels with who and when, and only validated activities', async () => {
   const center = await createCenter(server);
   const { apprentice, tutor, referent, enrollment, skills, distribute, today } = center;
-  const { activity } = await distribute({ title: 'Integration assessment' });
+  const { activity } = await distribute({ title: 'Integration assessment' }, '2024-02-09');
   await distribute({ title: 'Never handed in' });
   const [{ record }] = await apprentice.push(
     activityChange(activity, 'submit', { answers: { hardest: 'The oven' } }),
@@ -103,7 +103,7 @@ test('it gives the latest levels with who and when, and only validated activitie
     'Bread making 1 of 2 acquired',
     'Weigh and mix a dough — 4 Marc Lefèvre 15 Mar 2024 —',
     'Label allergens — — —',
-    'Integration assessment Company Nadia Benali',
+    'Integration assessment, due 9 Feb 2024 Company Nadia Benali',
   ]) {
     expect(text).toContain(expected);
   }

@@ -1,4 +1,4 @@
-import { Button, Stack } from '@mantine/core';
+import { Button, Stack, Text } from '@mantine/core';
 import type { AdminTemplate } from '@tenon/domain';
 import { Clock } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
@@ -25,7 +25,7 @@ export function OutdatedNotice({ template: { id, version } }: { template: AdminT
     blank.flatMap((date) => (date.cohortId === cohortId ? format.day(date.dueDate) : [])).join(' · ');
   const effect = (
     <Stack gap="sm">
-      {words.effect}
+      <Text size="sm">{words.effect}</Text>
       {[...cohorts].map(([cohortId, name]) => (
         <Titled key={cohortId} title={name} detail={datesIn(cohortId)} />
       ))}

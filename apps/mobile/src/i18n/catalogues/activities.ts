@@ -8,7 +8,6 @@ export const activities = catalogue({
     skills: 'Skills',
     skillsDone: '{{done}} of {{total}}',
     due: 'due {{day}}',
-    validatedOn: 'validated {{day}}',
     turns: {
       answer: 'Your turn',
       correct: 'To correct',
@@ -32,7 +31,6 @@ export const activities = catalogue({
     skills: 'Acquis',
     skillsDone: '{{done}} sur {{total}}',
     due: 'pour le {{day}}',
-    validatedOn: 'validée le {{day}}',
     turns: {
       answer: 'À vous',
       correct: 'À corriger',

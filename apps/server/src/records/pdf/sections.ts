@@ -63,8 +63,13 @@ function blockBanner(sheet: Sheet, title: string, share: string): Piece {
 }
 
 function activityRow(sheet: Sheet, say: Wording, activity: RecordedActivity): Piece {
-  const { title, place, validatedBy, validatedAt } = activity;
-  const texts = [title, say.places[place], say.nameOf(validatedBy!), say.dayOf(validatedAt!)];
+  const { title, place, dueDate, validatedBy, validatedAt } = activity;
+  const texts = [
+    say.dated(title, say.shortDay(dueDate)),
+    say.places[place],
+    say.nameOf(validatedBy!),
+    say.dayOf(validatedAt!),
+  ];
   const cells = texts.map((text, index) => sheet.stack({ ...columns[index], text, style: 'body' }));
   return sideBySide(sheet, true, cells);
 }

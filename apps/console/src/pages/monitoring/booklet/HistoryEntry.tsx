@@ -9,6 +9,7 @@ import { IconSquare } from '../../../components/IconSquare';
 import { useFormat } from '../../../i18n/useFormat';
 import { Disclosure } from '../parts/Disclosure';
 import classes from '../parts/monitoring.module.css';
+import { useDatedTitle } from '../../cohorts/activities/useDatedTitle';
 import { monitoringPaths } from '../paths';
 import { useBooklet } from './useBooklet';
 
@@ -28,6 +29,7 @@ export function HistoryEntry({
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const title = useDatedTitle(event);
   const { action, author, changes } = event;
   const activityPath = monitoringPaths.activity(useBooklet().enrollment.id, event.activityId);
 
@@ -44,7 +46,7 @@ export function HistoryEntry({
             <>
               {' · '}
               <Anchor component={Link} to={activityPath} inherit c="dimmed" underline="always">
-                {event.title}
+                {title}
               </Anchor>
             </>
           )}

@@ -12,13 +12,15 @@ import { Loaded } from '../../../components/states';
 import { DataTable, type Column } from '../../../components/table/DataTable';
 import { useListState } from '../../../components/table/useListState';
 import { NotFoundPage } from '../../../shell/NotFoundPage';
+import { useDatedTitle } from '../../cohorts/activities/useDatedTitle';
 import { ExportButton } from '../parts/ExportButton';
 import { MonitoringHeader } from '../parts/MonitoringHeader';
 import { monitoringPaths } from '../paths';
 
 function Answers({ report, summary }: { report: DistributionReport; summary: QuestionSummary }): ReactNode {
   const { t } = useTranslation();
-  const { id, title, cohort } = report;
+  const { id, cohort } = report;
+  const title = useDatedTitle(report);
   const { question, answered } = summary;
   const list = useListState({ sort: 'name' });
   const columns: Column<ListedAnswer>[] = [

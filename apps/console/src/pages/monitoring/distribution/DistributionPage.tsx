@@ -8,6 +8,7 @@ import { useDistributionReportQuery } from '../../../api/monitoring';
 import { Notice } from '../../../components/Notice';
 import { Loaded } from '../../../components/states';
 import { useFormat } from '../../../i18n/useFormat';
+import { useDatedTitle } from '../../cohorts/activities/useDatedTitle';
 import { ExportButton } from '../parts/ExportButton';
 import { Figures, ShareFigure } from '../parts/Figures';
 import { MonitoringHeader } from '../parts/MonitoringHeader';
@@ -18,6 +19,7 @@ function Summary({ report }: { report: DistributionReport }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, title, cohort, tally, questions } = report;
+  const name = useDatedTitle(report);
   const handedIn = progressOf(tally.submitted + tally.validated, completionIn(tally).total);
 
   return (
@@ -32,12 +34,12 @@ function Summary({ report }: { report: DistributionReport }): ReactNode {
             {
               label: t('monitoring.distribution.exportSummary'),
               view: ['distributions', id],
-              name: `${t('monitoring.distribution.summary')} ${title}`,
+              name: `${t('monitoring.distribution.summary')} ${name}`,
             },
             {
               label: t('monitoring.distribution.exportAnswers'),
               view: ['distributions', id, 'answers'],
-              name: title,
+              name,
             },
           ]}
         />
