@@ -16,7 +16,7 @@ const readCallers = prepared<CallerRow>(
   'readCallers',
   `select sessions.id as session_id, users.id as user_id, users.org_id, users.role, users.status,
      users.deleted, users.last_sync_at, sync_counters.tag as latest_tag
-   from unnest($1::uuid[], $2::uuid[]) with ordinality as claims (user_id, session_id, position)
+   from unnest($userIds::uuid[], $sessionIds::uuid[]) with ordinality as claims (user_id, session_id, position)
    left join users on users.id = claims.user_id
    left join sessions on sessions.id = claims.session_id
    left join sync_counters on sync_counters.org_id = users.org_id
@@ -36,11 +36,10 @@ export function createIdentifier(services: Services): (accessToken: string) => P
   const readClaims = createAccessTokenReader(services);
   const callers = new DataLoader<AccessClaims, CallerRow>(
     (claims) =>
-      readCallers(
-        services.db,
-        claims.map(({ sub }) => sub),
-        claims.map(({ sid }) => sid),
-      ),
+      readCallers(services.db, {
+        userIds: claims.map(({ sub }) => sub),
+        sessionIds: claims.map(({ sid }) => sid),
+      }),
     { cache: false, batchScheduleFn: setImmediate },
   );
   return async (accessToken) => {

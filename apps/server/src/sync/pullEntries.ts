@@ -28,15 +28,18 @@ const readers = new Map(
     prepared(
       `pull ${list}`,
       `select ${selectList(list, schemas[list])}
-       from unnest($1::uuid[], $2::bigint[]) as booklet (enrollment_id, floor) join ${list} using (enrollment_id)
-       where stamp > floor and stamp <= $3 and ${shownIn(list)}
-         and (enrollment_id, stamp, id) > ($4, $5, $6) and (enrollment_id, stamp, id) <= ($7, $8, $9)`,
+       from unnest($enrollmentIds::uuid[], $floors::bigint[]) as booklet (enrollment_id, floor) join ${list} using (enrollment_id)
+       where stamp > floor and stamp <= $ceiling and ${shownIn(list)}
+         and (enrollment_id, stamp, id) > ($afterEnrollment, $afterStamp, $afterId) and (enrollment_id, stamp, id) <= ($lastEnrollment, $lastStamp, $lastId)`,
     ),
   ]),
 );
 
-export function valuesOf({ enrollmentId, stamp, id }: Position): unknown[] {
-  return [enrollmentId, stamp, id];
+export function valuesOf(
+  bound: 'after' | 'last',
+  { enrollmentId, stamp, id }: Position,
+): Record<string, unknown> {
+  return { [`${bound}Enrollment`]: enrollmentId, [`${bound}Stamp`]: stamp, [`${bound}Id`]: id };
 }
 
 /**
@@ -48,10 +51,10 @@ export async function readEntries(
   ranges: EntryRange[],
   { ceiling, after, last }: { ceiling: number; after: Position; last: Position },
 ): Promise<Pick<SyncResponse, EntryList> & { incomplete: boolean }> {
-  const bounds = [ceiling, ...valuesOf(after), ...valuesOf(last)];
+  const bounds = { ceiling, ...valuesOf('after', after), ...valuesOf('last', last) };
   const lists = await Promise.all(
     ranges.map(({ list, enrollmentIds, floors }) =>
-      readers.get(list)!(db.withoutPlugins(), enrollmentIds, floors, ...bounds),
+      readers.get(list)!(db.withoutPlugins(), { enrollmentIds, floors, ...bounds }),
     ),
   );
   return {

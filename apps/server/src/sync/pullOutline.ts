@@ -48,15 +48,15 @@ type Outline = { [List in ContextList]: SyncResponse[List] | null } & {
 const outline = prepared<Outline>(
   'pullOutline',
   `with asked as not materialized (
-     select $1::uuid as user_id, $2::uuid as org_id, $3::bigint as since, $4::bigint as ceiling,
-       $5::boolean as first_page, $6::uuid as after_enrollment, $7::bigint as after_stamp, $8::uuid as after_id
+     select $userId::uuid as user_id, $orgId::uuid as org_id, $since::bigint as since, $ceiling::bigint as ceiling,
+       $firstPage::boolean as first_page, $afterEnrollment::uuid as after_enrollment, $afterStamp::bigint as after_stamp, $afterId::uuid as after_id
    ),
    booklets as materialized (${booklets}),
    followed as materialized (select cohort_id as id, min(floor) as floor from booklets group by cohort_id),
    page as materialized (${page})
    select
      (select json_build_object('value', value, 'tag', tag) from sync_counters where org_id = asked.org_id) as latest,
-     exists (select from sync_tags where org_id = asked.org_id and value = $9 and tag = $10) as cursor_known,
+     exists (select from sync_tags where org_id = asked.org_id and value = $seenValue and tag = $seenTag) as cursor_known,
      (select coalesce(json_agg(r), '[]') from (
         select list, sum(count) as count, array_agg(enrollment_id) as "enrollmentIds", array_agg(floor) as floors
         from (select list, enrollment_id, floor, count(*) from page group by 1, 2, 3) as parts group by list
@@ -82,16 +82,15 @@ export async function readOutline(
   { userId, orgId }: Caller,
   { since, ceiling, firstPage, after, seen }: Asked,
 ): Promise<Outline> {
-  const [row] = await outline(
-    db,
+  const [row] = await outline(db, {
     userId,
     orgId,
     since,
     ceiling,
     firstPage,
-    ...valuesOf(after),
-    seen?.value,
-    seen?.tag,
-  );
+    seenValue: seen?.value,
+    seenTag: seen?.tag,
+    ...valuesOf('after', after),
+  });
   return row!;
 }

@@ -41,59 +41,43 @@ interface LedgerRows {
 
 const queries: Record<keyof LedgerRows, string> = {
   activities: `select ${selectList('named', activitySchema)} from named`,
-  ratings: `select ${selectList('ratings', ratingSchema)} from ratings where id = any($3)`,
-  messages: `select ${selectList('messages', messageSchema)} from messages where id = any($4)`,
+  ratings: `select ${selectList('ratings', ratingSchema)} from ratings where id = any($ratingIds)`,
+  messages: `select ${selectList('messages', messageSchema)} from messages where id = any($messageIds)`,
   receipts: `
     select user_id as "userId", client_id as "clientId", status
-    from unnest($5::uuid[], $6::text[]) as sent (user_id, client_id) join receipts using (user_id, client_id)`,
+    from unnest($userIds::uuid[], $clientIds::text[]) as sent (user_id, client_id) join receipts using (user_id, client_id)`,
   members: `
     select enrollment_id as "enrollmentId", array_agg(user_id) as "userIds" from memberships
-    where active and enrollment_id = any($7::uuid[] || array(select enrollment_id from named)) and ${notErased}
+    where active and enrollment_id = any($enrollmentIds::uuid[] || array(select enrollment_id from named)) and ${notErased}
     group by enrollment_id`,
-  skills: `select id from skills where id = any($8) and org_id = $1`,
-  photos: `select id, activity_id as "activityId" from files where activity_id = any($2)`,
-  marks: `select tag from sync_tags where org_id = $1 and value = any($9)`,
+  skills: `select id from skills where id = any($skillIds) and org_id = $orgId`,
+  photos: `select id, activity_id as "activityId" from files where activity_id = any($activityIds)`,
+  marks: `select tag from sync_tags where org_id = $orgId and value = any($seen)`,
 };
 
 const readRows = prepared<LedgerRows>(
   'readLedger',
-  `with named as (select * from activities where id = any($2) and org_id = $1)
+  `with named as (select * from activities where id = any($activityIds) and org_id = $orgId)
    select ${Object.entries(queries)
      .map(([name, query]) => `(select coalesce(json_agg(r), '[]') from (${query}) as r) as ${name}`)
      .join(',\n')}`,
 );
 
-function idsNamedBy(deliveries: Delivery[]): string[][] {
-  const activityIds = new Set<string>();
-  const entryIds = { rating: [] as string[], message: [] as string[] };
-  const enrollmentIds = new Set<string>();
-  const skillIds = new Set<string>();
-  const userIds: string[] = [];
-  const clientIds: string[] = [];
-  for (const { author, changes } of deliveries) {
-    for (const change of changes) {
-      userIds.push(author.userId);
-      clientIds.push(change.clientId);
-      if (change.entity === 'activity') activityIds.add(change.recordId);
-      if (change.entity === 'rating' || change.entity === 'message') {
-        entryIds[change.entity].push(change.recordId);
-        enrollmentIds.add(change.payload.enrollmentId);
-      }
-      if (change.entity === 'rating') {
-        skillIds.add(change.payload.skillId);
-        if (change.payload.activityId) activityIds.add(change.payload.activityId);
-      }
-    }
-  }
-  return [
-    [...activityIds],
-    entryIds.rating,
-    entryIds.message,
-    userIds,
-    clientIds,
-    [...enrollmentIds],
-    [...skillIds],
-  ];
+function idsNamedBy(deliveries: Delivery[]): Record<string, string[]> {
+  const changes = deliveries.flatMap((delivery) => delivery.changes);
+  const actions = changes.filter((change) => change.entity === 'activity');
+  const ratings = changes.filter((change) => change.entity === 'rating');
+  const messages = changes.filter((change) => change.entity === 'message');
+  const ratedIn = ratings.flatMap(({ payload }) => payload.activityId ?? []);
+  return {
+    userIds: deliveries.flatMap((delivery) => delivery.changes.map(() => delivery.author.userId)),
+    clientIds: changes.map(({ clientId }) => clientId),
+    activityIds: [...new Set([...actions.map(({ recordId }) => recordId), ...ratedIn])],
+    ratingIds: ratings.map(({ recordId }) => recordId),
+    messageIds: messages.map(({ recordId }) => recordId),
+    enrollmentIds: [...new Set([...ratings, ...messages].map(({ payload }) => payload.enrollmentId))],
+    skillIds: [...new Set(ratings.map(({ payload }) => payload.skillId))],
+  };
 }
 
 /** Reads, in one statement, all that the rules need in order to settle these deliveries. */
@@ -103,7 +87,7 @@ export async function readLedger(
   at: string,
 ): Promise<Ledger & { membersOf(enrollmentId: string): string[]; knows(cursor: Cursor): boolean }> {
   const seen = deliveries.flatMap(({ cursor }) => (cursor ? lastSeen(cursor).value : []));
-  const rows = (await readRows(db, orgId, ...idsNamedBy(deliveries), seen))[0]!;
+  const rows = (await readRows(db, { orgId, seen, ...idsNamedBy(deliveries) }))[0]!;
   const members = new Map(rows.members.map(({ enrollmentId, userIds }) => [enrollmentId, userIds]));
   const membersOf = (enrollmentId: string): string[] => members.get(enrollmentId) ?? [];
   const skillIds = new Set(rows.skills.map(({ id }) => id));

@@ -8,27 +8,27 @@ const storeRows = prepared(
   `with changed_activities as (
      update activities set state = new.state, answers = new.answers, handed_in = "handedIn",
        submitted_by = "submittedBy", validated_by = "validatedBy", validated_at = "validatedAt",
-       timeline = new.timeline, updated_at = "updatedAt", rev = new.rev, stamp = $1
-     from jsonb_to_recordset($2) as new (id uuid, state text, answers jsonb, "handedIn" text[],
+       timeline = new.timeline, updated_at = "updatedAt", rev = new.rev, stamp = $stamp
+     from jsonb_to_recordset($activities) as new (id uuid, state text, answers jsonb, "handedIn" text[],
        "submittedBy" uuid, "validatedBy" uuid, "validatedAt" timestamptz, timeline jsonb,
        "updatedAt" timestamptz, rev integer)
-     where activities.id = new.id and activities.id = any($3)
+     where activities.id = new.id and activities.id = any($activityIds)
    ), new_events as (
      insert into activity_events (activity_id, rev, action, user_id, answers, comment, created_at)
-     select * from jsonb_to_recordset($4) as new ("activityId" uuid, rev integer, action text, "userId" uuid,
+     select * from jsonb_to_recordset($events) as new ("activityId" uuid, rev integer, action text, "userId" uuid,
        answers jsonb, comment text, "createdAt" timestamptz)
    ), new_ratings as (
      insert into ratings (stamp, id, enrollment_id, skill_id, rater_id, rater_role, level, comment, activity_id,
        rated_at, sequence)
-     select $1, * from jsonb_to_recordset($5) as new (id uuid, "enrollmentId" uuid, "skillId" uuid, "raterId" uuid,
+     select $stamp, * from jsonb_to_recordset($ratings) as new (id uuid, "enrollmentId" uuid, "skillId" uuid, "raterId" uuid,
        "raterRole" text, level smallint, comment text, "activityId" uuid, "ratedAt" timestamptz, sequence bigint)
    ), new_messages as (
      insert into messages (stamp, id, enrollment_id, author_id, body, sent_at, client_id, sequence)
-     select $1, * from jsonb_to_recordset($6) as new (id uuid, "enrollmentId" uuid, "authorId" uuid, body text,
+     select $stamp, * from jsonb_to_recordset($messages) as new (id uuid, "enrollmentId" uuid, "authorId" uuid, body text,
        "sentAt" timestamptz, "clientId" text, sequence bigint)
    )
    insert into receipts (user_id, client_id, status)
-   select * from unnest($7::uuid[], $8::text[], $9::text[])`,
+   select * from unnest($userIds::uuid[], $clientIds::text[], $statuses::text[])`,
 );
 
 function eventOf({ record, answers, userId }: Extract<AppliedChange, { entity: 'activity' }>): ActivityEvent {
@@ -42,16 +42,15 @@ export async function storeChanges({ db, stamp }: SyncedWrite, applied: AppliedC
   const latest = new Map<string, Activity>(actions.map(({ record }) => [record.id, record]));
   const recordsOf = (entity: AppliedChange['entity']): string =>
     JSON.stringify(applied.filter((change) => change.entity === entity).map(({ record }) => record));
-  await storeRows(
-    db,
+  await storeRows(db, {
     stamp,
-    JSON.stringify([...latest.values()]),
-    [...latest.keys()],
-    JSON.stringify(actions.map(eventOf)),
-    recordsOf('rating'),
-    recordsOf('message'),
-    applied.map(({ userId }) => userId),
-    applied.map(({ clientId }) => clientId),
-    applied.map(({ status }) => status),
-  );
+    activities: JSON.stringify([...latest.values()]),
+    activityIds: [...latest.keys()],
+    events: JSON.stringify(actions.map(eventOf)),
+    ratings: recordsOf('rating'),
+    messages: recordsOf('message'),
+    userIds: applied.map(({ userId }) => userId),
+    clientIds: applied.map(({ clientId }) => clientId),
+    statuses: applied.map(({ status }) => status),
+  });
 }

@@ -27,7 +27,7 @@ export type WriteSynced = <Result>(
 const raiseCounter = prepared<Mark>(
   'raiseCounter',
   `with raised as (
-     update sync_counters set value = value + 1, tag = gen_random_uuid() where org_id = $1 returning *
+     update sync_counters set value = value + 1, tag = gen_random_uuid() where org_id = $orgId returning *
    )
    insert into sync_tags (org_id, value, tag) select org_id, value, tag from raised returning value, tag`,
 );
@@ -49,7 +49,7 @@ export function createSyncedWriter(db: Db, nudges: Nudges): WriteSynced {
 
     const result = await turn.runExclusive(() =>
       db.transaction().execute(async (trx) => {
-        const [counter] = await raiseCounter(trx, orgId);
+        const [counter] = await raiseCounter(trx, { orgId });
         if (!counter) throw new Refusal('not_found', 'There is no such organization.');
         return work({ db: trx, orgId, stamp: counter.value, tag: counter.tag, concerns });
       }),

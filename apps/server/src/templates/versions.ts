@@ -18,7 +18,7 @@ const recent = new LRUCache<string, Template>({
 
 const readVersions = prepared<Template>(
   'readTemplateVersions',
-  `select * from unnest($1::uuid[], $2::integer[]) as wanted (id, version) join template_versions using (id, version)`,
+  `select * from unnest($ids::uuid[], $versions::integer[]) as wanted (id, version) join template_versions using (id, version)`,
 );
 
 /** Loads the template versions of these activities, and returns the way to look one up. */
@@ -29,11 +29,8 @@ export async function loadTemplates(db: Db, usages: Usage[]): Promise<(usage: Us
   const missing = [...distinct.values()].filter((usage) => !loaded.get(keyOf(usage)));
   if (missing.length > 0) {
     const ids = missing.map(({ templateId }) => templateId);
-    for (const template of await readVersions(
-      db,
-      ids,
-      missing.map(({ templateVersion }) => templateVersion),
-    )) {
+    const versions = missing.map(({ templateVersion }) => templateVersion);
+    for (const template of await readVersions(db, { ids, versions })) {
       const key = templateKey(template.id, template.version);
       loaded.set(key, template);
       recent.set(key, template);
