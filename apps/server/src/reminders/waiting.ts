@@ -40,8 +40,14 @@ export async function findWaiting(
     .innerJoin('enrollments', 'enrollments.id', 'enrollmentId')
     .innerJoin('cohorts', 'cohorts.id', 'cohortId')
     .innerJoin('users', 'users.id', 'apprenticeId')
-    .select(['activities.id', 'templateId', 'templateVersion', 'state', 'dueDate', 'handedIn'])
-    .select(['apprenticeId', 'tutorIds', 'referentIds', 'displayName as apprenticeName'])
+    .select(['activities.id', 'templateId', 'templateVersion', 'state', 'dueDate'])
+    .select(['apprenticeId', 'displayName as apprenticeName'])
+    // The driver reads JSON several times faster than arrays.
+    .select(({ fn, ref }) => [
+      fn.toJson(ref('handedIn')).as('handedIn'),
+      fn.toJson(ref('tutorIds')).as('tutorIds'),
+      fn.toJson(ref('referentIds')).as('referentIds'),
+    ])
     .select(
       sql<number>`jsonb_array_length(jsonb_path_query_array(timeline, '$[*].action ? (@ == "reopen")'))`.as(
         'timesReopened',
@@ -56,7 +62,7 @@ export async function findWaiting(
     .orderBy('dueDate')
     .execute();
   const templateOf = await loadTemplates(db, activities);
-  return activities.map((activity) => ({ ...activity, template: templateOf(activity) }));
+  return activities.map((activity) => ({ template: templateOf(activity), ...activity }));
 }
 
 export function noticesAbout({ today }: DayScope, activity: WaitingActivity): AddressedNotice[] {
@@ -67,7 +73,7 @@ export function noticesAbout({ today }: DayScope, activity: WaitingActivity): Ad
   };
   return bookletRoles.flatMap((role) =>
     noticesFor(role, activity, activity.template, today).flatMap((notice) =>
-      people[role].map((userId) => ({ ...notice, userId, activityId: activity.id })),
+      people[role].map((userId) => ({ userId, activityId: activity.id, ...notice })),
     ),
   );
 }
