@@ -146,6 +146,7 @@ test('a repeat that is too long, or that never reaches a day, refuses the file',
 test.each(['utf8', 'latin1', 'utf16le'])('a file in %s keeps its accents', async (encoding) => {
   for (const title of ['Réunion', 'Fête du Travail', 'Jour de Noël']) {
     const file = Buffer.from(icsFile(lesson(title, '20270111')), encoding);
-    expect(await read(file)).toMatchObject({ rows: [{ title }], problems: [] });
+    const problems = encoding === 'latin1' ? [{ message: expect.stringContaining('not in UTF-8') }] : [];
+    expect(await read(file)).toMatchObject({ rows: [{ title }], problems });
   }
 });

@@ -64,14 +64,14 @@ describe.concurrent('a list gives the same people', () => {
         List: [['2026'], [], ...cells],
       }),
     }),
-  )('%s', async (_name, file) => {
+  )('%s', async (name, file) => {
     const result = await read(await file);
     expect(peopleOf(result)).toEqual([
       'Hélène Noël helene@example.org apprentice',
       'François Lefèvre francois@example.org tutor',
     ]);
     expect(result.rows[0]).toMatchObject({ cohort: 'Pâtisserie', tutors: ['francois@example.org'] });
-    expect(result.problems).toEqual([]);
+    expect(problemsOf(result)).toEqual(/1252|Mac/.test(name) ? ['guessed_encoding'] : []);
   });
 });
 
@@ -150,6 +150,17 @@ describe.concurrent('reading', () => {
     expect(peopleOf(mapped)).toEqual(['Ada ada@example.org apprentice']);
   });
 
+  test.each([
+    ['macintosh', 'Zoé Noël'],
+    ['cp850', 'Zoé Noël'],
+    ['windows-1250', 'Łucja Wójcik'],
+  ])('a short file in %s has its guessed letters shown, and follows the choice', async (encoding, name) => {
+    const file = iconv.encode(csv('Name,Email', `${name},z@example.org`), encoding);
+    const value = expect.stringMatching(name.replace(/\P{ASCII}/gu, '.').split(' ')[0]);
+    expect((await read(file)).problems[0]).toMatchObject({ code: 'guessed_encoding', values: { value } });
+    expect(await read(file, { encoding })).toMatchObject({ rows: [{ displayName: name }], problems: [] });
+  });
+
   test('a file with no header keeps its first line', async () => {
     const result = await read(csv('Ada King,ada@example.org,apprentice', 'Bo Li,bo@example.org,tutor'));
     expect(peopleOf(result)).toEqual(['Ada King ada@example.org apprentice', 'Bo Li bo@example.org tutor']);
@@ -198,6 +209,8 @@ describe.concurrent('refusing', () => {
   test.each([
     ['more than 10 MB', Buffer.alloc(10 * 2 ** 20 + 1, 'a'), 413, '10 MB'],
     ['more than 20,000 rows', `Email\n${'ada@example.org\n'.repeat(20_001)}`, 413, '20,000 rows'],
+    ['a million quoted rows', '"a", "b"\r\n'.repeat(1_000_000), 413, '20,000 rows'],
+    ['a line of ten million cells', `${','.repeat(10_000_000)}a`, 413, '1,000 columns'],
     [
       'a workbook that unpacks to more',
       editSheet(small, (xml) => xml + ' '.repeat(11 * 2 ** 20)),
@@ -208,7 +221,7 @@ describe.concurrent('refusing', () => {
       'a workbook with a cell in its far corner',
       editSheet(small, (xml) => xml.replace('</sheetData>', farCell)),
       413,
-      'too much time or memory',
+      'XFD1048576',
     ],
     [
       'an .xls workbook',

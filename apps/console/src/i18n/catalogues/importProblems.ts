@@ -44,6 +44,8 @@ export const importProblems = defineCatalogue<Record<ImportProblemCode, string>>
     missing_skill: 'Cette ligne n’indique aucune compétence.',
     unknown_parent: 'Le parent « {{value}} » ne mène à aucun bloc de ce fichier.',
     too_many_skills: 'Un référentiel contient au plus {{limit}} compétences ou blocs. Scindez le fichier.',
+    guessed_encoding:
+      'Le fichier ne précise pas son encodage. Lu en {{name}}, il donne « {{value}} ». Si ces lettres sont fausses, choisissez un autre encodage, ou enregistrez le fichier en XLSX ou en CSV UTF-8.',
     no_header:
       'Aucun nom de colonne n’a été reconnu : cette ligne est donc lue comme une donnée. Vérifiez les colonnes.',
     other_sheet:

@@ -21,6 +21,7 @@ interface ColumnsStepProps {
 const blocking: ImportProblemCode[] = ['no_rows', 'no_email_column', 'no_skill_column'];
 const aboutColumns: ImportProblemCode[] = [
   ...blocking,
+  'guessed_encoding',
   'no_header',
   'other_sheet',
   'guessed_column',

@@ -17,7 +17,7 @@ function mendFolds(content: Buffer): Buffer {
 /** Reads an iCalendar file as highlights, and says what it leaves out. */
 export function readCalendarFile(content: Buffer, setting: Setting, language: Language): CalendarPreview {
   const say = importWords[language];
-  const text = decodeText(mendFolds(content));
+  const { text, guess } = decodeText(mendFolds(content)) ?? {};
   if (!text || !/^\s*BEGIN:V(CALENDAR|EVENT)/i.test(text))
     throw new Refusal('unreadable_file', say.notCalendar);
 
@@ -72,5 +72,6 @@ export function readCalendarFile(content: Buffer, setting: Setting, language: La
     problems.push({ message: say.outside(occurrences.length - inside.length) });
   if (!/END:VCALENDAR/i.test(text)) problems.push({ message: say.cutShort });
   if (rows.length + problems.length === 0) problems.push({ message: say.noEvents });
+  if (guess) problems.push({ message: say.guessedEncoding(guess.name, guess.value) });
   return { rows: training ? clipTo(training, rows) : rows, problems };
 }

@@ -7,6 +7,8 @@ const en = {
     `The repeat of the event on line ${line} never reaches a next day. Correct or remove that event.`,
   noEvents: 'This calendar holds no events. Export it again, with the dates of the training.',
   cutShort: 'The file stops before its end, so events may be missing. Export it again.',
+  guessedEncoding: (name: string, words: string): string =>
+    `The file is not in UTF-8. Read as ${name}, it gives “${words}”. If those letters are wrong, export it again in UTF-8.`,
   cancelled: (count: number): string => `Cancelled events left out: ${count}.`,
   outside: (count: number): string =>
     `Events left out because they are outside the cohort’s dates: ${count}.`,
@@ -37,6 +39,8 @@ export const importWords: Record<Language, typeof en> = {
     noEvents:
       'Ce calendrier ne contient aucun événement. Exportez-le de nouveau, sur les dates de la formation.',
     cutShort: 'Le fichier est incomplet : il manque peut-être des événements. Exportez-le de nouveau.',
+    guessedEncoding: (name, words) =>
+      `Le fichier n’est pas en UTF-8. Lu en ${name}, il donne « ${words} ». Si ces lettres sont fausses, exportez-le de nouveau en UTF-8.`,
     cancelled: (count) => `Événements annulés, non repris : ${count}.`,
     outside: (count) => `Événements hors des dates de la promotion, non repris : ${count}.`,
     about: (title, fault) => `${title ? `L’événement « ${title} »` : 'Un événement'} ${fault}`,

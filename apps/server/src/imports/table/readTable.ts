@@ -70,7 +70,7 @@ export async function readTable<Field extends ImportField>(
 ): Promise<Table<Field>> {
   const sheets = isWorkbook(content)
     ? await parseWorkbook(content)
-    : [{ name: '', lines: parseCsv(content, vocabulary.rate, choices.encoding) }];
+    : [parseCsv(content, vocabulary.rate, choices.encoding)];
   const candidates = sheets.map((sheet) => {
     if (sheet.lines.some(({ cells }) => cells.length > limits.importColumns)) throw refuseFile('columns');
     const header = findHeader(sheet, vocabulary, choices.headerLine);
@@ -93,6 +93,7 @@ export async function readTable<Field extends ImportField>(
   const notes: ImportProblem[] = candidates
     .filter((other) => other !== chosen && other.score >= vocabulary.convincing)
     .map((other) => importProblem('other_sheet', undefined, { value: other.sheet.name }));
+  if (sheet.doubt) notes.push(sheet.doubt);
   if (!lines[0]) notes.push(importProblem('no_rows'));
   else if (header.line === 0 && choices.headerLine === undefined && fields.some(Boolean)) {
     notes.push(importProblem('no_header', lines[0].number));

@@ -12,6 +12,6 @@ const reasons = {
 
 export type FileFailure = keyof typeof reasons;
 
-export function refuseFile(failure: FileFailure): Refusal {
-  return new Refusal(failure === 'format' ? 'unreadable_file' : 'too_large', reasons[failure]);
+export function refuseFile(failure: FileFailure, detail: string = ''): Refusal {
+  return new Refusal(failure === 'format' ? 'unreadable_file' : 'too_large', detail + reasons[failure]);
 }

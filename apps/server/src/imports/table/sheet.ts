@@ -12,6 +12,8 @@ export interface Line {
 export interface Sheet {
   name: string;
   lines: Line[];
+  /** What may have been misread throughout. */
+  doubt?: ImportProblem;
 }
 
 /** How many lines are searched for the header. */
@@ -19,6 +21,8 @@ export const headLength = 50;
 
 /** Past this, no header can bring a sheet back within the limit. */
 export const mostLines = limits.importRows + headLength;
+
+export const mostLinesWithEmptyOnes = 10 * mostLines;
 
 export interface Column {
   header: string;

@@ -3,7 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { Refusal } from '../../http/refusal';
 import { refuseFile } from './refusals';
-import { mostLines, type Sheet } from './sheet';
+import { mostLines, mostLinesWithEmptyOnes, type Sheet } from './sheet';
 
 /**
  * The library gives an empty cell for a formula that failed or was never worked out.
@@ -18,10 +18,33 @@ function showFormulaErrors(xml: string): string {
     .replace(/(<c [^<>]*)\bt="e"/g, '$1t="str"');
 }
 
+function columnNumber(letters: string): number {
+  return [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+}
+
+/** The library fills each sheet out to its last row and column, so one stray cell could cost gigabytes. */
+function refuseVastSheets(parts: Iterable<string>): void {
+  let cells = 0;
+  for (const xml of parts) {
+    let [rows, columns] = [0, 0];
+    for (const [, letters = '', row] of xml.matchAll(
+      /[<:]c [^<>]{0,200}?\br="([A-Z]+)(\d+)"[^<>/]*>(?!<\/)/g,
+    )) {
+      rows = Math.max(rows, Number(row));
+      columns = Math.max(columns, columnNumber(letters));
+      // As in a CSV file, an empty cell counts for a byte.
+      const failure =
+        rows > mostLinesWithEmptyOnes ? 'rows' : cells + rows * columns > limits.importBytes && 'size';
+      if (failure) throw refuseFile(failure, `A sheet reaches as far as cell ${letters}${row}. `);
+    }
+    cells += rows * columns;
+  }
+}
+
 /** Repeats a cell that is merged over several rows on each of them, as the eye reads it. */
 function fillMergedCells(rows: unknown[][], xml: string): void {
   for (const [, letters = '', top, bottom] of xml.matchAll(/mergeCell ref="([A-Z]+)(\d+):[A-Z]+(\d+)"/g)) {
-    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0) - 1;
+    const column = columnNumber(letters) - 1;
     const [first, ...below] = rows.slice(Number(top) - 1, Number(bottom));
     for (const row of below) if (row.some((cell) => cell !== null)) row[column] ??= first?.[column];
   }
@@ -52,19 +75,18 @@ async function readSheets(content: Buffer): Promise<Sheet[]> {
   const parts = new Map(
     Object.entries(files).map(([name, xml]) => [name, showFormulaErrors(strFromU8(xml))]),
   );
+  refuseVastSheets(parts.values());
   const entries = Object.fromEntries([...parts].map(([name, xml]) => [name, strToU8(xml)]));
   const xmlOfSheets = sheetParts(parts);
   const sheets = (await readExcelFile(zipSync(entries, { level: 0 }))).map(({ sheet, data }, index) => {
     fillMergedCells(data, xmlOfSheets[index] ?? '');
-    const lines = data.flatMap((row, at) =>
-      row.some((cell) => cell !== null) ? [{ number: at + 1, cells: Array.from(row, textOf) }] : [],
-    );
+    const lines = data.flatMap((row, at) => {
+      const filled = row.slice(0, row.findLastIndex((cell) => cell !== null) + 1);
+      return filled.length > 0 ? [{ number: at + 1, cells: Array.from(filled, textOf) }] : [];
+    });
     return { name: sheet, lines };
   });
   if (sheets.some(({ lines }) => lines.length > mostLines)) throw refuseFile('rows');
-  // As in a CSV file, an empty cell counts for a byte.
-  const cells = sheets.flatMap(({ lines }) => lines).reduce((sum, line) => sum + line.cells.length, 0);
-  if (cells > limits.importBytes) throw refuseFile('size');
   return sheets;
 }
 

@@ -40,6 +40,8 @@ const errors = {
 
 /** These are imported as the sentence says, and are worth a look. */
 const warnings = {
+  guessed_encoding:
+    'The file does not state its encoding. Read as {{name}}, it gives “{{value}}”. If those letters are wrong, choose another encoding, or save the file as XLSX or CSV UTF-8.',
   no_header: 'No column names were recognized, so this line is read as data. Check the columns.',
   other_sheet: 'The sheet “{{value}}” looks like a list too, and is not read. Import it separately.',
   guessed_column: 'Addresses are taken from column “{{column}}”, the only one that holds any.',
