@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
 import { connectDatabase, type Db } from './db/connect';
-import { createPreviewer, type Previewer } from './imports/previewer';
+import { createHeavyWork, type HeavyWork } from './heavyWork/heavyWork';
 import { createNudges, type Nudges } from './live/nudges';
 import type { Settings } from './settings';
 import { createSyncedWriter, type WriteSynced } from './sync/writeSynced';
@@ -13,7 +13,7 @@ export interface Services {
   pool: pg.Pool;
   db: Db;
   nudges: Nudges;
-  previewer: Previewer;
+  heavyWork: HeavyWork;
   writeSynced: WriteSynced;
   now(): Date;
 }
@@ -21,12 +21,12 @@ export interface Services {
 export function createServices(settings: Settings, log: FastifyBaseLogger, now: () => Date): Services {
   const { pool, db } = connectDatabase(settings.DATABASE_URL, log);
   const nudges = createNudges(pool, settings.DATABASE_URL, log);
-  const previewer = createPreviewer(settings.DATABASE_URL, log);
-  return { settings, log, pool, db, nudges, previewer, writeSynced: createSyncedWriter(db, nudges), now };
+  const heavyWork = createHeavyWork(settings.DATABASE_URL, log);
+  return { settings, log, pool, db, nudges, heavyWork, writeSynced: createSyncedWriter(db, nudges), now };
 }
 
-export async function closeServices({ nudges, previewer, pool }: Services): Promise<void> {
-  await previewer.close();
+export async function closeServices({ nudges, heavyWork, pool }: Services): Promise<void> {
+  await heavyWork.close();
   await nudges.close();
   await pool.end();
 }

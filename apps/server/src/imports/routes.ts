@@ -29,7 +29,7 @@ function sendJson(reply: FastifyReply, json: Buffer): FastifyReply {
 }
 
 export function importRoutes(api: Api, services: Services): void {
-  const { previewer, writeSynced } = services;
+  const { heavyWork, writeSynced } = services;
 
   api.post(
     '/admin/imports/roster/preview',
@@ -43,7 +43,7 @@ export function importRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const upload = await readUpload(request, rosterChoicesSchema, limits.importBytes);
-      const json = await previewer.preview({ kind: 'roster', orgId: request.caller.orgId, ...upload });
+      const json = await heavyWork.preview({ kind: 'roster', orgId: request.caller.orgId, ...upload });
       return sendJson(reply, json);
     },
   );
@@ -74,7 +74,7 @@ export function importRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const upload = await readUpload(request, frameworkChoicesSchema, limits.importBytes);
-      const json = await previewer.preview({ kind: 'framework', orgId: request.caller.orgId, ...upload });
+      const json = await heavyWork.preview({ kind: 'framework', orgId: request.caller.orgId, ...upload });
       return sendJson(reply, json);
     },
   );

@@ -5,6 +5,7 @@ import { activityChange, ratingChange } from '../../../../test/support/changes';
 import { httpClient } from '../../../../test/support/http';
 import { pagesOf } from '../../../../test/support/pdf';
 import { startTestServer } from '../../../../test/support/server';
+import { runsOf } from './pdf/lines';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -113,7 +114,7 @@ test('it gives the latest levels with who and when, and only validated activitie
 test('300 long skills and names in several scripts print on numbered pages, in French', async () => {
   const center = await createCenter(server);
   const { admin, addPerson, enroll } = center;
-  const name = 'Nguyễn Łukasz Çağlayan Παπαδόπουλος Ёлкина';
+  const name = 'Nguyễn Łukasz Çağlayan Παπαδόπουλος Ёлкина 𠮷田さくら 张伟 김민준 🥖';
   const apprentice = await addPerson('apprentice', name, { language: 'fr' });
   const labels = Array.from(
     { length: 300 },
@@ -129,12 +130,19 @@ test('300 long skills and names in several scripts print on numbered pages, in F
     frameworkId: framework.id,
     ...dates,
   });
-  await enroll(apprentice, { cohortId: past.id });
+  await enroll(apprentice, { cohortId: past.id, company: 'مطعم' });
   await enroll(apprentice);
 
   const pages = await recordOf(apprentice);
   const text = pages.join(' ');
   expect(text).toContain('du 1er septembre 2023 au 31 août 2024');
+  expect(text).toContain('مطعم');
   expect(labels.filter((label) => !text.includes(label))).toEqual([]);
   pages.forEach((page, index) => expect(page).toContain(`${name} Page ${index + 1} sur ${pages.length}`));
+});
+
+test('right-to-left words are placed from the right, and their numbers and brackets keep their sense', () => {
+  const [first, second] = ['محمد', 'علي'];
+  const fromLeft = runsOf(`${first} (${second}) ١٢`, '400Regular', 'rtl').map(({ text }) => text);
+  expect(fromLeft).toEqual([...'١٢', ' ', '(', second, ')', ' ', first]);
 });

@@ -1,16 +1,11 @@
 import { idParamsSchema, issuedRecordSchema, recordRequestSchema } from '@tenon/domain';
-import { Mutex } from 'async-mutex';
 import { apprentices } from '../auth/access';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { readRecordContents } from './contents';
-import { drawRecord } from './pdf/drawRecord';
 import { readOwnRecord, storeRecord } from './store';
 
 export function recordRoutes(api: Api, services: Services): void {
-  // One at a time, so that memory stays level when a whole cohort asks on its last day.
-  const press = new Mutex();
-
   api.post(
     '/record',
     {
@@ -24,7 +19,7 @@ export function recordRoutes(api: Api, services: Services): void {
     async ({ caller, body }) => {
       const contents = await readRecordContents(services, caller, body?.enrollmentId);
       const language = body?.language ?? contents.people.get(caller.userId)!.language;
-      const pdf = await press.runExclusive(() => drawRecord(contents, language));
+      const pdf = await services.heavyWork.drawRecord({ contents, language });
       const record = await storeRecord(services, contents, pdf);
       return { ...record, url: `${services.settings.PUBLIC_URL}/record/${record.id}` };
     },

@@ -18,9 +18,9 @@ import { readHighlights } from '../read';
 
 const consumes = ['multipart/form-data'];
 
-export function calendarImportRoutes(api: Api, { db, previewer, writeSynced }: Services): void {
+export function calendarImportRoutes(api: Api, { db, heavyWork, writeSynced }: Services): void {
   async function preview(orgId: string, upload: Upload<CalendarChoices>): Promise<CalendarPreview> {
-    const json = await previewer.preview({ kind: 'calendar', orgId, ...upload });
+    const json = await heavyWork.preview({ kind: 'calendar', orgId, ...upload });
     return JSON.parse(json.toString()) as CalendarPreview;
   }
 

@@ -1,10 +1,21 @@
-import { colors, fills, tones } from '@tenon/brand';
+import { colors, fills, logo, tones } from '@tenon/brand';
 import { skillLevels } from '@tenon/domain';
 
 type Pdf = PDFKit.PDFDocument;
 
 const topLevel = Math.max(...skillLevels);
 const stepWidth = 12;
+
+export function drawLogo(pdf: Pdf, x: number, y: number, side: number): void {
+  pdf
+    .save()
+    .translate(x, y)
+    .scale(side / logo.side);
+  pdf.roundedRect(0, 0, logo.side, logo.side, logo.radius).fill(logo.ground);
+  pdf.lineWidth(logo.outline).lineJoin('round');
+  for (const { path, color } of logo.parts) pdf.path(path).fillAndStroke(color);
+  pdf.restore();
+}
 
 /** A level as four steps. Those not reached are thinner, so it reads in black and white too. */
 export function drawLevel(pdf: Pdf, x: number, y: number, level: number, acquired: boolean): void {

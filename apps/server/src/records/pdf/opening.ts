@@ -1,11 +1,11 @@
 import { colors, tones } from '@tenon/brand';
 import { acquiredLevel, completionOf, skillProgressOf, trainingEnd } from '@tenon/domain';
 import type { RecordContents } from '../contents';
-import { drawLevel, drawRing, drawTick } from './marks';
+import { drawLevel, drawLogo, drawRing, drawTick } from './marks';
 import { page, type Sheet, type Text } from './sheet';
 import type { Wording } from './wording';
 
-export function drawLetterhead(sheet: Sheet, contents: RecordContents, say: Wording, logo: Buffer): void {
+export function drawLetterhead(sheet: Sheet, contents: RecordContents, say: Wording): void {
   const { name, contactEmail, contactPhone } = contents.organization;
   const column = { x: page.left + 52, width: 310 };
   const title: Text = { ...column, text: name, style: 'heading' };
@@ -16,9 +16,11 @@ export function drawLetterhead(sheet: Sheet, contents: RecordContents, say: Word
   };
   const top = page.top + Math.max(0, (42 - sheet.heightOf(title) - sheet.heightOf(contact)) / 2);
 
-  sheet.pdf.rect(0, 0, page.width, 12).fill(colors.timber);
-  sheet.pdf.rect(page.left, 0, 40, 12).fill(colors.accentBright);
-  sheet.pdf.image(logo, page.left, page.top, { width: 40 });
+  sheet.draw((pdf) => {
+    pdf.rect(0, 0, page.width, 12).fill(colors.timber);
+    pdf.rect(page.left, 0, 40, 12).fill(colors.accentBright);
+    drawLogo(pdf, page.left, page.top, 40);
+  });
   const issued = say.issuedOn(say.longDay(contents.issuedOn));
   sheet.write({ text: issued, style: 'label', align: 'right' }, page.top + 15);
   sheet.y = Math.max(page.top + 40, sheet.write(contact, sheet.write(title, top))) + 36;
@@ -67,11 +69,11 @@ export function drawTotals(sheet: Sheet, { blocks, latest, activities }: RecordC
   ];
   sheet.y += 6;
   sheet.makeRoom(height);
-  const { pdf, y } = sheet;
+  const { y } = sheet;
   totals.forEach(({ label, tone, done, total, percent }, index) => {
     const x = page.left + index * (width + 12);
-    pdf.roundedRect(x, y, width, height, 12).fill(tone.ground);
-    drawRing(pdf, x + 41, y + height / 2, percent, tone.ink);
+    sheet.draw((pdf) => pdf.roundedRect(x, y, width, height, 12).fill(tone.ground));
+    sheet.draw((pdf) => drawRing(pdf, x + 41, y + height / 2, percent, tone.ink));
     sheet.write(
       { text: say.percent(percent), style: 'strong', x: x + 19, width: 44, align: 'center' },
       y + 32,
@@ -84,15 +86,15 @@ export function drawTotals(sheet: Sheet, { blocks, latest, activities }: RecordC
 
 export function drawScale(sheet: Sheet, say: Wording): void {
   sheet.heading(say.scale, 56);
-  const { pdf, y } = sheet;
+  const { y } = sheet;
   const width = page.inner / say.levels.length;
   say.levels.forEach((text, level) => {
     const x = page.left + level * width;
     sheet.write({ text: String(level), style: 'strong', x, width }, y);
-    drawLevel(pdf, x + 12, y + 4, level, level >= acquiredLevel);
+    sheet.draw((pdf) => drawLevel(pdf, x + 12, y + 4, level, level >= acquiredLevel));
     sheet.write({ text, style: 'body', x, width }, y + 15);
   });
-  drawTick(pdf, page.left, y + 38);
+  sheet.draw((pdf) => drawTick(pdf, page.left, y + 38));
   const rule = { x: page.left + 17, width: page.inner - 17, color: colors.secondaryText };
   sheet.y = sheet.write({ ...rule, text: say.rule(acquiredLevel), style: 'body' }, y + 38);
 }

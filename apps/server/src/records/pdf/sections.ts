@@ -9,8 +9,9 @@ import {
 } from '@tenon/domain';
 import type { RecordContents, RecordedActivity } from '../contents';
 import { drawLevel, drawTick } from './marks';
-import { page, type Piece, type Sheet, type Text } from './sheet';
+import { page, type Sheet, type Text } from './sheet';
 import { columns, drawTable, openingHeight, type Table } from './table';
+import type { Piece } from './typesetter';
 import type { Wording } from './wording';
 
 type Column = (typeof columns)[number];
@@ -19,7 +20,7 @@ function sideBySide(sheet: Sheet, ticked: boolean, cells: Piece[]): Piece {
   return {
     height: Math.max(...cells.map(({ height }) => height)),
     draw(y) {
-      if (ticked) drawTick(sheet.pdf, page.left, y);
+      if (ticked) sheet.draw((pdf) => drawTick(pdf, page.left, y));
       cells.forEach((cell) => cell.draw(y));
     },
   };
@@ -37,7 +38,7 @@ function ratingCell(sheet: Sheet, say: Wording, column: Column, rating?: Rating)
     height: lines.height,
     draw(y) {
       lines.draw(y);
-      drawLevel(sheet.pdf, column.x + 12, y + 4, level, isAcquired({ [raterRole]: rating }));
+      sheet.draw((pdf) => drawLevel(pdf, column.x + 12, y + 4, level, isAcquired({ [raterRole]: rating })));
     },
   };
 }
@@ -55,7 +56,7 @@ function blockBanner(sheet: Sheet, title: string, share: string): Piece {
   return {
     height: height + 7,
     draw(y) {
-      sheet.pdf.roundedRect(page.left, y, page.inner, height, 8).fill(colors.field);
+      sheet.draw((pdf) => pdf.roundedRect(page.left, y, page.inner, height, 8).fill(colors.field));
       sheet.write(heading, y + 8);
       sheet.write({ text: share, style: 'label', width: page.inner - 14, align: 'right' }, y + 9.5);
     },
@@ -74,16 +75,16 @@ function activityRow(sheet: Sheet, say: Wording, activity: RecordedActivity): Pi
   return sideBySide(sheet, true, cells);
 }
 
-async function drawSection(sheet: Sheet, title: string, tables: Table[], whenEmpty: string): Promise<void> {
+function drawSection(sheet: Sheet, title: string, tables: Table[], whenEmpty: string): void {
   sheet.heading(title, tables[0] ? openingHeight(tables[0]) : 16);
   if (tables.length === 0) sheet.y = sheet.write({ text: whenEmpty, style: 'lead' }, sheet.y);
   for (const table of tables) {
-    await drawTable(sheet, table);
+    drawTable(sheet, table);
     sheet.y += 6;
   }
 }
 
-export function drawSkills(sheet: Sheet, { blocks, latest }: RecordContents, say: Wording): Promise<void> {
+export function drawSkills(sheet: Sheet, { blocks, latest }: RecordContents, say: Wording): void {
   const tables = blocks.map((block) => {
     const { done, total } = skillProgressOf([block], latest);
     return {
@@ -92,13 +93,13 @@ export function drawSkills(sheet: Sheet, { blocks, latest }: RecordContents, say
       rows: block.skills.map((skill) => skillRow(sheet, say, skill, latest.get(skill.id))),
     };
   });
-  return drawSection(sheet, say.skills, tables, say.noSkills);
+  drawSection(sheet, say.skills, tables, say.noSkills);
 }
 
-export function drawActivities(sheet: Sheet, { activities }: RecordContents, say: Wording): Promise<void> {
+export function drawActivities(sheet: Sheet, { activities }: RecordContents, say: Wording): void {
   const rows = activities
     .filter(({ state }) => state === 'validated')
     .map((activity) => activityRow(sheet, say, activity));
   const tables = rows.length > 0 ? [{ titles: say.activityColumns, rows }] : [];
-  return drawSection(sheet, say.activities, tables, say.noActivities);
+  drawSection(sheet, say.activities, tables, say.noActivities);
 }

@@ -1,64 +1,63 @@
 import { colors } from '@tenon/brand';
-import { fontFaces, fontFile, type FontFace } from '../../html/fonts';
+import { typesetterFor, type Paragraph, type Piece } from './typesetter';
 
 /** An A4 page, in points. */
 export const page = { width: 595.28, height: 841.89, left: 48, top: 52, bottom: 776, inner: 499.28 } as const;
 
-const lineGap = 1.5;
+/** Across the page, unless it names a column. */
+export type Text = Pick<Paragraph, 'text' | 'style'> & Partial<Paragraph>;
 
-const styles = {
-  name: { face: '700Bold', size: 28, color: colors.text },
-  figure: { face: '700Bold', size: 17, color: colors.text },
-  heading: { face: '700Bold', size: 14, color: colors.text },
-  lead: { face: '400Regular', size: 10.5, color: colors.secondaryText },
-  strong: { face: '600SemiBold', size: 10, color: colors.text },
-  body: { face: '400Regular', size: 9.5, color: colors.text },
-  label: { face: '600SemiBold', size: 8, color: colors.secondaryText },
-  note: { face: '400Regular', size: 7.5, color: colors.secondaryText },
-} satisfies Record<string, { face: FontFace; size: number; color: string }>;
+type Drawing = (pdf: PDFKit.PDFDocument) => unknown;
 
-/** A run of text, and the column that it wraps in. */
-export interface Text {
-  text: string;
-  style: keyof typeof styles;
-  x?: number;
-  width?: number;
-  color?: string;
-  align?: 'center' | 'right';
-  maxLines?: number;
-}
-
-/** Something measured before it is drawn, so that a page never breaks inside it. */
-export interface Piece {
-  height: number;
-  draw(y: number): void;
-}
-
-/** A document being filled from top to bottom. `y` is where the next part goes. */
+/**
+ * A document being filled from top to bottom. `y` is where the next part goes. Nothing is drawn until the pages
+ * can be numbered, since PDFKit holds half a megabyte for each one that is kept open.
+ */
 export class Sheet {
   y: number = page.top;
+  private drawings: Drawing[] = [];
+  private readonly pages = [this.drawings];
+  private readonly typeset: (paragraph: Paragraph) => Piece;
 
-  constructor(readonly pdf: PDFKit.PDFDocument) {
-    // The fonts built into PDF readers silently drop most letters beyond Western European ones.
-    for (const face of fontFaces) pdf.registerFont(face, fontFile(face));
+  constructor(private readonly pdf: PDFKit.PDFDocument) {
+    this.typeset = typesetterFor(pdf);
+  }
+
+  draw(drawing: Drawing): void {
+    this.drawings.push(drawing);
+  }
+
+  /** Texts, one under the other. */
+  stack(...texts: Text[]): Piece {
+    const pieces = texts.map((text) => this.typeset({ x: page.left, width: page.inner, ...text }));
+    return {
+      height: pieces.reduce((sum, { height }) => sum + height, 0),
+      draw: (y) =>
+        this.draw(() => {
+          for (const piece of pieces) {
+            piece.draw(y);
+            y += piece.height;
+          }
+        }),
+    };
   }
 
   heightOf(text: Text): number {
-    const [line, { height, ...options }] = this.prepare(text);
-    return Math.min(height, this.pdf.heightOfString(line, options));
+    return this.stack(text).height;
   }
 
   /** Returns where the text ends. */
   write(text: Text, y: number): number {
-    const [line, options] = this.prepare(text);
-    this.pdf.fillColor(text.color ?? styles[text.style].color);
-    return this.pdf.text(line, text.x ?? page.left, y, options).y;
+    const piece = this.stack(text);
+    piece.draw(y);
+    return y + piece.height;
   }
 
   /** Starts a new page unless this much fits, and says whether it did. */
   makeRoom(height: number): boolean {
     if (this.y + height <= page.bottom) return false;
-    this.pdf.addPage();
+    this.drawings = [];
+    this.pages.push(this.drawings);
     this.y = page.top;
     return true;
   }
@@ -71,21 +70,16 @@ export class Sheet {
   }
 
   rule(y: number): void {
-    this.pdf.rect(page.left, y, page.inner, 0.6).fill(colors.hairline);
+    this.draw((pdf) => pdf.rect(page.left, y, page.inner, 0.6).fill(colors.hairline));
   }
 
-  /** Texts, one under the other. */
-  stack(...texts: Text[]): Piece {
-    return {
-      height: texts.reduce((height, text) => height + this.heightOf(text), 0),
-      draw: (y) => texts.reduce((top, text) => this.write(text, top), y),
-    };
-  }
-
-  private prepare({ text, style, width = page.inner, align, maxLines = Infinity }: Text) {
-    const { face, size } = styles[style];
-    const height = maxLines * (this.pdf.font(face, size).currentLineHeight(true) + lineGap);
-    const options = { width, height, align, lineGap, ellipsis: true };
-    return [text.normalize().replace(/[\t\n\r ]+/g, ' '), options] as const;
+  print(addFooter: (number: number, count: number) => void): void {
+    this.pages.forEach((drawings, index) => {
+      this.drawings = drawings;
+      addFooter(index + 1, this.pages.length);
+      this.pdf.addPage();
+      for (const drawing of drawings.splice(0)) drawing(this.pdf);
+    });
+    this.pdf.end();
   }
 }

@@ -1,5 +1,5 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { page, type Piece, type Sheet } from './sheet';
+import { page, type Sheet } from './sheet';
+import type { Piece } from './typesetter';
 
 /** Skills and activities share one grid: a wide column beside room for a tick, then three narrow ones. */
 export const columns = [
@@ -31,14 +31,11 @@ function drawHead(sheet: Sheet, { banner, titles }: Table): void {
   sheet.y += titlesHeight;
 }
 
-export async function drawTable(sheet: Sheet, table: Table): Promise<void> {
+export function drawTable(sheet: Sheet, table: Table): void {
   sheet.makeRoom(openingHeight(table));
   drawHead(sheet, table);
   for (const row of table.rows) {
-    if (sheet.makeRoom(row.height + 2 * padding)) {
-      await letOthersRun();
-      drawHead(sheet, table);
-    }
+    if (sheet.makeRoom(row.height + 2 * padding)) drawHead(sheet, table);
     sheet.rule(sheet.y);
     row.draw(sheet.y + padding + 1);
     sheet.y += row.height + 2 * padding;

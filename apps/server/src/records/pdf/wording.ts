@@ -1,4 +1,5 @@
 import { dayIn, type Day, type Language } from '@tenon/domain';
+import memoize from 'memoize';
 import type { RecordContents } from '../contents';
 import { recordWords, type RecordWords } from './words';
 
@@ -21,7 +22,7 @@ export function wordingOf({ organization, people }: RecordContents, language: La
     return (day) => format(new Date(day)).replace(/^1(?=\s)/, words.firstOfMonth);
   }
 
-  const shortDay = dayWriter('medium');
+  const shortDay = memoize(dayWriter('medium'));
   return {
     ...words,
     shortDay,

@@ -3,9 +3,9 @@ import { previewCalendar } from '../calendar/ics/preview';
 import { connectDatabase } from '../db/connect';
 import type { OrgScope } from '../db/owned';
 import { Refusal } from '../http/refusal';
+import { previewFramework } from '../imports/framework/preview';
+import { previewRoster } from '../imports/roster/preview';
 import { createLog } from '../log';
-import { previewFramework } from './framework/preview';
-import { previewRoster } from './roster/preview';
 
 export type PreviewTask = { orgId: string; content: Uint8Array } & (
   | { kind: 'roster'; fields: RosterChoices }
@@ -30,8 +30,7 @@ function preview(scope: OrgScope, { kind, content, fields }: PreviewTask): Promi
 
 const log = createLog('warn');
 
-/** What a process of the `Previewer` does with each file. */
-export default async function runTask(task: PreviewTask): Promise<PreviewOutcome> {
+export default async function previewTask(task: PreviewTask): Promise<PreviewOutcome> {
   const { db, pool } = connectDatabase(process.env.DATABASE_URL!, log);
   try {
     return { json: Buffer.from(JSON.stringify(await preview({ db, orgId: task.orgId }, task))) };
