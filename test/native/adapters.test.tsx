@@ -3,12 +3,12 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { File } from 'expo-file-system';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
-import { Linking, NativeModules, Platform } from 'react-native';
+import { BackHandler, Linking, NativeModules, Platform } from 'react-native';
 import { nativeDevice } from '../../apps/mobile/src/infrastructure/native/nativeDevice';
 import { fitCamera, picker } from './support/camera';
 import { native, network } from './support/nativeHalves';
 
-const { photoPicker, photoFiles, secrets, WebPage } = nativeDevice;
+const { downloads, photoPicker, photoFiles, secrets, WebPage } = nativeDevice;
 const contentOf = (uri) => JSON.parse(new File(uri).textSync());
 
 test('the server’s address comes from the build, without its last slash', () => {
@@ -38,9 +38,10 @@ test.each([
     { width: 640, height: 480 },
     { width: 640, height: 480 },
   ],
-])('a photo of %j becomes a JPEG of %j', async (taken, kept) => {
-  fitCamera(taken);
+])('a photo of %j becomes a JPEG of %j, and leaves no original', async (taken, kept) => {
+  const original = fitCamera(taken);
   expect(contentOf(await photoPicker.pick('camera'))).toEqual({ ...kept, format: 'jpeg' });
+  expect(original.exists).toBe(false);
 });
 
 test('the gallery asks for no permission, and closing it gives no photo', async () => {
@@ -68,7 +69,7 @@ test.each([null, { code: 'ERR', message: 'The camera failed' }])(
   },
 );
 
-test('a photo moves from the cache to the documents, uploads from there, and can be removed twice', async () => {
+test('a photo moves to the documents, uploads from there, can be removed twice, and leaves a copy to show', async () => {
   fitCamera();
   const temporary = await photoPicker.pick('camera');
   await photoFiles.keep('loaf', temporary);
@@ -76,12 +77,12 @@ test('a photo moves from the cache to the documents, uploads from there, and can
   const uri = 'file:///mock/document/photos/loaf.jpg';
   expect(new File(temporary).exists).toBe(false);
   expect(await photoFiles.uriOf('loaf')).toBe(uri);
-  expect(native.ExpoImage.writeToCacheAsync).toHaveBeenCalledWith(uri, 'loaf');
   expect(await photoFiles.formPartOf('loaf')).toEqual({ uri, name: 'loaf.jpg', type: 'image/jpeg' });
 
   await photoFiles.remove('loaf');
   await photoFiles.remove('loaf');
   expect([await photoFiles.uriOf('loaf'), await photoFiles.formPartOf('loaf')]).toEqual([null, null]);
+  expect(contentOf(await downloads.uriOf('loaf.jpg')).format).toBe('jpeg');
 });
 
 test('the network is reported at once and at each change, until the watch stops', async () => {
@@ -94,10 +95,11 @@ test('the network is reported at once and at each change, until the watch stops'
   expect(reports).toEqual([true, false]);
 });
 
-test('a PDF is written to a file before the share sheet gets it', async () => {
-  await nativeDevice.sharePdf({ url: 'https://booklet.example.org/record', fileName: 'record.pdf' });
+test('the share sheet gets the latest download of a PDF, under its name', async () => {
+  await downloads.save('record.pdf', new TextEncoder().encode('1'));
+  await nativeDevice.sharePdf(await downloads.save('record.pdf', new TextEncoder().encode('2')));
   const [uri, options] = native.ExpoSharing.shareAsync.mock.lastCall;
-  expect(new File(uri)).toMatchObject({ exists: true, name: 'record.pdf' });
+  expect([new File(uri).name, contentOf(uri)]).toEqual(['record.pdf', 2]);
   expect(options.mimeType).toBe('application/pdf');
 });
 
@@ -123,6 +125,16 @@ test('the web view reports a page that loads and one that does not', () => {
   fireEvent(view, 'loadingError', event);
   expect(onError).toHaveBeenCalled();
 });
+
+if (Platform.OS === 'android') {
+  test('Back returns to the web view’s previous page', () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    render(<WebPage url="https://help.example.org" title="Support" />);
+    expect(listen).not.toHaveBeenCalled();
+    fireEvent(screen.getByLabelText('Support'), 'loadingStart', { nativeEvent: { canGoBack: true } });
+    expect(listen.mock.lastCall[1]()).toBe(true);
+  });
+}
 
 test('the web view hands the center’s number and e-mail address to the phone', () => {
   render(<WebPage url="https://help.example.org" title="Support" />);

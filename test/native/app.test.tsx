@@ -1,12 +1,14 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { defineTask } from 'expo-task-manager';
 import { AccessibilityInfo, Linking, NativeModules, Platform } from 'react-native';
 import { Text } from '../../apps/mobile/src/components/Text';
+import { downloads } from '../../apps/mobile/src/infrastructure/native/downloads';
 import { install, launch } from './support/app';
 import { fitCamera, picker } from './support/camera';
-import { native, network } from './support/nativeHalves';
+import { network } from './support/nativeHalves';
 
 const questions = [
   { id: 'hardest', type: 'text', label: 'What was hardest?', required: true },
@@ -146,12 +148,13 @@ test('storage that cannot be read at start is offered again, and nobody is signe
 
 test('viewed photos leave the phone with their booklet', async () => {
   const server = await openForm();
-  native.ExpoImage.clearDiskCache.mockClear();
+  const photo = new File(await downloads.save('loaf.jpg', new Uint8Array(1)));
+  expect(photo.exists).toBe(true);
   const removed = [{ entity: 'enrollment', id: activityOn(server).enrollmentId }];
   server.pull = () => ({ cursor: 'later', more: false, reset: false, removed });
   await act(() => defineTask.mock.lastCall[1]());
   expect(screen.getByText('This activity is no longer here')).toBeOnTheScreen();
-  expect(native.ExpoImage.clearDiskCache).toHaveBeenCalledTimes(1);
+  expect(photo.exists).toBe(false);
 });
 
 test('a keystroke in a form of 100 questions renders only its own', async () => {

@@ -5,7 +5,7 @@ import { ServicesContext } from './hooks/useServices';
 import { createI18n } from './i18n/createI18n';
 import type { Device } from './infrastructure/device';
 import { ClockProvider } from './shell/ClockProvider';
-import { forgetPhotosOfLostBooklets } from './shell/forgetPhotos';
+import { forgetDownloadsOfLostBooklets } from './shell/forgetDownloads';
 import { Shell } from './shell/Shell';
 import { Engine } from './sync/engine';
 
@@ -17,7 +17,7 @@ export function createApp(device: Device): ComponentType {
   // Opened here and not by a screen, since the system runs the background task without mounting any.
   const opened = restored.then(() => engine.open());
   device.syncInBackground(() => opened.then(() => engine.account?.sync.now() ?? true));
-  forgetPhotosOfLostBooklets(engine.store);
+  forgetDownloadsOfLostBooklets(engine.store, device.downloads);
 
   return function App() {
     return (

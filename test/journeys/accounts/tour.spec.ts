@@ -2,7 +2,7 @@ import { signInWords } from '@tenon/sign-in';
 import * as consoleWords from '../../../apps/console/src/i18n/catalogues';
 import * as phoneWords from '../../../apps/mobile/src/i18n/catalogues';
 import { invite, inviteLongAgo, linkIn, newAddress } from '../../support/accounts';
-import { field, heading, press } from '../../support/browser/controls';
+import { field, heading, openTab, press } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { checkScreen, locales, tourLanguages } from '../../support/browser/screens';
 import { submitPassword } from '../../support/browser/signIn';
@@ -27,6 +27,8 @@ for (const language of tourLanguages) {
     const invited = await invite(server, center.admin, { displayName: longName, role, language });
     const page = await openPhone(undefined, { locale });
 
+    await press(page, say.steps.invitation.submit);
+    await stopAt(page, 'mistakes', say.mistakes.code);
     await field(page, say.fields.email).fill('lea.martin@example.org');
     await field(page, say.fields.invitation).fill('K7QM4X');
     await stopAt(page, 'invitation', say.steps.invitation.title);
@@ -52,9 +54,18 @@ for (const language of tourLanguages) {
       await press(page, topic === 'messages' ? cards.start : cards.next);
     }
 
+    if (role === 'apprentice') {
+      const { tabs, noBooklet } = phoneWords.shell[language];
+      await openTab(page, tabs.Skills);
+      await stopAt(page, 'no-cohort', noBooklet.title);
+    }
     await page.getByRole(role === 'tutor' ? 'button' : 'tab', { name: /^Profil/ }).click();
     await page.getByRole('button', { name: say.security.title }).click();
     await stopAt(page, 'security', say.security.devicesHint);
+    await press(page, say.security.signOutOthers);
+    await stopAt(page, 'other-devices', say.security.confirmBody);
+    await center.admin.patch(`/admin/users/${invited.id}`, { email: newAddress() });
+    await stopAt(page, 'signed-out', say.problems.unauthorized.title);
     await page.goto(linkIn(invited.mail));
     await stopAt(page, 'link', invited.code);
     await page.setContent(invited.mail.html);

@@ -120,10 +120,19 @@ for (const language of tourLanguages) {
     await check('profile-team', 'Nadia Benali');
     await press(common.close);
 
+    await row(phone, profile.language).click();
+    await check('profile-language', profile.languageHint);
+    await press(common.close);
+
     await press(deletion.title);
     await check('deletion-request', deletion.intro);
     await press(deletion.send);
     await check('deletion-pending', deletion.pending);
+    const ask = async () =>
+      `/admin/deletion-requests/${(await center.apprentice.post('/deletion-requests')).id}`;
+    const reason = 'Your contract runs until August. Ask again once you have downloaded your record.';
+    await center.admin.post(`${await ask()}/reject`, { reason });
+    await check('deletion-rejected', reason);
     await press(common.back);
 
     await closeCohort(center);
@@ -136,9 +145,11 @@ for (const language of tourLanguages) {
     await row(phone, 'Weigh and mix').click();
     await check('skills-closed', skills.readOnly);
 
-    const { id } = await center.apprentice.post('/deletion-requests');
-    await center.admin.post(`/admin/deletion-requests/${id}/execute`);
+    await center.admin.post(`${await ask()}/execute`);
     phone = await openPhone(center.tutor, { locale });
+    await row(phone, shell.tabs.Profile).click();
+    await check('profile-own', profile.signOut);
+    await press(common.back);
     await row(phone, common.deletedUser).click();
     await row(phone, shell.messages).click();
     await check('messages-erased', `${common.deletedUser} · ${common.roles.apprentice}`);

@@ -1,6 +1,9 @@
 import { button, confirm, field, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { signInOnPhone } from '../../support/browser/phone';
+import { submitPassword } from '../../support/browser/signIn';
+import { addPhoto, restartOffline } from '../activities/forms';
+import { inStore } from './storage';
 
 const title = 'Follow-up point';
 const conflictNotice = 'Updated by another user—check answers';
@@ -42,6 +45,49 @@ test('acceptance 11: a tutor with an unsynced draft is warned before signing out
   await (await sending).continue();
   await expect(field(tutor, 'E-mail')).toBeVisible();
   expect(await answersOnServer(center)).toEqual({ advice: 'Preheat earlier' });
+
+  // The tutorial does not come back.
+  await submitPassword(tutor, center.tutor);
+  await expect(row(tutor, 'Léa Martin')).toBeVisible();
+});
+
+test('a photo shows offline to its author and to whoever has seen it, until its booklet leaves', async ({
+  center,
+  openPhone,
+  server,
+}) => {
+  const { admin, addPerson, enroll, enrollment } = center;
+  const other = await enroll(await addPerson('apprentice', 'Hugo Petit'));
+  await center.distribute();
+  const [author, tutor] = await Promise.all([openPhone(center.apprentice), openPhone(center.tutor)]);
+  const expectPhoto = (phone) =>
+    expect(phone.getByRole('img', { name: 'A photo of your work' })).toHaveJSProperty('naturalHeight', 1600);
+  await author.route('**/files/*', (route) => route.abort());
+  // The tutor's token lapses just as the photo is asked for.
+  const lapsed = { status: 401, json: { error: 'unauthorized', message: '' } };
+  await tutor.route('**/files/*', (route) => route.fulfill(lapsed), { times: 1 });
+  const renewal = tutor.waitForRequest('**/auth/refresh');
+  await row(tutor, 'Léa Martin').click();
+  for (const phone of [author, tutor]) await row(phone, title).click();
+  await addPhoto(author);
+  await renewal;
+  await expectPhoto(tutor);
+  await expect.poll(() => inStore(author, 'photos', 'count')).toBe(0);
+
+  await admin.patch(`/admin/enrollments/${other.id}`, { tutorIds: [] });
+  await tutor.reload();
+  await row(tutor, 'Léa Martin').waitFor();
+  await expect(row(tutor, 'Hugo Petit')).toBeHidden();
+  for (const phone of [author, tutor]) {
+    await restartOffline(phone, server);
+    if (phone === tutor) await row(tutor, 'Léa Martin').click();
+    await row(phone, title).click();
+    await expectPhoto(phone);
+  }
+
+  await admin.patch(`/admin/enrollments/${enrollment.id}`, { tutorIds: [] });
+  await tutor.context().setOffline(false);
+  await expect.poll(() => inStore(tutor, 'downloads', 'count')).toBe(0);
 });
 
 test('two devices answer one question: the later is told, and restores the other answer', async ({

@@ -5,6 +5,7 @@ import { signInOnPhone } from '../../support/browser/phone';
 import { checkScreen, locales, tourLanguages } from '../../support/browser/screens';
 import { activityChange } from '../../support/changes';
 import { addPhoto } from '../activities/forms';
+import { inStore, whileDiskIsFull } from './storage';
 
 const longTitle = 'Mid-year review of sourdough, laminated doughs and workshop hygiene';
 
@@ -21,15 +22,8 @@ async function slowDownFirstSync(phone) {
 }
 
 function storeCutMessage(phone, { id }, words) {
-  const item = { key: `tenon/${id}/queue/cut`, text: `{"entity":"message","payload":{"body":"${words}` };
-  return phone.evaluate(async ({ key, text }) => {
-    const { target } = await new Promise((resolve) => (indexedDB.open('tenon-storage').onsuccess = resolve));
-    const { transaction } = target.result
-      .transaction('items', 'readwrite')
-      .objectStore('items')
-      .put(text, key);
-    await new Promise((resolve) => (transaction.oncomplete = resolve));
-  }, item);
+  const cut = `{"entity":"message","payload":{"body":"${words}`;
+  return inStore(phone, 'storage', 'put', cut, `tenon/${id}/queue/cut`);
 }
 
 for (const language of tourLanguages) {
@@ -65,7 +59,15 @@ for (const language of tourLanguages) {
     await row(phone, 'Workshop review').click();
     await phone.unrouteAll({ behavior: 'wait' });
     await phone.context().setOffline(true);
-    await field(phone, 'Goal for next month').fill('Run the morning bake alone');
+    await whileDiskIsFull(phone, async () => {
+      await field(phone, 'Goal for next month').fill('Run the morning bake alone');
+      await visit(sync.alarms.storage, 'form-disk-full');
+      await row(phone, sync.alarms.storage).click();
+      await visit(sync.waiting, 'disk-full');
+    });
+    await button(phone, sync.now).click();
+    await expect(shown(phone, sync.alarms.storage)).toBeHidden();
+    await back();
     await back();
     await row(phone, 'Food safety').click();
     await field(phone, 'What was hardest').fill('The cold chain');
@@ -76,7 +78,13 @@ for (const language of tourLanguages) {
       'Keep the starter alive over the weekend, and fold the croissants myself.',
     );
     await addPhoto(phone, form.photo.gallery);
-    await phone.getByRole('img', { name: 'A photo of your work' }).waitFor();
+    await phone.getByRole('img', { name: 'A photo of your work' }).click();
+    await phone.getByRole('dialog').getByRole('img', { name: 'A photo of your work' }).waitFor();
+    await checkScreen(phone, 'sync-photo');
+    await confirm(phone, common.close);
+    await button(phone, form.photo.remove).click();
+    await visit(form.photo.removeTitle, 'photo-remove');
+    await confirm(phone, common.cancel);
     await button(phone, common.pendingSync).click();
     await visit(sync.waiting, 'waiting');
     await back();
@@ -102,8 +110,13 @@ for (const language of tourLanguages) {
     );
     await referent.push(activityChange(record, 'validate'));
     await row(phone, sync.alarms.failing).click();
+    const upload = new Promise((resolve) => void phone.route(`${server.url}/files`, resolve, { times: 1 }));
+    await phone.context().setOffline(true);
+    await shown(phone, sync.summary.safeHint_other).waitFor();
     serverDown = false;
-    await button(phone, sync.now).click();
+    await phone.context().setOffline(false);
+    await visit(/photo 1 /, 'uploading');
+    await (await upload).continue();
     await visit(unsent.discard, 'refused');
     await button(phone, unsent.open).click();
     await visit(unsent.seeOptions, 'form-refused');
@@ -130,5 +143,8 @@ for (const language of tourLanguages) {
     await confirm(phone, unsent.discard);
     await expect(shown(phone, sync.attention)).toBeHidden();
     await visit(sync.summary.synced, 'done');
+    await inStore(phone, 'storage', 'put', '{"version":999,"deviceId":""}', 'tenon/install');
+    await phone.reload();
+    await visit(shell.unreadable.title, 'unreadable');
   });
 }

@@ -12,7 +12,7 @@ afterAll(() => rmSync(output, { recursive: true }));
 const TMPDIR = path.join(tmpdir(), 'tenon-export-cache');
 mkdirSync(TMPDIR, { recursive: true });
 
-function expo(command, apiUrl = 'https://booklet.example.org') {
+function npx(command, apiUrl = 'https://booklet.example.org') {
   const { PATH, HOME } = process.env;
   const env = {
     PATH,
@@ -24,11 +24,11 @@ function expo(command, apiUrl = 'https://booklet.example.org') {
     EXPO_UNSTABLE_HEADLESS: '1',
     EXPO_PUBLIC_API_URL: apiUrl,
   };
-  return promisify(execFile)('npx', ['expo', ...command], { cwd: 'apps/mobile', env });
+  return promisify(execFile)('npx', command, { cwd: 'apps/mobile', env });
 }
 
 test('the production entry compiles to Hermes bytecode for both platforms, without development code', async () => {
-  await expo(['export', '--source-maps', '--output-dir', output]);
+  await npx(['expo', 'export', '--source-maps', '--output-dir', output]);
 
   for (const platform of ['ios', 'android']) {
     const folder = path.join(output, '_expo/static/js', platform);
@@ -47,11 +47,11 @@ test('the production entry compiles to Hermes bytecode for both platforms, witho
 }, 600_000);
 
 test('a release refuses a server address that is not HTTPS', async () => {
-  await expect(expo(['config'], 'http://booklet.example.org')).rejects.toThrow('https:// address');
+  await expect(npx(['expo', 'config'], 'http://booklet.example.org')).rejects.toThrow('https:// address');
 });
 
 test('the native projects ask only for what the app uses, allow no backup, and have room for every booklet', async () => {
-  const { stdout } = await expo(['config', '--type', 'introspect', '--json']);
+  const { stdout } = await npx(['expo', 'config', '--type', 'introspect', '--json']);
   const { ios, android } = JSON.parse(stdout)._internal.modResults;
   const { manifest } = android.manifest;
 
@@ -71,6 +71,8 @@ test('the native projects ask only for what the app uses, allow no backup, and h
     'WRITE_EXTERNAL_STORAGE',
   ]);
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+  const linked = await npx(['expo-modules-autolinking', 'resolve', '--platform', 'apple', '--json']);
+  expect(linked.stdout).toContain('NoBackupSubscriber');
   expect(android.gradleProperties).toContainEqual({
     type: 'property',
     key: 'AsyncStorage_db_size_in_MB',

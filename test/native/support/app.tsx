@@ -72,7 +72,7 @@ export async function install(questions) {
   await AsyncStorage.clear();
   const engine = new Engine(nativeDevice.apiUrl, nativeDevice);
   await engine.signIn({ user, accessToken: 'access', refreshToken: 'refresh' });
-  await engine.account.notes.set('tutorialSeen', true);
+  await AsyncStorage.setItem('tenon/firstRun', 'false');
   return booklets;
 }
 

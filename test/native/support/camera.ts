@@ -5,11 +5,14 @@ export const picker = native.ExponentImagePicker;
 
 /** Gives the phone a camera. The files that come of it hold their own size and format, as JSON. */
 export function fitCamera({ width = 3024, height = 4032, granted = true } = {}) {
-  const shot = { canceled: false, assets: [{ uri: 'file:///cache/IMG_0001.heic', width: 0, height: 0 }] };
+  const original = new File(Paths.cache, 'IMG_0001.heic');
+  original.write(JSON.stringify({ width, height, format: 'heic' }));
+  const shot = { canceled: false, assets: [{ uri: original.uri, width: 0, height: 0 }] };
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
   picker.launchCameraAsync.mockResolvedValue(shot);
   picker.getPendingResultAsync.mockResolvedValue(shot);
   native.ExpoImageManipulator.manipulate.mockReturnValue(bitmap(width, height));
+  return original;
 }
 
 function bitmap(width, height) {

@@ -54,7 +54,7 @@ export const native = Object.assign(globalThis.expo.modules, {
   },
   ExpoImageManipulator: { manipulate: jest.fn() },
   ExpoSharing: { shareAsync: jest.fn() },
-  ExpoImage: { clearDiskCache: jest.fn(), writeToCacheAsync: jest.fn() },
+  ExpoImage: {},
 });
 
 Object.assign(NativeModules, {

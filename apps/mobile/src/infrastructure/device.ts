@@ -13,6 +13,18 @@ export interface PhotoPicker {
   recover(): Promise<string | null>;
 }
 
+export type FileContent = Uint8Array<ArrayBuffer>;
+
+/** Copies of files that the server holds, by file name. The system may purge them when it runs out of room. */
+export interface Downloads {
+  uriOf(name: string): Promise<string | null>;
+  /** Resolves with the copy's address. */
+  save(name: string, content: FileContent): Promise<string>;
+  keepOnly(names: Set<string>): Promise<void>;
+}
+
+export const photoFileName = (fileId: string): string => `${fileId}.jpg`;
+
 /** The picker is open for as long as it is mounted. */
 export interface DatePickerProps {
   title: string;
@@ -31,14 +43,15 @@ export interface WebPageProps {
 /** All that the app needs from the device that it runs on. */
 export interface Device extends DeviceStorage {
   apiUrl: string;
+  downloads: Downloads;
   photoPicker: PhotoPicker;
   DatePicker: ComponentType<DatePickerProps>;
   WebPage: ComponentType<WebPageProps>;
   /** Reports the state now and at each change. Returns the way to stop. */
   watchNetwork(onChange: (online: boolean) => void): () => void;
   openSettings(): Promise<void>;
-  /** Downloads a PDF and offers it on the share sheet. */
-  sharePdf(pdf: { url: string; fileName: string; headers?: Record<string, string> }): Promise<void>;
+  /** Offers a downloaded PDF on the share sheet. */
+  sharePdf(uri: string, fileName: string): Promise<void>;
   /** Has the system run `sync` now and then while the app is not in use. Call it once, as the app loads. */
   syncInBackground(sync: () => Promise<boolean>): void;
 }

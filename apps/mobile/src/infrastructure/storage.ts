@@ -10,7 +10,7 @@ export type SecretStore = Omit<KeyValueStore, 'getAllKeys'>;
 
 /** Photos taken on this phone, by file id, kept until the server has the answer that names them. */
 export interface PhotoFiles {
-  /** Moves a JPEG from a temporary address to where the system will not purge it. */
+  /** Moves a JPEG from a temporary address to where the system will not purge it, and copies it to the downloads. */
   keep(fileId: string, temporaryUri: string): Promise<void>;
   /** An address that an image view can show, or null when the phone has no such photo. */
   uriOf(fileId: string): Promise<string | null>;

@@ -7,7 +7,6 @@ const blankNotes: Notes = {
   serverRestored: false,
   lastSyncAt: null,
   lastCursor: '',
-  tutorialSeen: false,
   chosenEnrollmentId: null,
   awaitedPhoto: null,
   unsentLanguage: null,

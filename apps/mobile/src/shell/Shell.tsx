@@ -13,6 +13,7 @@ import { Routes } from '../routes/Routes';
 import { fontFiles } from '../theme/fonts';
 import { paperTheme } from '../theme/themes';
 import { AutoSync } from './AutoSync';
+import { FirstRunContext, useStoredFirstRun } from './firstRun';
 import { LanguageSender } from './LanguageSender';
 import { UnreadableScreen } from './UnreadableScreen';
 
@@ -22,7 +23,8 @@ void SplashScreen.preventAutoHideAsync();
 export function Shell(): ReactNode {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const status = useAppSelector(({ session }) => session.status);
-  const ready = status !== 'opening' && (fontsLoaded || fontError !== null);
+  const firstRun = useStoredFirstRun();
+  const ready = status !== 'opening' && firstRun !== undefined && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -38,7 +40,9 @@ export function Shell(): ReactNode {
             {status === 'signedIn' && <AutoSync />}
             {status === 'signedIn' && <LanguageSender />}
             {status === 'signedIn' && <PhotoRecovery />}
-            {status === 'unreadable' ? <UnreadableScreen /> : <Routes />}
+            <FirstRunContext value={firstRun}>
+              {status === 'unreadable' ? <UnreadableScreen /> : <Routes />}
+            </FirstRunContext>
             <ToastHost />
           </PaperProvider>
         </KeyboardProvider>

@@ -23,7 +23,6 @@ export interface Notes {
   lastSyncAt: string | null;
   /** Outlasts the cache, so that a phone without one can still learn of a restore. */
   lastCursor: string;
-  tutorialSeen: boolean;
   /** The booklet that the tabs show. */
   chosenEnrollmentId: string | null;
   /** The question that the camera was opened for, in case the system ends the app meanwhile. */

@@ -64,6 +64,7 @@ export const form = catalogue({
       attached: 'Photo',
       attachedHint: 'Tap to enlarge',
       unavailable: 'Shows when you’re online',
+      notLoaded: 'It could not be loaded. Tap to try again.',
       denied: 'Tenon isn’t allowed to use the camera',
       deniedHint:
         'It needs the camera only to take this photo. Allow it in your phone’s settings, or choose a photo that you already have.',
@@ -162,6 +163,7 @@ export const form = catalogue({
       attached: 'Photo',
       attachedHint: 'Touchez pour agrandir',
       unavailable: 'S’affichera au retour du réseau',
+      notLoaded: 'Chargement impossible. Touchez pour réessayer.',
       denied: 'Tenon n’a pas accès à l’appareil photo',
       deniedHint:
         'Il ne s’en sert que pour prendre cette photo. Autorisez-le dans les réglages du téléphone, ou choisissez une photo existante.',

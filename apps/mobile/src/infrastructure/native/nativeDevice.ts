@@ -1,15 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
 import { z } from 'zod';
 import type { Device } from '../device';
 import { syncInBackground } from './backgroundSync';
 import { DatePicker } from './DatePicker';
+import { downloads } from './downloads';
 import { watchNetwork } from './network';
 import { photoFiles } from './photoFiles';
-import { photoPicker } from './photoPicker';
+import { createPhotoPicker } from './photoPicker';
 import { secrets } from './secrets';
-import { sharePdf } from './sharePdf';
 import { WebPage } from './WebPage';
 
 const addressSchema = z.url('Set EXPO_PUBLIC_API_URL to the server’s address.');
@@ -20,11 +22,12 @@ export const nativeDevice: Device = {
   secrets,
   photoFiles,
   newId: randomUUID,
-  photoPicker,
+  downloads,
+  photoPicker: createPhotoPicker((uri) => new File(uri).delete()),
   DatePicker,
   WebPage,
   watchNetwork,
   openSettings,
-  sharePdf,
+  sharePdf: (uri) => shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
   syncInBackground,
 };

@@ -1,17 +1,18 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { Image } from 'expo-image';
+import { photoFileName } from '../device';
 import type { PhotoFiles } from '../storage';
+import { downloads } from './downloads';
 
 // On iOS the document folder moves at each update, so a photo's address is worked out anew and never stored.
 const photoFolder = (): Directory => new Directory(Paths.document, 'photos');
-const fileOf = (fileId: string): File => new File(photoFolder(), `${fileId}.jpg`);
+const fileOf = (fileId: string): File => new File(photoFolder(), photoFileName(fileId));
 
 export const photoFiles: PhotoFiles = {
   async keep(fileId, temporaryUri) {
     photoFolder().create({ idempotent: true });
     await new File(temporaryUri).move(fileOf(fileId));
-    // This file goes once it is sent. A copy in the image cache, if there is room, still shows it offline.
-    await Image.writeToCacheAsync(fileOf(fileId).uri, fileId).catch(() => undefined);
+    // This file goes once it is sent. The copy, if there is room for one, still shows it offline.
+    await downloads.save(photoFileName(fileId), await fileOf(fileId).bytes()).catch(() => undefined);
   },
   async uriOf(fileId) {
     const { exists, uri } = fileOf(fileId);

@@ -1,4 +1,4 @@
-import { exitsOf, wordsOf, type Step } from '@tenon/sign-in';
+import { exitsOf, wordsOf } from '@tenon/sign-in';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,40 +11,37 @@ import { Brand } from './Brand';
 import { roomForGuidance } from './NewPasswordField';
 import { ProblemNotice } from './ProblemNotice';
 import { StepFields } from './StepFields';
-import { useFirstStep, usePhoneSignIn } from './usePhoneSignIn';
+import { usePhoneSignIn } from './usePhoneSignIn';
 
 export function SignInScreen(): ReactNode {
-  const firstStep = useFirstStep();
-  return <Screen roomUnderCaret={roomForGuidance}>{firstStep && <Steps firstStep={firstStep} />}</Screen>;
-}
-
-function Steps({ firstStep }: { firstStep: Step }): ReactNode {
   const { t } = useTranslation();
-  const flow = usePhoneSignIn(firstStep);
+  const flow = usePhoneSignIn();
   const { holder, problem } = flow;
   const words = wordsOf(flow);
 
   return (
-    <View style={styles.column}>
-      <Brand />
-      <Text role="heading" variant="title" size={28}>
-        {t(`${words}.title`)}
-      </Text>
-      <Text muted weight={500}>
-        {t(`${words}.lead`, { ...holder })}
-      </Text>
-      <Card style={styles.card}>
-        {flow.codeSent && <Notice tone="done" message={t('signIn.codeSent')} />}
-        <StepFields flow={flow} />
-        {problem && <ProblemNotice problem={problem} onRemedy={flow.applyRemedy} />}
-        <Button arrow variant="dark" label={t(`${words}.submit`)} busy={flow.busy} onPress={flow.submit} />
-      </Card>
-      <View>
-        {exitsOf(flow).map(({ label, follow }) => (
-          <Button key={label} variant="link" label={t(label)} disabled={flow.busy} onPress={follow} />
-        ))}
+    <Screen roomUnderCaret={roomForGuidance}>
+      <View style={styles.column}>
+        <Brand />
+        <Text role="heading" variant="title" size={28}>
+          {t(`${words}.title`)}
+        </Text>
+        <Text muted weight={500}>
+          {t(`${words}.lead`, { ...holder })}
+        </Text>
+        <Card style={styles.card}>
+          {flow.codeSent && <Notice tone="done" message={t('signIn.codeSent')} />}
+          <StepFields flow={flow} />
+          {problem && <ProblemNotice problem={problem} onRemedy={flow.applyRemedy} />}
+          <Button arrow variant="dark" label={t(`${words}.submit`)} busy={flow.busy} onPress={flow.submit} />
+        </Card>
+        <View>
+          {exitsOf(flow).map(({ label, follow }) => (
+            <Button key={label} variant="link" label={t(label)} disabled={flow.busy} onPress={follow} />
+          ))}
+        </View>
       </View>
-    </View>
+    </Screen>
   );
 }
 

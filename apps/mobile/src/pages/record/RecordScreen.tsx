@@ -13,6 +13,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import { useMe } from '../../hooks/usePeople';
 import { useDevice, useEngine } from '../../hooks/useServices';
+import { fetchFile } from '../../infrastructure/fetchFile';
 import { selectBooklet } from '../../redux/booklets';
 import { RecordSummary } from './RecordSummary';
 
@@ -34,7 +35,7 @@ export function RecordScreen({ route: { params } }: StaticScreenProps<Params>): 
 function Download({ enrollmentId }: Params): ReactNode {
   const { t } = useTranslation();
   const { api } = useEngine();
-  const { sharePdf } = useDevice();
+  const { downloads, sharePdf } = useDevice();
   const { language } = useLanguage();
   const { displayName } = useMe();
 
@@ -44,8 +45,8 @@ function Download({ enrollmentId }: Params): ReactNode {
     const name = foldText(`${t('record.title')} ${displayName}`)
       .slice(0, 80)
       .replace(/[^\p{L}\d]+/gu, '-');
-    const headers = { Authorization: `Bearer ${await api.accessToken()}` };
-    await sharePdf({ url, fileName: `${name}.pdf`, headers });
+    const fileName = `${name}.pdf`;
+    await sharePdf(await downloads.save(fileName, await fetchFile(api, url)), fileName);
   });
 
   const problem = failure === 'no_network' || failure === 'record_not_ready' ? failure : 'other';

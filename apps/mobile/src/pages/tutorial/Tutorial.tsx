@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { layout } from '../../theme/layout';
 import { topics, TutorialCard } from './TutorialCard';
 
@@ -27,10 +28,11 @@ export function Tutorial({ onEnd }: { onEnd(): void }): ReactNode {
   const [current, setCurrent] = useState(0);
   const last = current === topics.length - 1;
 
-  function next(): void {
-    carousel.current?.scrollTo({ index: current + 1, animated: true });
-    setCurrent(current + 1);
+  function turnTo(index: number): void {
+    carousel.current?.scrollTo({ index, animated: true });
+    setCurrent(index);
   }
+  useAndroidBack(current > 0, () => turnTo(current - 1));
 
   return (
     <Screen scroll={false}>
@@ -65,7 +67,7 @@ export function Tutorial({ onEnd }: { onEnd(): void }): ReactNode {
           arrow
           variant="dark"
           label={t(last ? 'tutorial.start' : 'tutorial.next')}
-          onPress={last ? onEnd : next}
+          onPress={last ? onEnd : () => turnTo(current + 1)}
         />
       </View>
     </Screen>

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { useAccount } from '../../hooks/useServices';
+import { useFirstRun } from '../../shell/firstRun';
 import { Tutorial } from './Tutorial';
 
-export const useIsFirstRun = (): boolean => useAppSelector(({ notes }) => !notes.tutorialSeen);
+export const useIsFirstRun = (): boolean => useFirstRun().isFirstRun;
 
-/** Once it is marked as seen, its route goes away and Home takes its place. */
+/** Once it ends, its route goes away and Home takes its place. */
 export function FirstRunScreen(): ReactNode {
-  const { notes } = useAccount();
-  // If that cannot be stored, the tutorial merely shows once more.
-  return <Tutorial onEnd={() => void notes.set('tutorialSeen', true).catch(() => undefined)} />;
+  const { setFirstRun } = useFirstRun();
+  return <Tutorial onEnd={() => setFirstRun(false)} />;
 }
 
 /** The same cards, opened again from Help. */

@@ -5,18 +5,31 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconSquare } from '../../../components/IconSquare';
-import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import type { AppState } from '../../../redux/store';
+import { photoIdsOf } from '../../../sync/outbox/pendingChange';
 import { layout } from '../../../theme/layout';
-import { usePhotoSource } from './usePhotoSource';
+import { PhotoViewer } from './PhotoViewer';
+import { usePhoto } from './usePhoto';
 
 const hints = {
-  local: 'form.photo.localHint',
+  waiting: 'form.photo.localHint',
+  sending: 'sync.summary.sendingHint',
   refused: 'unsent.photo',
-  attached: 'form.photo.attachedHint',
-  unavailable: 'form.photo.unavailable',
+  shown: 'form.photo.attachedHint',
+  loading: 'common.loading',
+  offline: 'form.photo.unavailable',
+  failed: 'form.photo.notLoaded',
 } as const;
+
+function selectDelivery({ outbox, syncStatus }: AppState, fileId: string): keyof typeof hints | undefined {
+  const change = outbox.changes.find((queued) => photoIdsOf(queued).includes(fileId));
+  if (!change || outbox.storageFailing) return undefined;
+  if (change.rejection) return 'refused';
+  return syncStatus.offline || syncStatus.lastFailure ? 'waiting' : 'sending';
+}
 
 interface Props {
   fileId: string;
@@ -24,22 +37,24 @@ interface Props {
   trailing?: ReactNode;
 }
 
-/** A photo's thumbnail, which opens it at full width. */
+/** A photo's thumbnail, which opens it on the whole screen. */
 export function Photo({ fileId, label, trailing }: Props): ReactNode {
   const { t } = useTranslation();
-  const { source, status, onError } = usePhotoSource(fileId);
+  const { uri, absence, retry } = usePhoto(fileId);
+  const delivery = useAppSelector((state) => selectDelivery(state, fileId));
   const [aspectRatio, setAspectRatio] = useState(1);
   const [enlarged, setEnlarged] = useState(false);
   return (
     <View style={styles.photo}>
-      <Touchable disabled={!source} onPress={() => setEnlarged(true)} style={[layout.row, layout.fill]}>
+      <Touchable onPress={uri ? () => setEnlarged(true) : retry} style={[layout.row, layout.fill]}>
         <View style={styles.thumbnail}>
           <IconSquare icon={Gallery} tone="company" size={64} />
-          {source && (
+          {!!uri && (
             <Image
-              source={source}
+              source={uri}
               accessibilityLabel={label}
-              onError={onError}
+              // A second copy, in the library's cache, would outlive the booklet.
+              cachePolicy="none"
               onLoad={({ source: { width, height } }) => setAspectRatio(width / height)}
               style={StyleSheet.absoluteFill}
             />
@@ -47,20 +62,15 @@ export function Photo({ fileId, label, trailing }: Props): ReactNode {
         </View>
         <View style={layout.fill}>
           <Text variant="row" size={14}>
-            {t(status === 'local' || status === 'refused' ? 'form.photo.local' : 'form.photo.attached')}
+            {t(delivery ? 'form.photo.local' : 'form.photo.attached')}
           </Text>
-          <Text variant="caption">{t(hints[status])}</Text>
+          <Text variant="caption">{t(hints[delivery ?? (uri ? 'shown' : absence)])}</Text>
         </View>
       </Touchable>
       {trailing}
-      <Sheet visible={enlarged} title={label} onDismiss={() => setEnlarged(false)}>
-        <Image
-          source={source}
-          accessibilityLabel={label}
-          contentFit="contain"
-          style={[styles.enlarged, { aspectRatio }]}
-        />
-      </Sheet>
+      {enlarged && !!uri && (
+        <PhotoViewer uri={uri} label={label} aspectRatio={aspectRatio} onDismiss={() => setEnlarged(false)} />
+      )}
     </View>
   );
 }
@@ -74,5 +84,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   thumbnail: { overflow: 'hidden', borderRadius: radii.icon },
-  enlarged: { width: '100%', borderRadius: radii.card },
 });

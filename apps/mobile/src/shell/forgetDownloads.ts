@@ -1,0 +1,30 @@
+import { photoFileName, type Downloads } from '../infrastructure/device';
+import { selectActivityViews, selectBooklets } from '../redux/booklets';
+import type { AppState, AppStore } from '../redux/store';
+
+function readableIds(state: AppState): string[] {
+  return selectBooklets(state).flatMap(({ enrollment, apprentice }) =>
+    apprentice.deleted ? [] : enrollment.id,
+  );
+}
+
+function photoNamesOf(state: AppState, enrollmentId: string): string[] {
+  return selectActivityViews(state, enrollmentId).flatMap(({ activity: { answers }, template }) =>
+    template.questions.flatMap(({ id, type }) =>
+      type === 'photo' && answers[id] ? photoFileName(String(answers[id])) : [],
+    ),
+  );
+}
+
+/** When a booklet leaves the phone, as all do at sign-out, its photos and record go with it. */
+export function forgetDownloadsOfLostBooklets(store: AppStore, downloads: Downloads): void {
+  let previous = store.getState();
+  store.subscribe(() => {
+    const state = store.getState();
+    if (state.cache === previous.cache) return;
+    const kept = new Set(readableIds(state));
+    if (readableIds(previous).some((id) => !kept.has(id)))
+      void downloads.keepOnly(new Set([...kept].flatMap((id) => photoNamesOf(state, id))));
+    previous = state;
+  });
+}
