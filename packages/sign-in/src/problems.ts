@@ -7,6 +7,8 @@ export type Remedy = keyof typeof en.remedies;
 /** What went wrong, and the way on. */
 export interface Problem {
   name: keyof typeof en.problems;
+  /** Absent when it is why the last sign-in ended. */
+  request?: Request;
   remedy?: Remedy;
   /** How long to wait, after too many attempts. */
   minutes?: number;

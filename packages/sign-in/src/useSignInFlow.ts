@@ -57,9 +57,7 @@ export function useSignInFlow({
   const [checked, setChecked] = useState<{ step: Step; holder: CheckedCode }>();
   const [busy, setBusy] = useState(false);
   const [codeSent, setCodeSent] = useState(false);
-  const [problem, setProblem] = useState<(Problem & { request?: Request }) | undefined>(
-    reason ? { name: reason } : undefined,
-  );
+  const [problem, setProblem] = useState<Problem | undefined>(reason ? { name: reason } : undefined);
   const { email, code, password, newPassword } = fields.values;
   const holder = checked?.step === step ? checked.holder : undefined;
   const codeStep = step === 'invitation' ? step : 'reset';

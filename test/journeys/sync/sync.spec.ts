@@ -51,7 +51,7 @@ test('acceptance 11: a tutor with an unsynced draft is warned before signing out
   await expect(row(tutor, 'Léa Martin')).toBeVisible();
 });
 
-test('a photo shows offline to its author and to whoever has seen it, until its booklet leaves', async ({
+test('a photo shows offline to its author and to its reviewer, until its booklet leaves', async ({
   center,
   openPhone,
   server,
@@ -68,10 +68,13 @@ test('a photo shows offline to its author and to whoever has seen it, until its 
   await tutor.route('**/files/*', (route) => route.fulfill(lapsed), { times: 1 });
   const renewal = tutor.waitForRequest('**/auth/refresh');
   await row(tutor, 'Léa Martin').click();
-  for (const phone of [author, tutor]) await row(phone, title).click();
+  await row(author, title).click();
+  await field(author, 'What was hardest').fill('Scoring');
   await addPhoto(author);
+  await expectPhoto(author);
+  await button(author, 'Submit').click();
   await renewal;
-  await expectPhoto(tutor);
+  await expect.poll(() => inStore(tutor, 'downloads', 'count')).toBe(1);
   await expect.poll(() => inStore(author, 'photos', 'count')).toBe(0);
 
   await admin.patch(`/admin/enrollments/${other.id}`, { tutorIds: [] });

@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '../components/toast';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { PhotoRecovery } from '../pages/activity/photos/PhotoRecovery';
+import { PhotosAhead } from '../pages/activity/photos/PhotosAhead';
 import { Routes } from '../routes/Routes';
 import { fontFiles } from '../theme/fonts';
 import { paperTheme } from '../theme/themes';
@@ -37,9 +38,14 @@ export function Shell(): ReactNode {
         <KeyboardProvider>
           <PaperProvider theme={paperTheme}>
             <StatusBar style="dark" />
-            {status === 'signedIn' && <AutoSync />}
-            {status === 'signedIn' && <LanguageSender />}
-            {status === 'signedIn' && <PhotoRecovery />}
+            {status === 'signedIn' && (
+              <>
+                <AutoSync />
+                <LanguageSender />
+                <PhotoRecovery />
+                <PhotosAhead />
+              </>
+            )}
             <FirstRunContext value={firstRun}>
               {status === 'unreadable' ? <UnreadableScreen /> : <Routes />}
             </FirstRunContext>

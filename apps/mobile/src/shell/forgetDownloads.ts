@@ -1,18 +1,11 @@
 import { photoFileName, type Downloads } from '../infrastructure/device';
+import { photoIdsIn } from '../pages/activity/photos/photoCopies';
 import { selectActivityViews, selectBooklets } from '../redux/booklets';
 import type { AppState, AppStore } from '../redux/store';
 
 function readableIds(state: AppState): string[] {
   return selectBooklets(state).flatMap(({ enrollment, apprentice }) =>
     apprentice.deleted ? [] : enrollment.id,
-  );
-}
-
-function photoNamesOf(state: AppState, enrollmentId: string): string[] {
-  return selectActivityViews(state, enrollmentId).flatMap(({ activity: { answers }, template }) =>
-    template.questions.flatMap(({ id, type }) =>
-      type === 'photo' && answers[id] ? photoFileName(String(answers[id])) : [],
-    ),
   );
 }
 
@@ -23,8 +16,10 @@ export function forgetDownloadsOfLostBooklets(store: AppStore, downloads: Downlo
     const state = store.getState();
     if (state.cache === previous.cache) return;
     const kept = new Set(readableIds(state));
-    if (readableIds(previous).some((id) => !kept.has(id)))
-      void downloads.keepOnly(new Set([...kept].flatMap((id) => photoNamesOf(state, id))));
+    if (readableIds(previous).some((id) => !kept.has(id))) {
+      const photoIds = [...kept].flatMap((id) => selectActivityViews(state, id)).flatMap(photoIdsIn);
+      void downloads.keepOnly(new Set(photoIds.map(photoFileName)));
+    }
     previous = state;
   });
 }

@@ -121,7 +121,7 @@ export const en = {
     unauthorized: {
       title: 'You were signed out',
       message:
-        'This happens after a password change, a long absence or a sign-out from another device. Sign in to carry on.',
+        'This happens after a password change, a long absence or a sign-out from another device. Sign in to carry on: your work is kept.',
     },
     user_disabled: {
       title: 'This account is disabled',

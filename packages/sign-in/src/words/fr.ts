@@ -127,7 +127,7 @@ export const fr: typeof en = {
     unauthorized: {
       title: 'Votre session a pris fin',
       message:
-        'Cela arrive après un changement de mot de passe, une longue absence ou une déconnexion depuis un autre appareil. Reconnectez-vous pour continuer.',
+        'Cela arrive après un changement de mot de passe, une longue absence ou une déconnexion depuis un autre appareil. Reconnectez-vous\u00a0: votre travail est conservé.',
     },
     user_disabled: {
       title: 'Ce compte est désactivé',

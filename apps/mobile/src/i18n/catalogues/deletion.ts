@@ -19,7 +19,8 @@ export const deletion = catalogue({
     send: 'Send my request',
     states: { pending: 'Pending', rejected: 'Rejected', done: 'Done' },
     pending: 'Your request is pending',
-    pendingHint: 'You sent it on {{day}}. You can keep using Tenon while your training center reviews it.',
+    pendingHint:
+      'You sent it on {{day}}. You can keep using Tenon meanwhile. If you change your mind, tell your training center.',
     rejected: 'Your request of {{day}} was rejected',
     offline: 'Sending this request needs a connection.',
     failed: 'Your request was not sent. Try again in a moment.',
@@ -43,7 +44,7 @@ export const deletion = catalogue({
     states: { pending: 'En attente', rejected: 'Refusée', done: 'Traitée' },
     pending: 'Votre demande est en attente',
     pendingHint:
-      'Vous l’avez envoyée le {{day}}. Vous pouvez utiliser Tenon pendant que votre centre l’examine.',
+      'Vous l’avez envoyée le {{day}}. Vous pouvez utiliser Tenon en attendant. Si vous changez d’avis, prévenez votre centre.',
     rejected: 'Votre demande du {{day}} a été refusée',
     offline: 'L’envoi de cette demande nécessite une connexion.',
     failed: 'Votre demande n’a pas été envoyée. Réessayez dans un instant.',

@@ -1,4 +1,5 @@
 import { exitsOf, wordsOf } from '@tenon/sign-in';
+import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,21 +19,23 @@ export function SignInScreen(): ReactNode {
   const flow = usePhoneSignIn();
   const { holder, problem } = flow;
   const words = wordsOf(flow);
+  // Whoever finds this screen in place of their booklet reads why before anything else.
+  const ending = problem && !problem.request && (`signIn.problems.${problem.name}` as const);
 
   return (
     <Screen roomUnderCaret={roomForGuidance}>
       <View style={styles.column}>
         <Brand />
         <Text role="heading" variant="title" size={28}>
-          {t(`${words}.title`)}
+          {t(`${ending || words}.title`)}
         </Text>
         <Text muted weight={500}>
-          {t(`${words}.lead`, { ...holder })}
+          {t(ending ? `${ending}.message` : `${words}.lead`, { ...holder })}
         </Text>
         <Card style={styles.card}>
-          {flow.codeSent && <Notice tone="done" message={t('signIn.codeSent')} />}
+          {flow.codeSent && <Notice tone="done" icon={Sms} message={t('signIn.codeSent')} />}
           <StepFields flow={flow} />
-          {problem && <ProblemNotice problem={problem} onRemedy={flow.applyRemedy} />}
+          {problem && !ending && <ProblemNotice problem={problem} onRemedy={flow.applyRemedy} />}
           <Button arrow variant="dark" label={t(`${words}.submit`)} busy={flow.busy} onPress={flow.submit} />
         </Card>
         <View>

@@ -58,6 +58,7 @@ export function MessageList({ booklet, ref, onShowLatest }: Props): ReactNode {
           />
         )}
         maxToRenderPerBatch={6}
+        keyboardShouldPersistTaps="handled"
         windowSize={7}
         maintainVisibleContentPosition={{
           minIndexForVisible: 0,
@@ -80,6 +81,6 @@ export function MessageList({ booklet, ref, onShowLatest }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1, paddingHorizontal: sizes.gutter },
-  content: { paddingHorizontal: sizes.tabInset, paddingVertical: 12 },
+  content: { paddingHorizontal: sizes.gutter, paddingVertical: 12 },
   latest: { position: 'absolute', right: sizes.gutter, bottom: 12 },
 });

@@ -55,25 +55,29 @@ function Member({ member, company }: { member: User; company: string }): ReactNo
   const [noMailApp, setNoMailApp] = useState(false);
   const { displayName: name, role, email } = member;
   return (
-    <View style={[layout.row, { paddingVertical: 6 }]}>
+    <View style={[layout.row, { alignItems: 'flex-start', paddingVertical: 6 }]}>
       <Avatar name={name} />
       <View style={layout.fill}>
-        <Text variant="row">{name}</Text>
-        <Text variant="caption">
-          {[t(`common.roles.${role}`), role === 'tutor' && company].filter(Boolean).join(' · ')}
-        </Text>
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <Text variant="row">{name}</Text>
+            <Text variant="caption">
+              {[t(`common.roles.${role}`), role === 'tutor' && company].filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+          <IconButton
+            icon={Sms}
+            color={colors.accent}
+            label={t('profile.writeTo', { name })}
+            onPress={() => openURL(`mailto:${email}`).catch(() => setNoMailApp(true))}
+            style={{ backgroundColor: colors.field }}
+          />
+        </View>
         <Text variant="caption" selectable>
           {email}
         </Text>
         {noMailApp && <FieldError message={t('profile.noMailApp')} />}
       </View>
-      <IconButton
-        icon={Sms}
-        color={colors.accent}
-        label={t('profile.writeTo', { name })}
-        onPress={() => openURL(`mailto:${email}`).catch(() => setNoMailApp(true))}
-        style={{ backgroundColor: colors.field }}
-      />
     </View>
   );
 }

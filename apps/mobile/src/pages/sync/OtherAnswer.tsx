@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDates } from '../../hooks/useDates';
-import { useNameOf } from '../../hooks/usePeople';
+import { useMe, useNameOf } from '../../hooks/usePeople';
 import { useAccount } from '../../hooks/useServices';
 import { useWrite } from '../../hooks/useWrite';
 import type { QuestionConflict } from '../../redux/attention';
@@ -23,6 +23,7 @@ export function OtherAnswer({
   const { t } = useTranslation();
   const { writes } = useAccount();
   const { dayAndTime } = useDates();
+  const me = useMe();
   const nameOf = useNameOf();
   const write = useWrite();
   const activity = useAppSelector((state) => selectActivityView(state, activityId)?.activity);
@@ -44,7 +45,10 @@ export function OtherAnswer({
     ? { label: t('sync.conflict.undo'), onPress: () => write(give(displaced)) }
     : undefined;
   const editable = activity.state !== 'validated' && !isReadOnly(booklet);
-  const origin = { name: nameOf(otherUserId), when: dayAndTime(otherAt) };
+  const origin = {
+    name: otherUserId === me.id ? t('sync.conflict.ownDevice') : nameOf(otherUserId),
+    when: dayAndTime(otherAt),
+  };
   return (
     <Inset
       outlined={kept}

@@ -21,7 +21,7 @@ export function SyncSummary(): ReactNode {
   const { syncing, photoUpload, pullProgress } = useAppSelector(({ syncStatus }) => syncStatus);
   const heading = useHeading();
   return (
-    <Card summary>
+    <Card summary style={{ gap: 14 }}>
       <View aria-live="polite">
         <CardHeading {...heading} />
       </View>
@@ -50,10 +50,10 @@ export function SyncSummary(): ReactNode {
 
 function Transfer({ label, share }: { label: string; share: number }): ReactNode {
   return (
-    <>
+    <View style={{ gap: 6 }}>
       <Text variant="caption">{label}</Text>
       <ProgressBar share={share} />
-    </>
+    </View>
   );
 }
 

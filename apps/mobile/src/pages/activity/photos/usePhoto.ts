@@ -2,8 +2,7 @@ import { failureCodeOf } from '@tenon/api-client';
 import { useEffect, useState } from 'react';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useDevice, useEngine } from '../../../hooks/useServices';
-import { photoFileName } from '../../../infrastructure/device';
-import { fetchFile } from '../../../infrastructure/fetchFile';
+import { locatePhoto } from './photoCopies';
 
 type Absence = 'loading' | 'offline' | 'failed';
 
@@ -14,9 +13,8 @@ interface ShownPhoto {
   retry(): void;
 }
 
-/** A photo is fetched once. From then on, as for one taken here, the phone's copy shows with no connection. */
 export function usePhoto(fileId: string): ShownPhoto {
-  const { downloads, photoFiles } = useDevice();
+  const device = useDevice();
   const { api, store } = useEngine();
   const [uri, setUri] = useState<string>();
   const [failure, setFailure] = useState<{ absence: Absence; lastSyncAt: string | null }>();
@@ -26,19 +24,14 @@ export function usePhoto(fileId: string): ShownPhoto {
   useEffect(() => {
     if (failed) return;
     const leaving = new AbortController();
-    const name = photoFileName(fileId);
-    const locate = async (): Promise<string> =>
-      (await downloads.uriOf(name)) ??
-      (await photoFiles.uriOf(fileId)) ??
-      downloads.save(name, await fetchFile(api, `/files/${fileId}`, leaving.signal));
-    locate().then(setUri, (error: unknown) =>
+    locatePhoto(device, api, fileId, leaving.signal).then(setUri, (error: unknown) =>
       setFailure({
         absence: failureCodeOf(error) === 'no_network' ? 'offline' : 'failed',
         lastSyncAt: store.getState().notes.lastSyncAt,
       }),
     );
     return () => leaving.abort();
-  }, [api, store, downloads, photoFiles, fileId, failed]);
+  }, [device, api, store, fileId, failed]);
 
   return { uri, absence: failed || 'loading', retry: () => setFailure(undefined) };
 }
