@@ -272,6 +272,7 @@ describe('the organization', () => {
   test('its first steps are its own', async () => {
     const { admin, cohort } = await createCenter(server);
     const none = {
+      contact: false,
       framework: false,
       template: false,
       cohortId: null,

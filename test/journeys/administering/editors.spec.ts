@@ -111,7 +111,7 @@ test('edits outlive a wrong turn, a lost connection and another admin’s save',
   await expect(page).toHaveURL(/cohorts$/);
 });
 
-test('a framework at the limit is searched, corrected, rearranged and exported', async ({
+test('a framework at the limit is searched, corrected, rearranged, exported and duplicated', async ({
   center,
   openConsole,
 }) => {
@@ -123,7 +123,7 @@ test('a framework at the limit is searched, corrected, rearranged and exported',
     blocks: [{ title: 'Long', skills }, { title: 'Short' }],
   });
   const page = await openConsole(center.admin);
-  const { field, press, choose, says } = deskOf(page);
+  const { field, press, choose, act, says } = deskOf(page);
   const skill = (position) => field('frameworks.editor.skill', { position });
   await page.getByRole('link', { name: 'Frameworks' }).click();
   await page.getByRole('link', { name: 'Every gesture' }).click();
@@ -147,8 +147,20 @@ test('a framework at the limit is searched, corrected, rearranged and exported',
   await press('common.save');
   await press('frameworks.editor.removal.action');
 
-  expect((await downloaded(page, () => press('frameworks.export'))).name).toBe('Every gesture.csv');
+  expect((await downloaded(page, () => act('Every gesture', 'frameworks.export'))).name).toBe(
+    'Every gesture.csv',
+  );
   const [long, short] = (await center.admin.get(`/admin/frameworks/${framework.id}`)).blocks;
   expect(long.skills).toHaveLength(limits.skillsPerFramework - 2);
   expect(short.skills).toMatchObject([{ id: framework.blocks[0].skills[1499].id, label: 'Knead' }]);
+
+  await act('Every gesture', 'templates.duplicate');
+  await expect(field('frameworks.editor.title')).toHaveValue('Every gesture (copy)');
+  await press('common.save');
+  await expect(page.getByRole('heading', { name: 'Every gesture (copy)' })).toBeVisible();
+  const skillCount = limits.skillsPerFramework - 1;
+  expect((await center.admin.get('/admin/frameworks?search=gesture')).items).toMatchObject([
+    { skillCount },
+    { skillCount },
+  ]);
 });

@@ -7,7 +7,10 @@ export function readSetup({ db, orgId }: OrgScope): Promise<Setup> {
   const hasAny = (table: keyof Tables) =>
     sql<boolean>`exists (select from ${sql.table(table)} where org_id = ${orgId})`;
   return db
-    .selectNoFrom([
+    .selectFrom('organizations')
+    .where('id', '=', orgId)
+    .select([
+      sql<boolean>`contact_email || contact_phone || support_url <> ''`.as('contact'),
       hasAny('frameworks').as('framework'),
       hasAny('templates').as('template'),
       db

@@ -112,7 +112,7 @@ export const calendar = defineCatalogue({
     labelled: '{{label}} : {{value}}',
     nothingPlanned: 'Rien de prévu',
     grid: 'Planning de l’année',
-    dragHint: 'Glissez sur des jours pour marquer une période',
+    dragHint: 'Glissez pour marquer des jours',
     keysHint: 'Clavier : les flèches déplacent, Maj étend, Entrée ouvre le menu, Suppr efface.',
     year: 'Année',
     undo: 'Annuler',

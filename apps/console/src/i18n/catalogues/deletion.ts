@@ -19,6 +19,7 @@ export const deletion = defineCatalogue({
         'This is for someone who asked outside the app. They see the request in their Profile, and nothing is erased until you approve it.',
       done: 'The request has been filed.',
     },
+    booklet: 'Open their booklet in {{cohortName}}',
     execute: {
       action: 'Approve',
       question: 'Erase {{name}}’s data?',
@@ -64,6 +65,7 @@ export const deletion = defineCatalogue({
         'Pour une personne qui en a fait la demande hors de l’application. Elle la verra dans son Profil, et rien n’est effacé sans votre accord.',
       done: 'La demande a été déposée.',
     },
+    booklet: 'Ouvrir son livret ({{cohortName}})',
     execute: {
       action: 'Approuver',
       question: 'Effacer les données de {{name}} ?',

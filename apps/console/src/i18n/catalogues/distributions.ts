@@ -115,7 +115,7 @@ export const distributions = defineCatalogue({
     },
     withdraw: {
       action: 'Retirer',
-      question: 'Retirer {{title}} ?',
+      question: 'Retirer « {{title}} » ?',
       effect: {
         cohort:
           'L’activité quitte tous les livrets où elle n’est pas encore validée et ne compte plus. Les réponses sont conservées et vous pourrez la rétablir.',
@@ -127,7 +127,7 @@ export const distributions = defineCatalogue({
     restore: {
       cohort: 'Rétablir pour la promotion',
       apprentice: 'Rétablir',
-      question: 'Rétablir {{title}} ?',
+      question: 'Rétablir « {{title}} » ?',
       effect:
         'L’activité revient dans tous les livrets de la promotion, sauf ceux dont elle avait été retirée un par un. Si son échéance est passée, elle apparaît aussitôt en retard.',
       done: 'Activité rétablie',

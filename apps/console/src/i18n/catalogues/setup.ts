@@ -3,11 +3,16 @@ import { defineCatalogue } from '../defineCatalogue';
 export const setup = defineCatalogue({
   en: {
     title: 'Set up your center',
-    hint: 'Six steps, and your apprentices have their booklet.',
+    hint: 'Seven steps, and your apprentices have their booklet.',
     progress: '{{taken}} of {{total}}',
     next: 'Next step',
     done: 'Done',
     steps: {
+      contact: {
+        title: 'Say how to reach you',
+        hint: 'The app’s help page gives your e-mail address and phone number.',
+        action: 'Add contact details',
+      },
       framework: {
         title: 'List the skills to acquire',
         hint: 'Type or paste a framework, or import it from a spreadsheet.',
@@ -42,11 +47,16 @@ export const setup = defineCatalogue({
   },
   fr: {
     title: 'Configurez votre centre',
-    hint: 'Six étapes, et vos apprentis ont leur livret.',
+    hint: 'Sept étapes, et vos apprentis ont leur livret.',
     progress: '{{taken}} sur {{total}}',
     next: 'Prochaine étape',
     done: 'Fait',
     steps: {
+      contact: {
+        title: 'Dites comment vous joindre',
+        hint: 'La page d’aide de l’application donne votre e-mail et votre téléphone.',
+        action: 'Ajouter un contact',
+      },
       framework: {
         title: 'Listez les compétences à acquérir',
         hint: 'Saisissez ou collez un référentiel, ou importez-le depuis un tableur.',

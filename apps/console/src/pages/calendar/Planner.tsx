@@ -11,6 +11,7 @@ import { Add, Copy, Import } from 'iconsax-reactjs';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/organization';
+import { IconButton } from '../../components/IconButton';
 import { MoveDueDateDialog } from '../cohorts/activities/MoveDueDateDialog';
 import { CohortActions, useCohort } from '../cohorts/cohortTab';
 import { CopyDialog } from './CopyDialog';
@@ -49,13 +50,14 @@ export function Planner({ calendar, distributions }: PlannerProps): ReactNode {
     <>
       {!cohort.closed && (
         <CohortActions>
-          <Button
+          <IconButton
+            icon={Copy}
+            label={t('calendar.copy.open')}
             variant="default"
-            leftSection={<Copy size={18} aria-hidden />}
+            size={42}
+            radius={14}
             onClick={() => setTask({ name: 'copy' })}
-          >
-            {t('calendar.copy.open')}
-          </Button>
+          />
           <Button
             variant="default"
             leftSection={<Import size={18} aria-hidden />}

@@ -1,12 +1,14 @@
-import { Group } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
+import { Chart } from 'iconsax-reactjs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Outlet, useParams } from 'react-router';
+import { Link, Outlet, useParams } from 'react-router';
 import { useCohortQuery } from '../../api/cohorts';
 import { PageHeader } from '../../components/PageHeader';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Loaded } from '../../components/states';
 import { useFormat } from '../../i18n/useFormat';
+import { monitoringPaths } from '../monitoring/paths';
 import type { CohortTabContext } from './cohortTab';
 import { EndNotice } from './EndNotice';
 
@@ -29,10 +31,21 @@ export default function CohortPage(): ReactNode {
           >
             <Group ref={setActionsSlot} gap="sm" />
           </PageHeader>
-          <SegmentedTabs
-            label={cohort.name}
-            tabs={tabs.map((to) => ({ to, label: t(`cohorts.tabs.${to}`) }))}
-          />
+          <Group justify="space-between">
+            <SegmentedTabs
+              label={cohort.name}
+              tabs={tabs.map((to) => ({ to, label: t(`cohorts.tabs.${to}`) }))}
+            />
+            <Button
+              component={Link}
+              to={monitoringPaths.cohort(cohort.id)}
+              variant="subtle"
+              size="xs"
+              leftSection={<Chart size={16} aria-hidden />}
+            >
+              {t('cohorts.seeProgress')}
+            </Button>
+          </Group>
           <EndNotice cohort={cohort} />
           <Outlet key={cohort.id} context={{ cohort, actionsSlot } satisfies CohortTabContext} />
         </>

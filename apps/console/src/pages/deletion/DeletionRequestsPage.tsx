@@ -1,4 +1,4 @@
-import { Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { dayIn, type AdminDeletionRequest } from '@tenon/domain';
 import { Clock, CloseCircle, ShieldTick, TickCircle } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
@@ -37,6 +37,7 @@ export default function DeletionRequestsPage(): ReactNode {
     {
       header: t('deletion.columns.person'),
       sort: 'displayName',
+      width: '45%',
       cell: ({ displayName, email, role }) => (
         <Person name={displayName} detail={[t(`terms.role.${role}`), email].filter(Boolean).join(' · ')} />
       ),
@@ -55,13 +56,18 @@ export default function DeletionRequestsPage(): ReactNode {
     {
       header: t('common.status'),
       sort: 'state',
-      width: '22%',
-      cell: ({ state, decidedAt, reason }) => (
-        <>
-          <ToneChip {...stateLooks[state]}>{t(`deletion.states.${state}`)}</ToneChip>
-          {decidedAt && <Detail>{[dayOf(decidedAt), reason].filter(Boolean).join(' · ')}</Detail>}
-        </>
-      ),
+      cell(request) {
+        const { state, decidedAt, reason } = request;
+        return (
+          <>
+            <Group gap="xs" justify="space-between">
+              <ToneChip {...stateLooks[state]}>{t(`deletion.states.${state}`)}</ToneChip>
+              {state === 'pending' && <Decision request={request} onReject={() => rejecting.open(request)} />}
+            </Group>
+            {decidedAt && <Detail>{[dayOf(decidedAt), reason].filter(Boolean).join(' · ')}</Detail>}
+          </>
+        );
+      },
     },
   ];
   const filters = [
@@ -84,11 +90,6 @@ export default function DeletionRequestsPage(): ReactNode {
             value={list.params.state}
             onChange={(state) => list.update({ state })}
           />
-        }
-        rowActions={(request) =>
-          request.state === 'pending' && (
-            <Decision request={request} onReject={() => rejecting.open(request)} />
-          )
         }
         empty={
           <EmptyState

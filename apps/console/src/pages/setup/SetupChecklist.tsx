@@ -30,7 +30,7 @@ export function SetupChecklist(): ReactNode {
           const { title, hint, action } = t(`setup.steps.${step.name}`, { returnObjects: true });
           return (
             <Group component="li" key={step.name} gap="sm" wrap="nowrap">
-              <IconSquare icon={step.icon} tone={step.done ? 'done' : 'accent'} />
+              <IconSquare icon={step.icon} tone={step.done ? 'done' : step.to ? 'accent' : 'other'} />
               <Titled title={title} detail={hint} />
               {step.done && (
                 <ToneChip tone="done" icon={TickCircle}>
@@ -42,6 +42,7 @@ export function SetupChecklist(): ReactNode {
                   component={Link}
                   to={step.to}
                   size="sm"
+                  miw="12.5rem"
                   variant={step === next ? 'filled' : 'default'}
                 >
                   {action}

@@ -1,8 +1,17 @@
-import { Award, Calendar, DocumentText, People, Send2, Teacher, type Icon } from 'iconsax-reactjs';
+import {
+  Award,
+  Buildings2,
+  Calendar,
+  DocumentText,
+  People,
+  Send2,
+  Teacher,
+  type Icon,
+} from 'iconsax-reactjs';
 import { useSetupQuery } from '../../api/organization';
 
 interface SetupStep {
-  name: 'framework' | 'template' | 'cohort' | 'enrollment' | 'calendar' | 'distribution';
+  name: 'contact' | 'framework' | 'template' | 'cohort' | 'enrollment' | 'calendar' | 'distribution';
   done: boolean;
   icon: Icon;
   /** Null for a step that needs a cohort first. */
@@ -16,6 +25,7 @@ export function useSetupSteps(): { steps: SetupStep[]; next: SetupStep; taken: n
 
   const inCohort = (tab: string) => setup.cohortId && `/cohorts/${setup.cohortId}/${tab}`;
   const steps: SetupStep[] = [
+    { name: 'contact', done: setup.contact, icon: Buildings2, to: '/settings' },
     { name: 'framework', done: setup.framework, icon: Award, to: '/frameworks' },
     { name: 'template', done: setup.template, icon: DocumentText, to: '/templates' },
     { name: 'cohort', done: setup.cohortId !== null, icon: Teacher, to: '/cohorts/new' },

@@ -10,6 +10,11 @@ import { Titled } from '../../components/Titled';
 import { useFormat } from '../../i18n/useFormat';
 import { ActionNotice } from '../cohorts/ActionNotice';
 
+// It appears on saving, which can be done from far down a long form.
+function reveal(notice: HTMLElement | null): void {
+  notice?.scrollIntoView({ block: 'center' });
+}
+
 /** Offers a template's current version to its dates to come. */
 export function OutdatedNotice({ template: { id, version } }: { template: AdminTemplate }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +42,12 @@ export function OutdatedNotice({ template: { id, version } }: { template: AdminT
   const run = () => confirmAndRun({ ...words, effect }, () => redistribute(id));
 
   return (
-    <ActionNotice tone="pending" icon={Clock} text={t('templates.outdated', { count: blank.length })}>
+    <ActionNotice
+      ref={reveal}
+      tone="pending"
+      icon={Clock}
+      text={t('templates.outdated', { count: blank.length })}
+    >
       <Button variant="white" size="xs" loading={isLoading} onClick={run}>
         {words.action}
       </Button>

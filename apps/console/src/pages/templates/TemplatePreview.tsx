@@ -10,10 +10,9 @@ import { kindIcons } from './icons';
 interface TemplatePreviewProps {
   title: string;
   template: Pick<AdminTemplate, 'kind' | 'place' | 'questions' | 'skills'>;
-  children?: ReactNode;
 }
 
-export function TemplatePreview({ title, template, children }: TemplatePreviewProps): ReactNode {
+export function TemplatePreview({ title, template }: TemplatePreviewProps): ReactNode {
   const { t } = useTranslation();
   const { kind, place, questions, skills } = template;
   return (
@@ -24,7 +23,6 @@ export function TemplatePreview({ title, template, children }: TemplatePreviewPr
       actions={<PlaceChip place={place} />}
     >
       <Stack>
-        {children}
         <Text size="xs" c="dimmed">
           {t(canReadAnswers('tutor', template) ? 'templates.readers.all' : 'templates.readers.notTutors')}
         </Text>

@@ -34,6 +34,8 @@ export type AdminOrganization = z.infer<typeof adminOrganizationSchema>;
 
 /** Which of the first steps an organization has taken. */
 export const setupSchema = z.object({
+  /** Whether the help page says how to reach it. */
+  contact: z.boolean(),
   framework: z.boolean(),
   template: z.boolean(),
   /** The cohort that was changed last. */

@@ -33,7 +33,14 @@
   text-align: center;
 
   span {
-    font-size: min(0.6875rem, 1.9cqi);
+    justify-self: center;
+    font-size: 0.6875rem;
+  }
+
+  @container (width < 34rem) {
+    span:nth-child(odd) {
+      visibility: hidden;
+    }
   }
 }
 
@@ -41,7 +48,7 @@
   display: flex;
   flex-direction: column;
   align-items: center;
-  height: clamp(2.25rem, 4.3dvh, 3.25rem);
+  height: clamp(2.125rem, 4.3dvh, 3.25rem);
   padding: 0.25rem 0 0.1875rem;
   border-radius: min(0.5rem, 0.5vw);
 

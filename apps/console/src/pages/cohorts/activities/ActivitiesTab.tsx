@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { DistributionRow } from '@tenon/domain';
 import { Send2, TaskSquare } from 'iconsax-reactjs';
@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useDistributionsQuery, useEditDistributionMutation } from '../../../api/distributions';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterChips } from '../../../components/FilterChips';
-import { PlaceChip } from '../../../components/PlaceChip';
+import { IconSquare } from '../../../components/IconSquare';
 import { DataTable, type Column } from '../../../components/table/DataTable';
 import { useListState } from '../../../components/table/useListState';
 import { useRowDialog } from '../../../components/table/useRowDialog';
@@ -16,6 +16,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { StandingChip } from '../../monitoring/parts/StandingChip';
 import { useTallyColumns } from '../../monitoring/parts/useTallyColumns';
 import { monitoringPaths } from '../../monitoring/paths';
+import { kindIcons } from '../../templates/icons';
 import { CohortActions, useCohort } from '../cohortTab';
 import { AssignmentMenu } from './AssignmentMenu';
 import { DistributeDialog } from './DistributeDialog';
@@ -36,14 +37,16 @@ export default function ActivitiesTab(): ReactNode {
     {
       header: t('distributions.activity'),
       sort: 'title',
-      cell: ({ title, kind, templateVersion: version }) => (
-        <Titled
-          title={title}
-          detail={`${t(`terms.kind.${kind}`)} · ${t('templates.version', { version })}`}
-        />
+      cell: ({ title, kind, place, templateVersion: version }) => (
+        <Group gap="sm" wrap="nowrap">
+          <IconSquare icon={kindIcons[kind]} tone={place} />
+          <Titled
+            title={title}
+            detail={`${t(`terms.place.${place}`)} · ${t('templates.version', { version })}`}
+          />
+        </Group>
       ),
     },
-    { header: t('templates.place'), cell: ({ place }) => <PlaceChip place={place} /> },
     {
       header: t('distributions.dueDate'),
       sort: 'dueDate',

@@ -66,11 +66,12 @@ export default function ApprenticesTab(): ReactNode {
                 { value: 'ended', label: t('enrollments.filters.ended') },
               ]}
             />
-            {!cohort.closed && (
+            {!cohort.closed && !!query.data?.total && (
               <Button
                 variant="subtle"
                 size="xs"
                 ml="auto"
+                px="xs"
                 leftSection={<ArrowSwapHorizontal size={16} aria-hidden />}
                 onClick={() => setDialog('handover')}
               >

@@ -32,7 +32,7 @@ export function HandoverDialog({ cohortId, onClose }: { cohortId: string; onClos
 
   return (
     <FormDialog
-      title={t('enrollments.handover.action')}
+      title={t('enrollments.handover.title')}
       submitLabel={t('enrollments.handover.submit')}
       editor={editor}
       onClose={onClose}

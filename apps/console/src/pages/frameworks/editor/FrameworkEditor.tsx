@@ -1,6 +1,5 @@
-import { Button, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import type { AdminFramework } from '@tenon/domain';
-import { ExportCurve } from 'iconsax-reactjs';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
@@ -10,20 +9,25 @@ import { Notice } from '../../../components/Notice';
 import { PageHeader } from '../../../components/PageHeader';
 import { TwoPanes } from '../../../components/TwoPanes';
 import { ImportButton } from '../../imports/ImportButton';
-import { useFrameworkExport } from '../useFrameworkExport';
+import { FrameworkMenu } from '../FrameworkMenu';
 import { BlockCard } from './BlockCard';
 import { BlockList } from './BlockList';
-import { countSkills, type Spot } from './draft';
+import { countSkills, type FrameworkDraft, type Spot } from './draft';
 import { SkillFinder } from './SkillFinder';
 import { useFrameworkEditor } from './useFrameworkEditor';
 
-export function FrameworkEditor({ framework }: { framework?: AdminFramework }): ReactNode {
+export function FrameworkEditor({
+  framework,
+  draft,
+}: {
+  framework?: AdminFramework;
+  draft: FrameworkDraft;
+}): ReactNode {
   const { t } = useTranslation();
-  const exportFramework = useFrameworkExport();
   // Each visit mounts the block's card afresh, on the skill that was asked for.
   const [shown, setShown] = useState<Spot & { visit: number }>({ block: 0, visit: 0 });
   const show = useCallback((spot: Spot) => setShown(({ visit }) => ({ ...spot, visit: visit + 1 })), []);
-  const editor = useFrameworkEditor(framework, show);
+  const editor = useFrameworkEditor(framework, draft, show);
   const { form } = editor;
   const { blocks } = form.values;
   const block = Math.min(shown.block, blocks.length - 1);
@@ -34,17 +38,10 @@ export function FrameworkEditor({ framework }: { framework?: AdminFramework }): 
       parents={[{ label: t('shell.nav.frameworks'), to: '/frameworks' }]}
       subtitle={t('frameworks.skillCount', { count: countSkills(blocks) })}
     >
-      {framework && (
+      {framework && !editor.dirty && (
         <>
+          <FrameworkMenu framework={framework} variant="default" size={42} radius={14} />
           <ImportButton kind="framework" into={framework.id} />
-          <Button
-            variant="default"
-            leftSection={<ExportCurve size={18} aria-hidden />}
-            disabled={editor.dirty}
-            onClick={() => exportFramework(framework)}
-          >
-            {t('frameworks.export')}
-          </Button>
         </>
       )}
       <SaveButton editor={editor} />

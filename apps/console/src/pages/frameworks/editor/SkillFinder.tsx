@@ -34,6 +34,7 @@ export function SkillFinder({
       placeholder={t('frameworks.editor.find')}
       leftSection={<SearchNormal1 size={18} aria-hidden />}
       rightSection={<span />}
+      rightSectionWidth={4}
       nothingFoundMessage={search && t('common.table.noMatch')}
       data={matches}
       filter={({ options }) => options}

@@ -38,6 +38,18 @@ export function draftOf(framework: Framework | undefined): FrameworkDraft {
   };
 }
 
+/** Without ids, so that saving makes new blocks and skills. */
+export function copyOf({ blocks }: Framework, title: string): FrameworkDraft {
+  return {
+    title,
+    blocks: blocks.map((block) => ({
+      key: block.id,
+      title: block.title,
+      skills: block.skills.map(({ id, label }) => ({ key: id, label })),
+    })),
+  };
+}
+
 export const draftSchema: z.ZodType<FrameworkInput> = z.preprocess(
   ({ title, blocks }: FrameworkDraft) => ({
     title,

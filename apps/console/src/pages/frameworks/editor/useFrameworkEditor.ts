@@ -1,22 +1,15 @@
 import { limits, type AdminFramework } from '@tenon/domain';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { useCreateFrameworkMutation, useEditFrameworkMutation } from '../../../api/frameworks';
 import { confirm } from '../../../components/confirm';
 import { useEditor, type Editor } from '../../../components/forms/useEditor';
 import { notifyDone } from '../../../components/notify';
-import {
-  countRemovedSkills,
-  draftOf,
-  draftSchema,
-  spotOfPath,
-  type FrameworkDraft,
-  type Spot,
-} from './draft';
+import { countRemovedSkills, draftSchema, spotOfPath, type FrameworkDraft, type Spot } from './draft';
 
 export function useFrameworkEditor(
   framework: AdminFramework | undefined,
+  draft: FrameworkDraft,
   show: (spot: Spot) => void,
 ): Editor<FrameworkDraft> {
   const { t } = useTranslation();
@@ -28,7 +21,7 @@ export function useFrameworkEditor(
 
   return useEditor({
     schema: draftSchema,
-    values: useMemo(() => draftOf(framework), [framework]),
+    values: draft,
     rev: framework?.rev,
     rules: { blocks: t('frameworks.editor.tooMany', { limit: limits.skillsPerFramework }) },
     reveal(path) {

@@ -1,4 +1,4 @@
-import { Button, Checkbox, SegmentedControl, SimpleGrid } from '@mantine/core';
+import { Button, Checkbox, SegmentedControl, Stack } from '@mantine/core';
 import { languages, type Language } from '@tenon/domain';
 import { Add } from 'iconsax-reactjs';
 import { useState, useTransition, type ReactNode } from 'react';
@@ -8,7 +8,9 @@ import { useOrganization } from '../../../api/organization';
 import { useCreateTemplateMutation } from '../../../api/templates';
 import { notifyDone, notifyFailure } from '../../../components/notify';
 import { PageHeader } from '../../../components/PageHeader';
+import { TwoPanes } from '../../../components/TwoPanes';
 import { TemplatePreview } from '../TemplatePreview';
+import { StarterCard, type StarterKind } from './StarterCard';
 import { starterKinds, starterTemplate } from './starterTemplate';
 
 export default function StartersPage(): ReactNode {
@@ -17,6 +19,8 @@ export default function StartersPage(): ReactNode {
   const [create] = useCreateTemplateMutation();
   const [language, setLanguage] = useState(useOrganization().language);
   const [chosen, setChosen] = useState<string[]>([...starterKinds]);
+  const [shown, setShown] = useState<StarterKind>(starterKinds[0]);
+  const previewed = starterTemplate(shown, language);
   const [adding, startAdding] = useTransition();
 
   async function add(): Promise<void> {
@@ -51,22 +55,25 @@ export default function StartersPage(): ReactNode {
           {t('templates.starters.add', { count: chosen.length })}
         </Button>
       </PageHeader>
-      <Checkbox.Group value={chosen} onChange={setChosen}>
-        <SimpleGrid cols={{ base: 1, lg: 3 }} style={{ alignItems: 'start' }}>
-          {starterKinds.map((kind) => {
-            const template = starterTemplate(kind, language);
-            return (
-              <TemplatePreview key={kind} title={template.title} template={{ ...template, skills: [] }}>
-                <Checkbox
-                  value={kind}
-                  label={t('templates.starters.include')}
-                  description={t(`templates.starters.when.${kind}`)}
+      <TwoPanes
+        widths={[19, 26]}
+        first={
+          <Checkbox.Group value={chosen} onChange={setChosen}>
+            <Stack gap="sm">
+              {starterKinds.map((kind) => (
+                <StarterCard
+                  key={kind}
+                  kind={kind}
+                  language={language}
+                  shown={kind === shown}
+                  onShow={() => setShown(kind)}
                 />
-              </TemplatePreview>
-            );
-          })}
-        </SimpleGrid>
-      </Checkbox.Group>
+              ))}
+            </Stack>
+          </Checkbox.Group>
+        }
+        second={<TemplatePreview title={previewed.title} template={{ ...previewed, skills: [] }} />}
+      />
     </>
   );
 }
