@@ -88,6 +88,7 @@ describe('cohorts', () => {
       admin.post(`/admin/cohorts/${cohortId}/copy`, { name: 'Next', ...dates(2077), ...extra });
     const list = async (things, { id }) =>
       (await admin.get(`/admin/${things}?cohortId=${id}&pageSize=200`)).items;
+    await expect(copy({ endDate: '2178-08-31' })).rejects.toThrow('at most 10 years');
     expect(await list('enrollments', await copy())).toEqual([]);
     const next = await copy({ withApprentices: true });
     expect(await list('enrollments', next)).toMatchObject([

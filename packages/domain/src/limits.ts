@@ -17,6 +17,7 @@ export const limits = {
   supervisorsPerRole: 20,
   datesPerSeries: 60,
   highlightsPerCohort: 2_000,
+  rhythmYears: 10,
   highlightYears: 5,
   changesPerRequest: 500,
   changesRequestBytes: 2 * MB,

@@ -25,7 +25,11 @@ for (const language of tourLanguages) {
     await press('setup.steps.template.action');
     await look('templates-empty', says('templates.empty.title'));
     await press('templates.starters.title');
-    await look('starters', says('templates.starters.include'));
+    await says('templates.starters.when.satisfaction').click();
+    await look('starters', says('templates.readers.notTutors'));
+    await page.goto('templates/new');
+    await press('common.save');
+    await look('template-new', says('validation.required'));
     await says('shell.nav.frameworks').click();
     await look('frameworks-empty', says('frameworks.empty.title'));
     await press('frameworks.new');

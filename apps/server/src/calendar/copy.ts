@@ -1,12 +1,15 @@
 import {
   addDays,
   copyHighlights,
+  daysBetween,
   fillRhythm,
+  limits,
   movedByWeeks,
   type CalendarEditRequest,
   type DayRange,
 } from '@tenon/domain';
 import type { OrgScope } from '../db/owned';
+import { Refusal } from '../http/refusal';
 import { readOrganization } from '../organizations/read';
 import { readHolidays } from './holidays';
 import { readCalendar } from './read';
@@ -25,6 +28,8 @@ export async function planCalendarCopy(
   );
   const kept = copyHighlights(lasting, training, weeks);
   if (!model) return { before: [], after: kept };
+  if (daysBetween(training.start, training.end) > limits.rhythmYears * 366)
+    throw new Refusal('too_large', `endDate: a rhythm fills at most ${limits.rhythmYears} years.`);
 
   const rhythm = {
     ...model,

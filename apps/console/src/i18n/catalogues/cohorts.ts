@@ -32,6 +32,7 @@ export const cohorts = defineCatalogue({
       nameExample: 'For example: Bakery, first year',
       startDate: 'Start date',
       endDate: 'End date',
+      tooLong: 'A copied calendar can cover at most {{years}} years. Check the end date.',
       endBeforeStart: 'The end cannot come before the start.',
       frameworkHint: 'Skill progress counts this framework only. Ratings are kept if you change it.',
       model: {
@@ -107,6 +108,7 @@ export const cohorts = defineCatalogue({
       nameExample: 'Par exemple : CAP Boulanger, 1re année',
       startDate: 'Date de début',
       endDate: 'Date de fin',
+      tooLong: 'Un calendrier copié couvre au plus {{years}} ans. Vérifiez la date de fin.',
       endBeforeStart: 'La fin ne peut pas précéder le début.',
       frameworkHint:
         'La progression ne compte que ce référentiel. Les évaluations sont conservées si vous en changez.',

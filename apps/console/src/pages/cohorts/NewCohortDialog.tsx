@@ -1,5 +1,13 @@
 import { Checkbox, Select } from '@mantine/core';
-import { cohortCopySchema, dayMoment, toDay, type Cohort, type CohortCopy, type Day } from '@tenon/domain';
+import {
+  cohortCopySchema,
+  dayMoment,
+  limits,
+  toDay,
+  type Cohort,
+  type CohortCopy,
+  type Day,
+} from '@tenon/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate, useSearchParams } from 'react-router';
@@ -42,6 +50,7 @@ function CohortDialog({ blank, models }: { blank: CohortCopy; models: Cohort[] }
     schema: cohortCopySchema,
     values: { ...blank, ...(proposed && yearAfter(proposed)) },
     rules: { endDate: t('cohorts.form.endBeforeStart') },
+    failures: { too_large: t('cohorts.form.tooLong', { years: limits.rhythmYears }) },
     save: (input) => create({ ...input, modelId }).unwrap(),
     onSaved: ({ id }) =>
       navigate(`/cohorts/${id}/${modelId ? 'calendar' : 'apprentices'}`, { replace: true }),

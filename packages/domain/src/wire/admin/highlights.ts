@@ -88,10 +88,14 @@ export type HolidayRegions = z.infer<typeof holidayRegionsSchema>;
 
 export const holidaysQuerySchema = holidayRegionsQuerySchema
   .extend({ region: regionSchema, start: daySchema, end: daySchema })
-  .refine(({ start, end }) => start <= end && Number(end.slice(0, 4)) - Number(start.slice(0, 4)) <= 10, {
-    path: ['end'],
-    message: 'Expected a day in the ten years that follow the start',
-  });
+  .refine(
+    ({ start, end }) =>
+      start <= end && Number(end.slice(0, 4)) - Number(start.slice(0, 4)) <= limits.rhythmYears,
+    {
+      path: ['end'],
+      message: `Expected a day in the ${limits.rhythmYears} years that follow the start`,
+    },
+  );
 export type HolidaysQuery = z.infer<typeof holidaysQuerySchema>;
 
 export const calendarChoicesSchema = z.object({
