@@ -13,6 +13,10 @@ export const shell = defineCatalogue({
       deletionRequests: 'Deletion requests',
       settings: 'Settings',
     },
+    welcome: {
+      title: 'Where the company and the training center meet',
+      lead: 'Plan the year, hand out activities and follow every booklet as it is filled in.',
+    },
     language: 'Language',
     signOut: 'Sign out',
     signInAgain: 'Your unsaved changes are still here. Sign in again as {{email}}, then save them.',
@@ -41,6 +45,10 @@ export const shell = defineCatalogue({
       users: 'Utilisateurs',
       deletionRequests: 'Demandes de suppression',
       settings: 'Paramètres',
+    },
+    welcome: {
+      title: 'Le lien entre l’entreprise et le centre de formation',
+      lead: 'Planifiez l’année, distribuez les activités et suivez chaque livret en direct.',
     },
     language: 'Langue',
     signOut: 'Se déconnecter',

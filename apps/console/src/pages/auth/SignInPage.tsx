@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { logoUrl } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
+import { Entrance } from './Entrance';
 import { ProblemNotice } from './ProblemNotice';
 import { StepFields } from './StepFields';
 import { useConsoleSignIn } from './useConsoleSignIn';
@@ -23,7 +24,7 @@ export default function SignInPage(): ReactNode {
   }
 
   return (
-    <Stack component="main" maw="28rem" mx="auto" px="md" pt="10dvh" pb="xl" gap="xs">
+    <Entrance>
       <title>{`${title} · Tenon`}</title>
       <Group mb="lg" wrap="nowrap">
         <img src={logoUrl} alt="" width={64} height={64} />
@@ -75,6 +76,6 @@ export default function SignInPage(): ReactNode {
           {t(label)}
         </Anchor>
       ))}
-    </Stack>
+    </Entrance>
   );
 }
