@@ -156,6 +156,7 @@ describe('the console', () => {
     expect((await post('logout', renewed.cookie)).cookie).toMatch(/^tenon_console=;/);
     expect((await post('refresh', renewed.cookie)).body.error).toBe('unauthorized');
     expect((await post('refresh')).body.error).toBe('unauthorized');
+    expect((await post('resume', renewed.cookie)).body).toBeNull();
   });
 
   test('signs out after 14 idle days', async () => {

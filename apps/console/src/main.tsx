@@ -9,12 +9,13 @@ import { resumeSession } from './redux/signIn';
 import { store } from './redux/store';
 import { routes } from './routes';
 
-void resumeSession();
-
-createRoot(document.getElementById('root')!).render(
-  <StrictMode>
-    <Provider store={store}>
-      <RouterProvider router={createBrowserRouter(routes, { basename: import.meta.env.BASE_URL })} />
-    </Provider>
-  </StrictMode>,
+// Knowing who is there, and their organization, lets the first render be the page itself.
+void resumeSession().then(() =>
+  createRoot(document.getElementById('root')!).render(
+    <StrictMode>
+      <Provider store={store}>
+        <RouterProvider router={createBrowserRouter(routes, { basename: import.meta.env.BASE_URL })} />
+      </Provider>
+    </StrictMode>,
+  ),
 );

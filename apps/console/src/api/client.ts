@@ -1,7 +1,5 @@
 import { createApiClient, type ApiClient, type SessionEnd } from '@tenon/api-client';
 
-export const refreshPath = '/auth/console/refresh';
-
 let held: { accessToken: string; onEnd(reason: SessionEnd): void } | null = null;
 
 /** The access token lives only in memory. The refresh token is in a cookie that scripts cannot read. */
@@ -11,7 +9,7 @@ export function holdSession(session: typeof held): void {
 
 export const client: ApiClient = createApiClient({
   baseUrl: window.location.origin,
-  refreshPath,
+  refreshPath: '/auth/console/refresh',
   readTokens: async () => held,
   writeTokens: async ({ accessToken }) => holdSession(held && { ...held, accessToken }),
   onSessionEnd: (reason) => held?.onEnd(reason),

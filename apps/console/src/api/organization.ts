@@ -2,7 +2,7 @@ import { dayIn, type AdminOrganization, type Day, type OrganizationEdit, type Se
 import { createContext, use } from 'react';
 import { api } from './api';
 
-export const { useOrganizationQuery, useSetupQuery, useEditOrganizationMutation } = api.injectEndpoints({
+export const organizationApi = api.injectEndpoints({
   endpoints: (build) => ({
     organization: build.query<AdminOrganization, void>({ query: () => '/admin/organization' }),
     setup: build.query<Setup, void>({ query: () => '/admin/organization/setup' }),
@@ -11,6 +11,8 @@ export const { useOrganizationQuery, useSetupQuery, useEditOrganizationMutation 
     }),
   }),
 });
+
+export const { useOrganizationQuery, useSetupQuery, useEditOrganizationMutation } = organizationApi;
 
 export const OrganizationContext = createContext<AdminOrganization | null>(null);
 

@@ -10,7 +10,6 @@ export interface Ending {
 }
 
 type Session =
-  | { status: 'resuming' }
   | { status: 'unreachable'; code: FailureCode }
   | ({ status: 'signedOut' } & Ending)
   | { status: 'signedIn'; user: User }
@@ -19,7 +18,7 @@ type Session =
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { status: 'resuming' } as Session,
+  initialState: { status: 'signedOut' } as Session,
   reducers: { sessionChanged: (_session, { payload }: PayloadAction<Session>) => payload },
 });
 

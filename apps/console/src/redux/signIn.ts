@@ -1,9 +1,10 @@
 import { modals } from '@mantine/modals';
 import { notifications } from '@mantine/notifications';
 import { failureCodeOf, type SessionEnd } from '@tenon/api-client';
-import type { SignedIn, User } from '@tenon/domain';
+import type { ConsoleSession, User } from '@tenon/domain';
 import { api } from '../api/api';
-import { client, holdSession, refreshPath } from '../api/client';
+import { client, holdSession } from '../api/client';
+import { organizationApi } from '../api/organization';
 import { hasUnsavedEdits } from '../components/forms/UnsavedGuard';
 import { sessionSlice, type Ending } from './session';
 import { store } from './store';
@@ -41,26 +42,20 @@ function loseSession(user: User, reason: SessionEnd): void {
 
 /** Posts to a route that answers with an access token and its user, and opens the console as them. */
 export async function openSession(url: string, data: object): Promise<void> {
-  const { accessToken, user } = await client.callAnonymously<Omit<SignedIn, 'refreshToken'>>({
-    method: 'POST',
-    url,
-    data,
-  });
+  const session = await client.callAnonymously<ConsoleSession | null>({ method: 'POST', url, data });
+  if (!session) return closeSession();
+  const { accessToken, user } = session;
   holdSession({ accessToken, onEnd: (reason) => loseSession(user, reason) });
   store.dispatch(sessionChanged({ status: 'signedIn', user }));
   tabs.postMessage(user.id);
+  await store.dispatch(organizationApi.endpoints.organization.initiate(undefined, { subscribe: false }));
 }
 
 /** Picks up the session in the browser's cookie. A server that does not answer is not a sign-out. */
 export async function resumeSession(): Promise<void> {
-  try {
-    await openSession(refreshPath, {});
-  } catch (error) {
-    const code = failureCodeOf(error);
-    if (['no_network', 'bad_reply', 'unavailable'].includes(code))
-      store.dispatch(sessionChanged({ status: 'unreachable', code }));
-    else closeSession();
-  }
+  await openSession('/auth/console/resume', {}).catch((error: unknown) =>
+    store.dispatch(sessionChanged({ status: 'unreachable', code: failureCodeOf(error) })),
+  );
 }
 
 /** Only the server can remove the cookie, so this fails when it cannot be reached. */

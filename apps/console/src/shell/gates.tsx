@@ -1,3 +1,4 @@
+import { Center } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Navigate, Outlet, useLocation, type To } from 'react-router';
 import { ErrorState } from '../components/states';
@@ -10,10 +11,12 @@ export function SignedInGate(): ReactNode {
   const session = useSession();
   const { pathname, search } = useLocation();
   switch (session.status) {
-    case 'resuming':
-      return null;
     case 'unreachable':
-      return <ErrorState error={session} onRetry={resumeSession} />;
+      return (
+        <Center component="main" mih="100dvh">
+          <ErrorState error={session} onRetry={resumeSession} />
+        </Center>
+      );
     case 'signedOut':
       return <Navigate to="/sign-in" state={session.left ? null : { from: { pathname, search } }} replace />;
     case 'signedIn':
@@ -25,6 +28,5 @@ export function SignedInGate(): ReactNode {
 export function SignedOutGate(): ReactNode {
   const session = useSession();
   const state = useLocation().state as { from?: To } | null;
-  if (session.status === 'resuming') return null;
   return 'user' in session ? <Navigate to={state?.from ?? '/'} replace /> : <Outlet />;
 }

@@ -5,8 +5,9 @@ import {
   type ConsoleSession,
   type SignedIn,
 } from '@tenon/domain';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Api } from '../../http/api';
+import { Refusal } from '../../http/refusal';
 import { readUser } from '../../users/read';
 import { anyone } from '../access';
 import type { Entrance } from '../entrance';
@@ -31,6 +32,11 @@ export function consoleSessionRoutes(api: Api, entrance: Entrance): void {
     return { accessToken, user };
   }
 
+  async function renew({ cookies }: FastifyRequest, reply: FastifyReply): Promise<ConsoleSession> {
+    const { userId, ...tokens } = await renewSession(entrance, cookies[cookieName] ?? '');
+    return keepInCookie(reply, { ...tokens, user: await readUser(entrance.db, userId) });
+  }
+
   for (const { name, purpose, summary } of redemptions) {
     api.post(
       `/auth/console/${name}`,
@@ -48,10 +54,23 @@ export function consoleSessionRoutes(api: Api, entrance: Entrance): void {
   api.post(
     '/auth/console/refresh',
     { config: anyone, schema: { summary: "Exchange the console's cookie for an access token", response } },
-    async ({ cookies }, reply) => {
-      const { userId, ...tokens } = await renewSession(entrance, cookies[cookieName] ?? '');
-      return keepInCookie(reply, { ...tokens, user: await readUser(entrance.db, userId) });
+    renew,
+  );
+
+  // A page cannot see the cookie, so it has to ask, and being signed out is no error.
+  api.post(
+    '/auth/console/resume',
+    {
+      config: anyone,
+      schema: {
+        summary: "Pick up the sign-in in the console's cookie, or get null",
+        response: { 200: consoleSessionSchema.nullable() },
+      },
     },
+    (request, reply) =>
+      renew(request, reply).catch((error: unknown) =>
+        error instanceof Refusal ? null : Promise.reject(error),
+      ),
   );
 
   api.post(
