@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import { replace, type RouteObject } from 'react-router';
 import { stepPaths } from './pages/auth/stepPaths';
+import { CohortReportPage } from './pages/monitoring/cohort/CohortReportPage';
+import { MonitoringPage, prefetchOverview } from './pages/monitoring/MonitoringPage';
 import { CrashPage } from './shell/CrashPage';
 import { SignedInGate, SignedOutGate } from './shell/gates';
 import { NotFoundPage } from './shell/NotFoundPage';
@@ -23,9 +25,10 @@ const signedOutPages: RouteObject[] = [
   },
 ];
 
-const signedInPages = [
-  page('', () => import('./pages/monitoring/MonitoringPage')),
-  page('monitoring/cohorts/:cohortId', () => import('./pages/monitoring/cohort/CohortReportPage')),
+const signedInPages: RouteObject[] = [
+  // Nearly every visit begins with these two, so they come with the shell.
+  { index: true, Component: MonitoringPage, loader: prefetchOverview },
+  { path: 'monitoring/cohorts/:cohortId', Component: CohortReportPage },
   page('monitoring/booklets/:enrollmentId', () => import('./pages/monitoring/booklet/BookletPage'), [
     page('', () => import('./pages/monitoring/booklet/ActivitiesTab')),
     page('skills', () => import('./pages/monitoring/booklet/SkillsTab')),

@@ -93,7 +93,17 @@ for (const language of tourLanguages) {
     const colleague = await invite(server, admin, person('Karim Haddad', 'admin', 'karim'));
     const page = await openConsole(undefined, { locale });
 
+    const logged = [];
+    await page.on('console', (message) => logged.push(message.text())).reload();
+    await expect(heading(page, say.steps.signIn.title)).toBeVisible();
+    expect(logged).toEqual([]);
     await stopAt(page, 'sign-in', say.steps.signIn.lead);
+    await press(page, say.steps.forgot.title);
+    await field(page, say.fields.email).fill(admin.email);
+    await stopAt(page, 'forgot', say.steps.forgot.lead);
+    await press(page, say.steps.forgot.submit);
+    await stopAt(page, 'reset', say.codeSent);
+    await press(page, say.steps.reset.leave);
     await press(page, say.steps.signIn.leave);
     await enterCode(page, { ...colleague, code: 'K7QM-4XAB' }, say);
     await stopAt(page, 'wrong-code', say.problems.wrongCode.title);
@@ -107,6 +117,15 @@ for (const language of tourLanguages) {
     await press(page, users.invite);
     await stopAt(page, 'invite', users.inviteHint);
     await press(page.getByRole('dialog'), common.cancel);
+    await page.getByRole('button', { name: 'Paul Roche' }).click();
+    await stopAt(page, 'user-menu', users.disable.action);
+    await page.getByRole('menuitem', { name: common.edit }).click();
+    await field(page, /^E-mail/).fill('paul@');
+    await press(page, common.save);
+    await stopAt(page, 'edit', consoleWords.validation[language].email);
+    await page.keyboard.press('Escape');
+    await stopAt(page, 'discard', common.unsaved.body);
+    await press(page, common.unsaved.discard);
     await page.getByRole('link', { name: 'Paul Roche' }).click();
     await stopAt(page, 'person-unpaired', users.pairings.none);
     await page.goBack();

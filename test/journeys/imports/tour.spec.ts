@@ -11,7 +11,10 @@ for (const language of tourLanguages) {
   );
 
   test(`tour: imports (${language})`, async ({ center, openConsole }) => {
-    const page = await openConsole(center.admin, { locale: locales[language] });
+    const page = await openConsole(center.admin, {
+      locale: locales[language],
+      timezoneId: 'Pacific/Kiritimati',
+    });
     async function look(name, text) {
       await expect(page.getByText(text).first()).toBeVisible();
       await checkScreen(page, `imports-${name}`);
@@ -41,6 +44,9 @@ for (const language of tourLanguages) {
     await look('columns', words.columns.title);
     await press(page, words.columns.next);
     await look('preview', words.problems.title);
+    await page.getByRole('button', { name: /42/ }).click();
+    await expect(page.locator('[aria-current=date]')).toHaveText(String(Number(center.today.slice(-2))));
+    await look('dates-missing', catalogues.validation[language].required);
     await page.getByLabel(cohorts.form.startDate).fill('01/09/2026');
     await page.getByLabel(cohorts.form.endDate).fill('30/06/2028');
     await page.getByRole('searchbox').click();

@@ -88,7 +88,8 @@ test('an admin exports who is late, reminds them, and finds it in the log', asyn
   const desk = await openConsole(center.admin);
   await tableRow(desk, center.cohort.name).getByRole('link').click();
   await expect(tableRow(desk, 'Chloé Roux')).toContainText('To do');
-  await press(desk, 'Late 2');
+  await follow(desk, 'Late activities');
+  await expect(button(desk, 'Late 2')).toHaveAttribute('aria-pressed', 'true');
   await expect(tableRow(desk, 'Chloé Roux')).toBeHidden();
   await desk.reload();
   const { name, content } = await downloaded(desk, () => press(desk, 'Export'));
@@ -125,4 +126,24 @@ test('a late apprentice who never joined gets a new invitation in place of a rem
   await confirm(desk, 'Resend invitation');
   await expect(desk.getByText('A new invitation is on its way')).toBeVisible();
   expect(codeIn(await server.inbox.waitFor(absent.email, 2))).not.toBe(absent.code);
+});
+
+test('by keyboard, the grid opens on the activities around today, and keeps its place', async ({
+  center,
+  openConsole,
+}) => {
+  for (let week = 1; week <= 10; week++)
+    await center.distribute({ title: `Week ${week}` }, addDays(center.today, 7 * week - 50));
+  const desk = await openConsole(center.admin);
+  const titles = desk.getByRole('columnheader').getByText('Week');
+
+  await tableRow(desk, center.cohort.name).getByRole('link').press('Enter');
+  await expect(titles).toHaveText(['Week 5', 'Week 6', 'Week 7', 'Week 8']);
+  await button(desk, 'Earlier activities').press('Enter');
+  await expect(titles).toHaveText(['Week 1', 'Week 2', 'Week 3', 'Week 4']);
+  await expect(button(desk, 'Earlier activities')).toBeFocused();
+  await tableRow(desk, 'Léa Martin').getByRole('link', { name: 'Léa Martin' }).press('Enter');
+  await expect(heading(desk, 'Week 1')).toBeVisible();
+  await desk.goBack();
+  await expect(titles).toHaveText(['Week 1', 'Week 2', 'Week 3', 'Week 4']);
 });

@@ -20,17 +20,7 @@ export function monitoringUrl(...segments: string[]): string {
   return `/admin/monitoring/${segments.map(encodeURIComponent).join('/')}`;
 }
 
-export const {
-  useOverviewQuery,
-  useCohortReportQuery,
-  useGridQuery,
-  useBookletReportQuery,
-  useBookletHistoryQuery,
-  useActivityReportQuery,
-  useDistributionReportQuery,
-  useListedAnswersQuery,
-  useEditActivityMutation,
-} = api.injectEndpoints({
+export const monitoringApi = api.injectEndpoints({
   endpoints: (build) => ({
     overview: build.query<Overview, ListParams<'filter'>>({
       query: (params) => ({ url: monitoringUrl('cohorts'), params }),
@@ -55,3 +45,15 @@ export const {
     }),
   }),
 });
+
+export const {
+  useOverviewQuery,
+  useCohortReportQuery,
+  useGridQuery,
+  useBookletReportQuery,
+  useBookletHistoryQuery,
+  useActivityReportQuery,
+  useDistributionReportQuery,
+  useListedAnswersQuery,
+  useEditActivityMutation,
+} = monitoringApi;

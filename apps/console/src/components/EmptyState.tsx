@@ -21,7 +21,7 @@ export function EmptyState({ icon, tone, title, hint, children }: EmptyStateProp
       <Title order={2} mt="sm">
         {title}
       </Title>
-      <Text size="sm" c="dimmed" maw="28rem">
+      <Text size="sm" c="dimmed" maw="28rem" style={{ textWrap: 'balance' }}>
         {hint}
       </Text>
       {children && (

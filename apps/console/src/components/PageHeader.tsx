@@ -15,7 +15,7 @@ export function PageHeader({ title, parents = [], subtitle, children }: PageHead
   return (
     <Group component="header" justify="space-between" align="flex-start">
       <title>{`${title} · Tenon`}</title>
-      <Box flex="1 1 16rem" miw={0} style={{ overflowWrap: 'anywhere' }}>
+      <Box flex="1 1 12rem" miw={0} style={{ overflowWrap: 'anywhere' }}>
         <Title>{title}</Title>
         <Text size="xs" fw={500} c="dimmed" mt={2}>
           {parents.map(({ label, to }, index) => (

@@ -1,43 +1,56 @@
-import { Group, Text } from '@mantine/core';
 import type { Tone } from '@tenon/brand';
-import type { Icon } from 'iconsax-reactjs';
+import { ArrowRight2, type Icon } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import { useFormat } from '../i18n/useFormat';
-import { Card } from './Card';
 import { IconSquare } from './IconSquare';
+import classes from './StatCard.module.css';
+
+export function StatRow({ children }: { children: ReactNode }): ReactNode {
+  return <div className={classes.row}>{children}</div>;
+}
 
 interface StatCardProps {
   value: ReactNode;
   label: string;
   /** An `IconSquare`, or a ring. */
   figure: ReactNode;
+  /** The list of what it counts. */
+  to?: string;
 }
 
-export function StatCard({ value, label, figure }: StatCardProps): ReactNode {
+export function StatCard({ value, label, figure, to }: StatCardProps): ReactNode {
   return (
-    <Card>
-      <Group role="group" aria-label={label} gap="sm" wrap="nowrap" mih={54} h="100%">
-        {figure}
-        <div>
-          <Text fz={24} fw={700} lh={1.2} lts={-0.5}>
-            {value}
-          </Text>
-          <Text size="xs" fw={500} c="dimmed">
+    <div role="group" aria-label={label} className={classes.card}>
+      {figure}
+      <div>
+        <div className={classes.value}>{value}</div>
+        {to ? (
+          <Link to={to} className={classes.label}>
             {label}
-          </Text>
-        </div>
-      </Group>
-    </Card>
+            <ArrowRight2 size={14} aria-hidden />
+          </Link>
+        ) : (
+          <div className={classes.label}>{label}</div>
+        )}
+      </div>
+    </div>
   );
 }
 
-export interface CountCardProps {
-  label: string;
+export interface CountCardProps extends Pick<StatCardProps, 'label' | 'to'> {
   count: number;
   icon: Icon;
   tone: Tone;
 }
 
-export function CountCard({ label, count, ...square }: CountCardProps): ReactNode {
-  return <StatCard label={label} value={useFormat().number(count)} figure={<IconSquare {...square} />} />;
+export function CountCard({ label, count, to, ...square }: CountCardProps): ReactNode {
+  return (
+    <StatCard
+      label={label}
+      value={useFormat().number(count)}
+      figure={<IconSquare {...square} />}
+      to={count > 0 ? to : undefined}
+    />
+  );
 }

@@ -1,15 +1,18 @@
+import { upperFirst } from '@mantine/hooks';
 import { dayIn, daysBetween, type Day } from '@tenon/domain';
-import { useTranslation } from 'react-i18next';
-import { useOrganization } from '../api/organization';
+import dayjs from 'dayjs';
+import { createContext, use } from 'react';
 
 export interface Format {
-  /** 14 Sept 2026 */
+  /** 14 Sep 2026 */
   day(day: Day): string;
-  /** 14 Sept */
+  /** 14 Sep */
   shortDay(day: Day): string;
-  /** 1 Sept 2026 – 31 Aug 2027 */
+  /** Sep 2026 */
+  month(day: Day): string;
+  /** 1 Sep 2026 – 31 Aug 2027, or 4 – 15 Jan 2027 */
   dayRange(start: Day, end: Day): string;
-  /** 14 Sept 2026, 09:30, in the organization's time zone */
+  /** 14 Sep 2026, 09:30, in the organization's time zone */
   instant(instant: string): string;
   /** Today, Yesterday, 12 days ago */
   daysAgo(instant: string): string;
@@ -18,34 +21,35 @@ export interface Format {
   percent(percent: number | null): string;
 }
 
-function createFormat(language: string, timeZone: string): Format {
-  const locale = language === 'en' ? 'en-GB' : language;
-  const days = new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' });
-  const shortDays = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', timeZone: 'UTC' });
-  const instants = new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeStyle: 'short', timeZone });
-  const distances = new Intl.RelativeTimeFormat(locale, { numeric: 'auto' });
-  const numbers = new Intl.NumberFormat(locale);
-  const percents = new Intl.NumberFormat(locale, { style: 'percent' });
+export const dayPattern = 'D MMM YYYY';
+
+export function createFormat(language: string, timeZone: string): Format {
+  const distances = new Intl.RelativeTimeFormat(language, { numeric: 'auto' });
+  const numbers = new Intl.NumberFormat(language);
+  const percents = new Intl.NumberFormat(language, { style: 'percent' });
+  const times = new Intl.DateTimeFormat(language, { timeStyle: 'short', hourCycle: 'h23', timeZone });
+  const write = (day: Day, pattern = dayPattern): string => dayjs(day).locale(language).format(pattern);
+  const dayOf = (instant: string): Day => dayIn(timeZone, new Date(instant));
   return {
-    day: (day) => days.format(new Date(day)),
-    shortDay: (day) => shortDays.format(new Date(day)),
-    dayRange: (start, end) => days.formatRange(new Date(start), new Date(end)),
-    instant: (instant) => instants.format(new Date(instant)),
-    daysAgo(instant) {
-      const distance = daysBetween(dayIn(timeZone, new Date()), dayIn(timeZone, new Date(instant)));
-      return distances.format(distance, 'day').replace(/^./, (letter) => letter.toUpperCase());
+    day: (day) => write(day),
+    shortDay: (day) => write(day, 'D MMM'),
+    month: (day) => write(day, 'MMM YYYY'),
+    dayRange(start, end) {
+      if (start === end) return write(end);
+      const same = (unit: 'month' | 'year'): boolean => dayjs(start).isSame(end, unit);
+      return `${write(start, same('month') ? 'D' : same('year') ? 'D MMM' : dayPattern)} – ${write(end)}`;
     },
+    instant: (instant) => `${write(dayOf(instant))}, ${times.format(new Date(instant))}`,
+    daysAgo: (instant) =>
+      upperFirst(distances.format(daysBetween(dayIn(timeZone, new Date()), dayOf(instant)), 'day')),
     number: (value) => numbers.format(value),
     percent: (percent) => (percent === null ? '—' : percents.format(percent / 100)),
   };
 }
 
-// Building formatters is slow, and every cell of a table may ask for them.
-const formats: Record<string, Format> = {};
+export const FormatContext = createContext<Format | null>(null);
 
 /** Dates and figures as a person writes them, in the console's language. */
 export function useFormat(): Format {
-  const { language } = useTranslation().i18n;
-  const { timeZone } = useOrganization();
-  return (formats[`${language} ${timeZone}`] ??= createFormat(language, timeZone));
+  return use(FormatContext)!;
 }

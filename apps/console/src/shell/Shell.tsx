@@ -4,12 +4,13 @@ import { CloudCross } from 'iconsax-reactjs';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
-import { OrganizationContext, useOrganizationQuery } from '../api/organization';
+import { useOrganizationQuery } from '../api/organization';
 import { Notice } from '../components/Notice';
 import { Loaded } from '../components/states';
 import { SignInAgainDialog } from '../pages/auth/SignInAgainDialog';
 import { keepFresh } from '../redux/keepFresh';
 import { AccountMenu } from './AccountMenu';
+import { OrganizationProvider } from './OrganizationProvider';
 import classes from './Shell.module.css';
 import { Sidebar } from './Sidebar';
 
@@ -35,9 +36,9 @@ export function Shell({ user, lapsed }: { user: User; lapsed: boolean }): ReactN
         )}
         <Loaded query={organization}>
           {(loaded) => (
-            <OrganizationContext value={loaded}>
+            <OrganizationProvider organization={loaded}>
               <Outlet />
-            </OrganizationContext>
+            </OrganizationProvider>
           )}
         </Loaded>
       </main>

@@ -3,6 +3,10 @@
   border-color: transparent;
 }
 
+.iconButton[data-disabled] {
+  opacity: 0.4;
+}
+
 /* White on the canvas, and tinted on a card. */
 :global(.mantine-Paper-root) :is(.button, .iconButton)[data-variant='default'] {
   background: var(--tenon-field);
@@ -87,6 +91,11 @@
 }
 
 .day {
+  &[aria-current] {
+    box-shadow: inset 0 0 0 1.5px var(--tenon-accent-bright);
+    font-weight: 700;
+  }
+
   &[data-weekend]:not([data-selected], [data-disabled]) {
     color: var(--tenon-secondary-text);
   }

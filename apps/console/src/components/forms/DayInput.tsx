@@ -5,14 +5,15 @@ import customParseFormat from 'dayjs/plugin/customParseFormat';
 import { Calendar } from 'iconsax-reactjs';
 import type { KeyboardEvent, ReactNode, SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../api/organization';
+import { dayPattern } from '../../i18n/useFormat';
 
 dayjs.extend(customParseFormat);
 
-const shownFormat = 'D MMM YYYY';
-const typedFormats = [shownFormat, 'D MMMM YYYY', 'D/M/YYYY', 'D/M/YY', 'D.M.YYYY', 'YYYY-M-D'];
+const typedFormats = [dayPattern, 'D MMMM YYYY', 'D/M/YYYY', 'D/M/YY', 'D.M.YYYY', 'YYYY-M-D'];
 
 function parseDay(text: string, language: string): Day | null {
-  // Tables write “Sept”, as British English does, where dayjs knows only “Sep”.
+  // British English writes “Sept”, where dayjs knows only “Sep”.
   const plain = text
     .trim()
     .replace(/\b0/g, '')
@@ -24,6 +25,7 @@ function parseDay(text: string, language: string): Day | null {
 /** A day, typed (day first) or picked. Its value is a `Day`, or null when it is empty. */
 export function DayInput({ value, ...props }: DateInputProps): ReactNode {
   const { t, i18n } = useTranslation();
+  const today = useToday();
 
   // Mantine would go back to the previous day in silence, and the form would save that.
   function dropUnreadable({ currentTarget }: SyntheticEvent<HTMLInputElement>): void {
@@ -39,7 +41,7 @@ export function DayInput({ value, ...props }: DateInputProps): ReactNode {
   return (
     <DateInput
       value={value || null}
-      valueFormat={shownFormat}
+      valueFormat={dayPattern}
       dateParser={(text) => parseDay(text, i18n.language)}
       placeholder={t('common.dayPlaceholder')}
       leftSection={<Calendar size={18} aria-hidden />}
@@ -47,7 +49,9 @@ export function DayInput({ value, ...props }: DateInputProps): ReactNode {
       ariaLabels={{ nextMonth: t('common.nextMonth'), previousMonth: t('common.previousMonth') }}
       popoverProps={{ shadow: 'md' }}
       hideOutsideDates
-      highlightToday
+      // Mantine's own today is the browser's, which may not be the organization's.
+      defaultDate={today}
+      getDayProps={(day) => (day === today ? { 'aria-current': 'date' } : {})}
       onBlurCapture={dropUnreadable}
       onKeyDown={onKeyDown}
       {...props}

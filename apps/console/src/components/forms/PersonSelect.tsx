@@ -11,7 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../api/failures';
 import { useUsersQuery } from '../../api/users';
-import { Person } from '../Person';
+import { Person, shownName } from '../Person';
 
 interface PeopleProps {
   role: Role;
@@ -44,7 +44,7 @@ function usePeopleSearch({ role, known = [], withDisabledAccounts }: PeopleProps
     nothingFoundMessage: error
       ? describeFailure(error)
       : t(isFetching ? 'common.loading' : 'common.people.none'),
-    data: [...names].map(([value, name]) => ({ value, label: name || t('terms.deletedUser') })),
+    data: [...names].map(([value, name]) => ({ value, label: shownName(name) })),
     filter: ({ options }: { options: unknown[] }) =>
       (options as ComboboxItem[]).filter(({ value }) => found.has(value)),
     renderOption: ({ option }: { option: ComboboxItem }) => (

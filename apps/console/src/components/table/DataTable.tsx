@@ -32,6 +32,7 @@ export function DataTable<Row extends { id: string }>({
 }: DataTableProps<Row>): ReactNode {
   const { t } = useTranslation();
   const { list } = table;
+  const nothingToSearch = query.currentData?.total === 0 && !list.narrowed;
   const noMatch = (
     <EmptyState
       icon={SearchStatus}
@@ -48,7 +49,7 @@ export function DataTable<Row extends { id: string }>({
   return (
     <Card>
       <Stack gap="xs">
-        {(searchLabel || toolbar) && (
+        {(toolbar || (searchLabel && !nothingToSearch)) && (
           <Group gap="sm">
             {searchLabel && (
               <SearchField

@@ -1,6 +1,7 @@
 import { Table, VisuallyHidden } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import { ArrowRight2 } from 'iconsax-reactjs';
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { ColumnHeader } from './ColumnHeader';
@@ -13,6 +14,8 @@ export interface Column<Row> {
   /** The route's `sort` value for this column, if it has one. */
   sort?: string;
   width?: number | string;
+  /** A narrow window does without it. */
+  minor?: boolean;
 }
 
 export interface RowsProps<Row> {
@@ -24,7 +27,6 @@ export interface RowsProps<Row> {
   rowLink?(row: Row): string;
   /** A `RowMenu` or buttons, at the end of the row. */
   rowActions?(row: Row): ReactNode;
-  scrollerRef?(scroller: HTMLElement | null): void;
 }
 
 type BodyRowProps<Row> = Pick<RowsProps<Row>, 'columns' | 'rowLink' | 'rowActions'> & { row: Row };
@@ -59,12 +61,14 @@ function Cells<Row>({ row, columns, rowLink, rowActions }: BodyRowProps<Row>): R
 const BodyRow = memo(Cells) as typeof Cells;
 
 export function Rows<Row extends { id: string }>(props: RowsProps<Row>): ReactNode {
-  const { label, list, columns, rows, rowLink, rowActions } = props;
+  const { label, list, rows, rowLink, rowActions } = props;
   const { t } = useTranslation();
+  const wide = useMediaQuery('(min-width: 80em)', undefined, { getInitialValueInEffect: false });
+  const columns = useMemo(() => props.columns.filter(({ minor }) => wide || !minor), [props.columns, wide]);
   const hasEnd = Boolean(rowLink ?? rowActions);
 
   return (
-    <div ref={props.scrollerRef} className={classes.scroller} role="group" aria-label={label} tabIndex={0}>
+    <div className={classes.scroller} role="group" aria-label={label} tabIndex={0}>
       <Table aria-label={label} highlightOnHover={Boolean(rowLink)} highlightOnHoverColor="gray.0">
         <Table.Thead>
           <Table.Tr>

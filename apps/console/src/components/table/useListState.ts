@@ -19,18 +19,24 @@ interface ListOptions<Filter> extends Partial<Pick<ListParams, 'sort' | 'order' 
   filters?: readonly Filter[];
 }
 
-/** A list's page, order, search and filters, kept in the address. */
-export function useListState<Filter extends string = never>({
-  filters = [],
-  ...defaults
-}: ListOptions<Filter> = {}): ListState<Filter> {
-  const [address, setAddress] = useSearchParams();
+export function listParamsIn<Filter extends string>(
+  address: URLSearchParams,
+  { filters = [], ...defaults }: ListOptions<Filter>,
+): ListParams<Filter> {
   const initial = { pageSize: 25, ...defaults };
   const query =
     listQuerySchema.safeParse({ ...initial, ...Object.fromEntries(address) }).data ??
     listQuerySchema.parse(initial);
   const chosen = Object.fromEntries(filters.map((name) => [name, address.get(name) ?? undefined]));
-  const narrowing = ['search', ...filters];
+  return { ...query, sort: address.get('sort') ?? defaults.sort, ...chosen } as ListParams<Filter>;
+}
+
+/** A list's page, order, search and filters, kept in the address. */
+export function useListState<Filter extends string = never>(
+  options: ListOptions<Filter> = {},
+): ListState<Filter> {
+  const [address, setAddress] = useSearchParams();
+  const narrowing = ['search', ...(options.filters ?? [])];
 
   function update(changes: object, { replace } = { replace: !('page' in changes) }): void {
     // The browser's address is ahead of React's when two changes come in a row.
@@ -43,7 +49,7 @@ export function useListState<Filter extends string = never>({
   }
 
   return {
-    params: { ...query, sort: address.get('sort') ?? defaults.sort, ...chosen } as ListParams<Filter>,
+    params: listParamsIn(address, options),
     update,
     narrowed: narrowing.some((name) => address.has(name)),
     showAll: () => update(Object.fromEntries(narrowing.map((name) => [name, undefined]))),

@@ -3,6 +3,7 @@ import { defineCatalogue } from '../defineCatalogue';
 export const booklet = defineCatalogue({
   en: {
     title: 'Booklet',
+    account: 'Account',
     tabs: { activities: 'Activities', skills: 'Skills', history: 'History' },
     left: 'This training ended on {{day}}. The booklet no longer counts in the cohort’s figures.',
     unpaired: { tutor: 'No tutor', referent: 'No referent' },
@@ -23,8 +24,6 @@ export const booklet = defineCatalogue({
         level3: 'On their own',
         level4: 'Can show others',
       },
-      none: 'No skills to rate',
-      noneHint: 'Give the cohort a framework, and its skills will show here.',
     },
     history: {
       save: '{{name}} saved a draft',
@@ -40,6 +39,7 @@ export const booklet = defineCatalogue({
   },
   fr: {
     title: 'Livret',
+    account: 'Compte',
     tabs: { activities: 'Activités', skills: 'Compétences', history: 'Historique' },
     left: 'Cette formation a pris fin le {{day}}. Le livret ne compte plus dans les chiffres de la promotion.',
     unpaired: { tutor: 'Aucun tuteur', referent: 'Aucun référent' },
@@ -60,8 +60,6 @@ export const booklet = defineCatalogue({
         level3: 'En autonomie',
         level4: 'Peut transmettre',
       },
-      none: 'Aucune compétence à évaluer',
-      noneHint: 'Donnez un référentiel à la promotion : ses compétences s’afficheront ici.',
     },
     history: {
       save: '{{name}} a enregistré un brouillon',

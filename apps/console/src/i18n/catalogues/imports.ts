@@ -68,7 +68,13 @@ export const imports = defineCatalogue({
       isFramework: 'Is the framework (Moodle)',
     },
     status: { new: 'New', changed: 'Changed', unchanged: 'Unchanged' },
-    counts: { new: 'New', changed: 'Changed', unchanged: 'Unchanged', wrong: 'Lines with errors' },
+    counts: {
+      new: 'New',
+      changed: 'Changed',
+      unchanged: 'Unchanged',
+      wrong_one: 'Line with an error',
+      wrong_other: 'Lines with errors',
+    },
     preview: {
       table: 'What will be imported',
       search: 'Search the file',
@@ -155,7 +161,13 @@ export const imports = defineCatalogue({
       isFramework: 'Est le référentiel (Moodle)',
     },
     status: { new: 'Ajout', changed: 'Mise à jour', unchanged: 'Identique' },
-    counts: { new: 'Ajouts', changed: 'Mises à jour', unchanged: 'Identiques', wrong: 'Lignes en erreur' },
+    counts: {
+      new: 'Ajouts',
+      changed: 'Mises à jour',
+      unchanged: 'Identiques',
+      wrong_one: 'Ligne en erreur',
+      wrong_other: 'Lignes en erreur',
+    },
     preview: {
       table: 'Ce qui sera importé',
       search: 'Rechercher dans le fichier',

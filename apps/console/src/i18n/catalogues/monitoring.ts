@@ -5,6 +5,8 @@ export const monitoring = defineCatalogue({
     live: 'live',
     share: '{{done, number}} of {{total, number}}',
     counted: '{{label}}: {{count, number}}',
+    tally:
+      '{{validated}} validated, {{submitted}} submitted, {{late}} late, {{inProgress}} in progress, {{todo}} to do',
     due: 'Due {{day}}',
     cohorts_one: '{{count, number}} cohort',
     cohorts_other: '{{count, number}} cohorts',
@@ -22,7 +24,8 @@ export const monitoring = defineCatalogue({
       open: 'Open cohorts',
       closed: 'Closed cohorts',
       months: 'Activities by the month they are due',
-      mostLate: 'Most late activities',
+      mostLate: 'Furthest behind',
+      lateCount: '{{count, number}} late',
       nothingLate: 'Nothing is late.',
       noneOpen: 'No open cohort to follow',
       noneOpenHint: 'Create a cohort and distribute its activities. Their progress then shows here, live.',
@@ -35,6 +38,7 @@ export const monitoring = defineCatalogue({
       allBars: 'Show all {{count}}',
       fewerBars: 'Show fewer',
       grid: 'Apprentices by activity',
+      columns: 'Activities {{from}}–{{to}} of {{total}}',
       earlier: 'Earlier activities',
       later: 'Later activities',
       search: 'Search apprentices',
@@ -47,11 +51,23 @@ export const monitoring = defineCatalogue({
       skills: 'Skills',
       leftOn: 'Left on {{day}}',
       notAssigned: 'Not assigned',
-      noApprentices: 'No apprentices to follow',
-      noApprenticesHint: 'Add apprentices to this cohort, and each will have a row here.',
-      noActivities: 'No activities assigned yet',
-      noActivitiesHint: 'Distribute a template from the cohort’s page, and its progress will show here.',
-      open: 'Open the cohort',
+    },
+    gaps: {
+      apprentices: {
+        title: 'No apprentices to follow',
+        hint: 'Each apprentice of this cohort will have a row here.',
+        action: 'Add apprentices',
+      },
+      activities: {
+        title: 'No activities assigned yet',
+        hint: 'Once the cohort has activities, their progress will show here.',
+        action: 'Distribute a template',
+      },
+      framework: {
+        title: 'No skills to rate',
+        hint: 'Once the cohort has a framework, its skills will show here.',
+        action: 'Choose a framework',
+      },
     },
     distribution: {
       hint: 'Answers count once they are handed in. Drafts are left out.',
@@ -72,9 +88,11 @@ export const monitoring = defineCatalogue({
     },
   },
   fr: {
-    live: 'en direct',
+    live: 'en\u00a0direct',
     share: '{{done, number}} sur {{total, number}}',
     counted: '{{label}} : {{count, number}}',
+    tally:
+      'Validées : {{validated}}, envoyées : {{submitted}}, en retard : {{late}}, en cours : {{inProgress}}, à faire : {{todo}}',
     due: 'Pour le {{day}}',
     cohorts_one: '{{count, number}} promotion',
     cohorts_other: '{{count, number}} promotions',
@@ -92,7 +110,8 @@ export const monitoring = defineCatalogue({
       open: 'Promotions ouvertes',
       closed: 'Promotions clôturées',
       months: 'Activités par mois d’échéance',
-      mostLate: 'Le plus d’activités en retard',
+      mostLate: 'Les plus en retard',
+      lateCount: '{{count, number}} en retard',
       nothingLate: 'Rien n’est en retard.',
       noneOpen: 'Aucune promotion ouverte à suivre',
       noneOpenHint:
@@ -107,6 +126,7 @@ export const monitoring = defineCatalogue({
       allBars: 'Afficher les {{count}}',
       fewerBars: 'Réduire',
       grid: 'Apprentis par activité',
+      columns: 'Activités {{from}}–{{to}} sur {{total}}',
       earlier: 'Activités précédentes',
       later: 'Activités suivantes',
       search: 'Rechercher un apprenti',
@@ -119,12 +139,23 @@ export const monitoring = defineCatalogue({
       skills: 'Compétences',
       leftOn: 'Départ le {{day}}',
       notAssigned: 'Non attribuée',
-      noApprentices: 'Aucun apprenti à suivre',
-      noApprenticesHint: 'Ajoutez des apprentis à cette promotion : chacun aura sa ligne ici.',
-      noActivities: 'Aucune activité attribuée pour l’instant',
-      noActivitiesHint:
-        'Distribuez un modèle depuis la page de la promotion : son avancement s’affichera ici.',
-      open: 'Ouvrir la promotion',
+    },
+    gaps: {
+      apprentices: {
+        title: 'Aucun apprenti à suivre',
+        hint: 'Chaque apprenti de cette promotion aura sa ligne ici.',
+        action: 'Ajouter des apprentis',
+      },
+      activities: {
+        title: 'Aucune activité attribuée pour l’instant',
+        hint: 'Quand la promotion aura des activités, leur avancement s’affichera ici.',
+        action: 'Distribuer un modèle',
+      },
+      framework: {
+        title: 'Aucune compétence à évaluer',
+        hint: 'Quand la promotion aura un référentiel, ses compétences s’afficheront ici.',
+        action: 'Choisir un référentiel',
+      },
     },
     distribution: {
       hint: 'Une réponse compte dès qu’elle est envoyée. Les brouillons ne sont pas comptés.',

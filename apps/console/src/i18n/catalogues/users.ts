@@ -19,7 +19,7 @@ export const users = defineCatalogue({
       createdAt: 'Added',
     },
     roleHints: {
-      apprentice: 'Fills in their own booklet, in the phone app.',
+      apprentice: 'Fills in a booklet in the phone app, once you have added them to a cohort.',
       tutor: 'Follows apprentices at the company, in the phone app.',
       referent: 'Follows apprentices for the center, in the phone app.',
       admin: 'Uses this console, and can see and change everything in it.',
@@ -67,7 +67,7 @@ export const users = defineCatalogue({
       createdAt: 'Ajout',
     },
     roleHints: {
-      apprentice: 'Remplit son propre livret, dans l’application.',
+      apprentice: 'Remplit son livret dans l’application, une fois ajouté à une promotion.',
       tutor: 'Suit des apprentis en entreprise, dans l’application.',
       referent: 'Suit des apprentis pour le centre, dans l’application.',
       admin: 'Utilise cette console, où il peut tout voir et tout modifier.',

@@ -1,8 +1,7 @@
-import { Button, Group, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import classes from './imports.module.css';
+import { StickyBar } from '../../components/StickyBar';
 
 interface ActionBarProps {
   backLabel?: string;
@@ -12,20 +11,18 @@ interface ActionBarProps {
   children: ReactNode;
 }
 
-/** Stays in view under a step, however long it is. */
+/** The way back from a step, and the way on. */
 export function ActionBar({ backLabel, onBack, summary, children }: ActionBarProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card p="sm" className={classes.actionBar}>
-      <Group gap="md">
-        <Button variant="default" onClick={onBack}>
-          {backLabel ?? t('imports.back')}
-        </Button>
-        <Text role="status" size="sm" c="dimmed" ta="right" flex={1}>
-          {summary}
-        </Text>
-        {children}
-      </Group>
-    </Card>
+    <StickyBar>
+      <Button variant="default" onClick={onBack}>
+        {backLabel ?? t('imports.back')}
+      </Button>
+      <Text role="status" size="sm" c="dimmed" ta="right" flex={1}>
+        {summary}
+      </Text>
+      {children}
+    </StickyBar>
   );
 }

@@ -1,9 +1,8 @@
-import { SimpleGrid } from '@mantine/core';
 import { importStatuses, type ImportProblem, type ImportStatus } from '@tenon/domain';
 import { AddCircle, Edit2, TickCircle } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CountCard, type CountCardProps } from '../../components/StatCard';
+import { CountCard, StatRow, type CountCardProps } from '../../components/StatCard';
 import { isError, severityLooks } from './Problems';
 
 export const statusLooks = {
@@ -14,11 +13,11 @@ export const statusLooks = {
 
 export function Figures({ figures }: { figures: CountCardProps[] }): ReactNode {
   return (
-    <SimpleGrid cols={{ base: 2, md: 4 }}>
+    <StatRow>
       {figures.map((figure) => (
         <CountCard key={figure.label} {...figure} />
       ))}
-    </SimpleGrid>
+    </StatRow>
   );
 }
 
@@ -40,7 +39,11 @@ export function PreviewFigures({
     <Figures
       figures={[
         ...figures,
-        { ...severityLooks.error, label: t('imports.counts.wrong'), count: wrongLines.size },
+        {
+          ...severityLooks.error,
+          label: t('imports.counts.wrong', { count: wrongLines.size }),
+          count: wrongLines.size,
+        },
       ]}
     />
   );

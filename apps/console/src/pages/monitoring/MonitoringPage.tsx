@@ -1,11 +1,12 @@
-import { Button, Flex } from '@mantine/core';
+import { Button, Flex, Skeleton } from '@mantine/core';
 import { Sms } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
-import { useOverviewQuery } from '../../api/monitoring';
+import { Link, type LoaderFunctionArgs } from 'react-router';
+import { monitoringApi, useOverviewQuery } from '../../api/monitoring';
 import { PageHeader } from '../../components/PageHeader';
-import { useListState } from '../../components/table/useListState';
+import { listParamsIn, useListState } from '../../components/table/useListState';
+import { store } from '../../redux/store';
 import { SetupChecklist } from '../setup/SetupChecklist';
 import { CohortsTable } from './overview/CohortsTable';
 import { MonthsCard } from './overview/MonthsCard';
@@ -15,9 +16,18 @@ import { Figures, TutorsFigure } from './parts/Figures';
 import { monitoringPaths } from './paths';
 import { RemindButton } from './reminders/RemindButton';
 
-export default function MonitoringPage(): ReactNode {
+const listOptions = { sort: 'name', filters: ['filter'] } as const;
+
+/** Has the server count while the shell is being drawn. */
+export function prefetchOverview({ request }: LoaderFunctionArgs): void {
+  if (store.getState().session.status !== 'signedIn') return;
+  const params = listParamsIn(new URL(request.url).searchParams, listOptions);
+  store.dispatch(monitoringApi.util.prefetch('overview', params));
+}
+
+export function MonitoringPage(): ReactNode {
   const { t } = useTranslation();
-  const list = useListState({ sort: 'name', filters: ['filter'] });
+  const list = useListState(listOptions);
   const query = useOverviewQuery(list.params);
   const overview = query.data?.overall.cohorts ? query.data : undefined;
   const title = t('shell.nav.monitoring');
@@ -46,6 +56,8 @@ export default function MonitoringPage(): ReactNode {
         )}
       </PageHeader>
       <SetupChecklist />
+      {query.isLoading &&
+        ['5.375rem', '18rem'].map((height) => <Skeleton key={height} h={height} radius="xl" />)}
       {overview && (
         <Figures tally={overview.overall.tally}>
           <TutorsFigure count={overview.overall.tutorsToJoin} />

@@ -3,7 +3,7 @@ import { limits } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUsersQuery, type UserFilter } from '../../api/users';
-import { Card } from '../../components/Card';
+import { StickyBar } from '../../components/StickyBar';
 import type { ListParams } from '../../components/table/useListState';
 import { useInvitationActions } from './useUserActions';
 
@@ -21,17 +21,18 @@ export function SelectionBar({ selection, params }: Props): ReactNode {
     useUsersQuery(everyPage, { refetchOnFocus: false, refetchOnMountOrArgChange: true }).currentData ?? {};
 
   return (
-    <Card pos="sticky" bottom={16} py="sm" shadow="lg" withBorder style={{ zIndex: 5 }}>
-      <Group gap="sm">
-        <CloseButton aria-label={t('common.cancel')} onClick={() => selection.clear()} />
+    <StickyBar>
+      <CloseButton aria-label={t('common.cancel')} onClick={() => selection.clear()} />
+      <Group flex="1 1 12rem" style={{ rowGap: 0 }}>
         <Text size="sm" fw={600} role="status">
           {t('invitations.selected', { count: selection.size })}
         </Text>
         {invited.some(({ id }) => !selection.has(id)) && (
           <Anchor
             component="button"
-            size="sm"
-            fw={500}
+            size="xs"
+            fw={600}
+            ta="left"
             onClick={() => invited.forEach(({ id }) => selection.add(id))}
           >
             {t(total > invited.length ? 'invitations.selectFirst' : 'invitations.selectAll', {
@@ -40,18 +41,16 @@ export function SelectionBar({ selection, params }: Props): ReactNode {
             })}
           </Anchor>
         )}
-        <Group gap="sm" ml="auto">
-          {[revoke, resend].map((action) => (
-            <Button
-              key={action.label}
-              variant={action === resend ? 'filled' : 'default'}
-              onClick={async () => (await action.run()) && selection.clear()}
-            >
-              {action.label}
-            </Button>
-          ))}
-        </Group>
       </Group>
-    </Card>
+      {[revoke, resend].map((action) => (
+        <Button
+          key={action.label}
+          variant={action.main ? 'filled' : 'default'}
+          onClick={async () => (await action.run()) && selection.clear()}
+        >
+          {action.label}
+        </Button>
+      ))}
+    </StickyBar>
   );
 }

@@ -12,19 +12,9 @@ export function UserFilters({ list: { params, update } }: { list: ListState<User
   const { t } = useTranslation();
   return (
     <>
-      <FilterChips
-        label={t('users.fields.role')}
-        options={[
-          { value: undefined, label: t('common.all') },
-          ...roles.map((value) => ({ value, label: t(`terms.roles.${value}`) })),
-        ]}
-        value={params.role}
-        onChange={(role) => update({ role })}
-      />
       <Select
         aria-label={t('common.status')}
         w="12.5rem"
-        ml={{ lg: 'auto' }}
         maxDropdownHeight={400}
         data={[
           { value: 'any', label: t('users.anyStatus') },
@@ -38,6 +28,15 @@ export function UserFilters({ list: { params, update } }: { list: ListState<User
             invitation: invitationStates.find((value) => value === chosen),
           })
         }
+      />
+      <FilterChips
+        label={t('users.fields.role')}
+        options={[
+          { value: undefined, label: t('common.all') },
+          ...roles.map((value) => ({ value, label: t(`terms.roles.${value}`) })),
+        ]}
+        value={params.role}
+        onChange={(role) => update({ role })}
       />
     </>
   );

@@ -1,11 +1,10 @@
-import { Anchor, Checkbox, Text } from '@mantine/core';
-import { useMediaQuery, useSet } from '@mantine/hooks';
+import { Checkbox, Text } from '@mantine/core';
+import { useSet } from '@mantine/hooks';
 import type { AdminUser } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { userFilters, useUsersQuery } from '../../api/users';
-import { Person } from '../../components/Person';
+import { Email, Person } from '../../components/Person';
 import { DataTable, type Column } from '../../components/table/DataTable';
 import { useListState } from '../../components/table/useListState';
 import { useRowDialog } from '../../components/table/useRowDialog';
@@ -21,7 +20,6 @@ export function UsersTable(): ReactNode {
   const list = useListState({ sort: 'displayName', filters: userFilters });
   const query = useUsersQuery(list.params);
   const shown = query.data?.items ?? [];
-  const wide = useMediaQuery('(min-width: 80em)', true);
   const selection = useSet<string>();
   const editing = useRowDialog(query);
 
@@ -52,15 +50,13 @@ export function UsersTable(): ReactNode {
       sort: 'displayName',
       width: '34%',
       cell: ({ id, displayName, email }) => (
-        <Anchor component={Link} to={id} c="inherit">
-          <Person name={displayName} detail={email} />
-        </Anchor>
+        <Person to={id} name={displayName} detail={<Email address={email} />} />
       ),
     },
     {
       header: t('users.fields.role'),
       sort: 'role',
-      cell: ({ role }) => <Text size="sm">{t(`terms.role.${role}`)}</Text>,
+      cell: ({ role }) => t(`terms.role.${role}`),
     },
     { header: t('users.fields.pairedWith'), width: '20%', cell: (user) => <PairedWith user={user} /> },
     { header: t('common.status'), cell: (user) => <Standing user={user} /> },
@@ -68,6 +64,7 @@ export function UsersTable(): ReactNode {
       header: t('users.fields.lastSyncAt'),
       sort: 'lastSyncAt',
       width: '8.5rem',
+      minor: true,
       cell: (user) => (
         <Text size="xs" c="dimmed">
           <LastSync user={user} />
@@ -82,7 +79,7 @@ export function UsersTable(): ReactNode {
         label={t('shell.nav.users')}
         list={list}
         query={query}
-        columns={columns.filter(({ sort }) => wide || sort !== 'lastSyncAt')}
+        columns={columns}
         searchLabel={t('common.people.search')}
         toolbar={<UserFilters list={list} />}
         empty={null}

@@ -13,6 +13,8 @@ import { useDeletionAction } from '../deletion/useDeletionAction';
 interface Action {
   label: string;
   icon: Icon;
+  /** The usual thing to do. */
+  main?: boolean;
   /** Resolves to whether it was done. */
   run(): Promise<boolean>;
 }
@@ -32,7 +34,7 @@ export function useInvitationActions(userIds: string[]): Record<'resend' | 'revo
     };
     const run = () =>
       confirmAndRun(words, () => ({ resend, revoke })[name](userIds), { destructive: name === 'revoke' });
-    return { label: words.action, icon, run };
+    return { label: words.action, icon, main: name === 'resend', run };
   }
 
   return { resend: action('resend', Send2), revoke: action('revoke', CloseCircle) };

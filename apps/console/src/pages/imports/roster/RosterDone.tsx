@@ -25,11 +25,10 @@ interface RosterDoneProps {
 
 export function RosterDone({ results, problems, cohortId }: RosterDoneProps): ReactNode {
   const { t } = useTranslation();
-  const figures = counts.map(({ name, ...look }) => ({
-    ...look,
-    label: t(`rosterImport.done.${name}`),
-    count: results.reduce((sum, result) => sum + result[name], 0),
-  }));
+  const figures = counts.map(({ name, ...look }) => {
+    const count = results.reduce((sum, result) => sum + result[name], 0);
+    return { ...look, count, label: t(`rosterImport.done.${name}`, { count }) };
+  });
   const leftOut = [...problems, ...results.flatMap((result) => result.problems)].filter(isError);
 
   return (
@@ -44,7 +43,7 @@ export function RosterDone({ results, problems, cohortId }: RosterDoneProps): Re
           <Button component={Link} to="/users" variant="default">
             {t('rosterImport.done.users')}
           </Button>
-          <Button component={Link} to={cohortId ? `/cohorts/${cohortId}` : '/cohorts'}>
+          <Button component={Link} to={cohortId ? `/cohorts/${cohortId}/apprentices` : '/cohorts'}>
             {t(cohortId ? 'rosterImport.done.cohort' : 'cohorts.seeAll')}
           </Button>
         </EmptyState>

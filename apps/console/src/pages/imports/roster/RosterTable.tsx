@@ -2,7 +2,7 @@ import { Text } from '@mantine/core';
 import type { RosterRow } from '@tenon/domain';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Person } from '../../../components/Person';
+import { Email, Person } from '../../../components/Person';
 import { PreviewTable } from '../PreviewTable';
 
 const textOf = ({ displayName, email, cohort, company }: RosterRow): string =>
@@ -35,7 +35,7 @@ export const RosterTable = memo(function RosterTable({ rows }: { rows: RosterRow
         {
           header: t('rosterImport.person'),
           width: '34%',
-          cell: (row) => <Person name={row.displayName} detail={row.email} />,
+          cell: (row) => <Person name={row.displayName} detail={<Email address={row.email} />} />,
         },
         { header: t('imports.fields.role'), cell: ({ role }) => t(`terms.role.${role}`) },
         {

@@ -1,5 +1,4 @@
 import { Box, Group, Stack, Text } from '@mantine/core';
-import { DocumentText } from 'iconsax-reactjs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'react-router';
@@ -17,20 +16,16 @@ export default function ActivitiesTab(): ReactNode {
   const format = useFormat();
   const { activities, enrollment, cohort } = useBooklet();
   const [address] = useSearchParams();
-  // Kept, so that a moved due date does not swap the activity being read for another.
-  const [firstId] = useState(activities[0]?.id);
+  const oldestOpen = activities.find(({ state, withdrawn }) => state !== 'validated' && !withdrawn);
+  // Kept, so that a validation or a moved due date does not swap the activity being read for another.
+  const [firstId] = useState((oldestOpen ?? activities[0])?.id);
   const wantedId = address.get('activity') ?? firstId;
   const shown = activities.find(({ id }) => id === wantedId) ?? activities[0];
 
   if (!shown) {
     return (
       <Card>
-        <CohortGap
-          to={`/cohorts/${cohort.id}/activities`}
-          icon={DocumentText}
-          title={t('monitoring.cohort.noActivities')}
-          hint={t('monitoring.cohort.noActivitiesHint')}
-        />
+        <CohortGap cohortId={cohort.id} lacking="activities" />
       </Card>
     );
   }

@@ -1,10 +1,12 @@
-import { Group } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { hasLeft, latestRatingsBySkill, skillProgressOf, tallyOf, type BookletReport } from '@tenon/domain';
+import { Profile } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Outlet, useParams } from 'react-router';
+import { Link, Outlet, useParams } from 'react-router';
 import { useBookletReportQuery } from '../../../api/monitoring';
 import { Notice } from '../../../components/Notice';
+import { shownName } from '../../../components/Person';
 import { SegmentedTabs } from '../../../components/SegmentedTabs';
 import { Loaded } from '../../../components/states';
 import { useFormat } from '../../../i18n/useFormat';
@@ -19,7 +21,8 @@ function Booklet({ booklet }: { booklet: BookletReport }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { enrollment, cohort, today } = booklet;
-  const name = booklet.people[enrollment.apprenticeId]?.displayName || t('terms.deletedUser');
+  const apprentice = booklet.people[enrollment.apprenticeId];
+  const name = shownName(apprentice?.displayName);
   const tally = tallyOf(booklet.activities, today);
   const skills = skillProgressOf(booklet.blocks, latestRatingsBySkill(booklet.ratings));
   const left = hasLeft(enrollment, today);
@@ -33,6 +36,16 @@ function Booklet({ booklet }: { booklet: BookletReport }): ReactNode {
   return (
     <>
       <MonitoringHeader title={name} cohort={cohort} subtitle={enrollment.company}>
+        {apprentice && !apprentice.deleted && (
+          <Button
+            component={Link}
+            to={`/users/${apprentice.id}`}
+            variant="default"
+            leftSection={<Profile size={18} aria-hidden />}
+          >
+            {t('booklet.account')}
+          </Button>
+        )}
         <ExportButton
           sheets={[{ view: ['enrollments', enrollment.id], name: `${t('booklet.title')} ${name}` }]}
         />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { AnswerValue } from '../../../components/answers/AnswerValue';
 import { IconSquare } from '../../../components/IconSquare';
+import { shownName } from '../../../components/Person';
 import { useFormat } from '../../../i18n/useFormat';
 import { Disclosure } from '../parts/Disclosure';
 import classes from '../parts/monitoring.module.css';
@@ -38,7 +39,7 @@ export function HistoryEntry({
       <IconSquare {...looks[action]} />
       <Box flex={1} miw={0} className={classes.typed}>
         <Text size="sm" fw={600}>
-          {t(`booklet.history.${action}`, { name: author.displayName || t('terms.deletedUser') })}
+          {t(`booklet.history.${action}`, { name: shownName(author.displayName) })}
         </Text>
         <Text size="xs" c="dimmed">
           {t(`terms.role.${author.role}`)} · {format.instant(event.createdAt)}

@@ -1,6 +1,5 @@
 import { Table, Text } from '@mantine/core';
 import {
-  acquiredLevel,
   bookletRoles,
   compareRatings,
   isAcquired,
@@ -11,30 +10,15 @@ import {
 import { TickCircle } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shownName } from '../../../components/Person';
 import { ToneChip } from '../../../components/ToneChip';
 import { useFormat } from '../../../i18n/useFormat';
 import { Disclosure } from '../parts/Disclosure';
 import classes from '../parts/monitoring.module.css';
+import { Level } from './Level';
 import { useBooklet } from './useBooklet';
 
-function Level({ rating }: { rating: Rating | undefined }): ReactNode {
-  const { t } = useTranslation(undefined, { keyPrefix: 'booklet.skills' });
-  if (!rating) {
-    return (
-      <Text size="xs" c="dimmed">
-        {t('unrated')}
-      </Text>
-    );
-  }
-  return (
-    <Text size="xs" fw={600} c={rating.level >= acquiredLevel ? 'done' : undefined}>
-      {rating.level} · {t(`levels.level${rating.level}`)}
-    </Text>
-  );
-}
-
 function RatingEntry({ rating }: { rating: Rating }): ReactNode {
-  const { t } = useTranslation();
   const format = useFormat();
   const { people } = useBooklet();
   return (
@@ -44,7 +28,7 @@ function RatingEntry({ rating }: { rating: Rating }): ReactNode {
         {rating.comment}
       </Text>
       <Text size="xs" c="dimmed">
-        {people[rating.raterId]?.displayName || t('terms.deletedUser')} · {format.instant(rating.ratedAt)}
+        {shownName(people[rating.raterId]?.displayName)} · {format.instant(rating.ratedAt)}
       </Text>
     </div>
   );
@@ -100,9 +84,9 @@ export function SkillTable({
               <AllRatings ratings={ratings.filter(({ skillId }) => skillId === id)} />
             </Table.Td>
             {bookletRoles.map((role) => (
-              <Table.Td key={role}>
+              <td key={role} className={Table.classes.td}>
                 <Level rating={latest.get(id)?.[role]} />
-              </Table.Td>
+              </td>
             ))}
           </Table.Tr>
         ))}

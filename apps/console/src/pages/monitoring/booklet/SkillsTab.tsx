@@ -17,12 +17,7 @@ export default function SkillsTab(): ReactNode {
   if (blocks.length === 0) {
     return (
       <Card>
-        <CohortGap
-          to={`/cohorts/${cohort.id}/settings`}
-          icon={Award}
-          title={t('none')}
-          hint={t('noneHint')}
-        />
+        <CohortGap cohortId={cohort.id} lacking="framework" />
       </Card>
     );
   }

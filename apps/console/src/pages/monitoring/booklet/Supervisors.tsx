@@ -11,9 +11,16 @@ export function Supervisors({ booklet: { enrollment, people } }: { booklet: Book
   function seatsOf(role: 'tutor' | 'referent'): ReactNode {
     const paired = enrollment[`${role}Ids`].flatMap((id) => people[id] ?? []);
     if (paired.length === 0) return <ToneChip tone="pending">{t(`booklet.unpaired.${role}`)}</ToneChip>;
-    return paired.map(({ id, displayName, status }) => {
+    return paired.map(({ id, displayName, status, deleted }) => {
       const details = [t(`terms.role.${role}`), status === 'invited' && t('terms.status.invited')];
-      return <Person key={id} name={displayName} detail={details.filter(Boolean).join(' · ')} />;
+      return (
+        <Person
+          key={id}
+          to={deleted ? undefined : `/users/${id}`}
+          name={displayName}
+          detail={details.filter(Boolean).join(' · ')}
+        />
+      );
     });
   }
   return (

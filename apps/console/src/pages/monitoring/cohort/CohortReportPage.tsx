@@ -9,11 +9,12 @@ import { useListState } from '../../../components/table/useListState';
 import { ExportButton } from '../parts/ExportButton';
 import { Figures, TutorsFigure } from '../parts/Figures';
 import { MonitoringHeader } from '../parts/MonitoringHeader';
+import { monitoringPaths } from '../paths';
 import { RemindButton } from '../reminders/RemindButton';
 import { DistributionBars } from './DistributionBars';
 import { Grid } from './Grid';
 
-export default function CohortReportPage(): ReactNode {
+export function CohortReportPage(): ReactNode {
   const { t } = useTranslation();
   const id = useParams().cohortId!;
   const list = useListState({ sort: 'name', filters: ['filter'] });
@@ -40,7 +41,7 @@ export default function CohortReportPage(): ReactNode {
             />
             {!cohort.closed && <RemindButton late={cohort.tally.late} within={{ cohortId: id }} />}
           </MonitoringHeader>
-          <Figures tally={cohort.tally}>
+          <Figures tally={cohort.tally} listOf={(filter) => monitoringPaths.grid(id, { filter })}>
             <TutorsFigure count={cohort.tutorsToJoin} />
           </Figures>
           <DistributionBars cohort={cohort} />

@@ -1,29 +1,27 @@
-import { Group } from '@mantine/core';
-import { useReducedMotion } from '@mantine/hooks';
+import { Group, Text } from '@mantine/core';
 import { ArrowLeft2, ArrowRight2 } from 'iconsax-reactjs';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
+import type { ActivityWindow } from './useActivityWindow';
 
-/** Shows that a table has more columns than fit, and reaches them without a sideways wheel. */
-export function ColumnArrows({ scroller }: { scroller: HTMLElement }): ReactNode {
+// Not `disabled`, which would drop the keyboard's focus at either end.
+const arrow = (atEnd: boolean): object => ({
+  variant: 'light',
+  'aria-disabled': atEnd,
+  'data-disabled': atEnd,
+});
+
+export function ColumnArrows({ start, end, total, move }: ActivityWindow): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'monitoring.cohort' });
-  const behavior = useReducedMotion() ? 'instant' : 'smooth';
-  const [overflows, setOverflows] = useState(false);
-
-  useEffect(() => {
-    const observer = new ResizeObserver(() => setOverflows(scroller.scrollWidth > scroller.clientWidth));
-    for (const box of [scroller, ...scroller.children]) observer.observe(box);
-    return () => observer.disconnect();
-  }, [scroller]);
-
-  if (!overflows) return null;
-  const scroll = (direction: number): void =>
-    scroller.scrollBy({ left: (direction * scroller.clientWidth) / 2, behavior });
+  if (end - start === total) return null;
   return (
     <Group gap={6} ml="auto">
-      <IconButton variant="light" icon={ArrowLeft2} label={t('earlier')} onClick={() => scroll(-1)} />
-      <IconButton variant="light" icon={ArrowRight2} label={t('later')} onClick={() => scroll(1)} />
+      <Text size="xs" fw={500} c="dimmed" mr={4} visibleFrom="lg" aria-live="polite">
+        {t('columns', { from: start + 1, to: end, total })}
+      </Text>
+      <IconButton {...arrow(start === 0)} icon={ArrowLeft2} label={t('earlier')} onClick={() => move(-1)} />
+      <IconButton {...arrow(end === total)} icon={ArrowRight2} label={t('later')} onClick={() => move(1)} />
     </Group>
   );
 }

@@ -1,32 +1,28 @@
-import { Anchor, SimpleGrid } from '@mantine/core';
+import { Anchor } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import type { CohortReport, DistributionFigures } from '@tenon/domain';
-import { DocumentText } from 'iconsax-reactjs';
+import type { CohortReport } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { Card } from '../../../components/Card';
 import { useFormat } from '../../../i18n/useFormat';
 import { BarCaption } from '../parts/BarCaption';
+import { CohortGap } from '../parts/CohortGap';
 import classes from '../parts/monitoring.module.css';
 import { TallyBar, TallyLegend } from '../parts/TallyBar';
 import { monitoringPaths } from '../paths';
+import { startAroundToday } from './aroundToday';
 
 const shownAtFirst = 8;
-const upcomingShown = 2;
-
-/** The last few that were due, and the next ones. */
-function aroundToday({ distributions, today }: CohortReport): DistributionFigures[] {
-  const past = distributions.filter(({ dueDate }) => dueDate < today).length;
-  return distributions.slice(0, Math.max(past + upcomingShown, shownAtFirst)).slice(-shownAtFirst);
-}
 
 export function DistributionBars({ cohort }: { cohort: CohortReport }): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'monitoring.cohort' });
   const format = useFormat();
   const [showsAll, { toggle }] = useDisclosure();
   const count = cohort.distributions.length;
-  if (count === 0) return <Card icon={DocumentText} title={t('noActivities')} hint={t('noActivitiesHint')} />;
+  if (count === 0) return <CohortGap cohortId={cohort.id} lacking="activities" inBrief />;
+  const start = startAroundToday(cohort, shownAtFirst);
+  const shown = showsAll ? cohort.distributions : cohort.distributions.slice(start, start + shownAtFirst);
 
   const actions = (
     <>
@@ -40,14 +36,14 @@ export function DistributionBars({ cohort }: { cohort: CohortReport }): ReactNod
   );
   return (
     <Card title={t('bars')} actions={actions} pb="xs">
-      <SimpleGrid type="container" cols={{ base: 1, '26rem': 2, '54rem': 4 }} spacing={2} mx={-8} mt={-8}>
-        {(showsAll ? cohort.distributions : aroundToday(cohort)).map(({ id, title, dueDate, tally }) => (
+      <div className={classes.tiles}>
+        {shown.map(({ id, title, dueDate, tally }) => (
           <Link key={id} to={monitoringPaths.distribution(id)} className={classes.tile}>
             <BarCaption label={title} value={format.shortDay(dueDate)} />
             <TallyBar tally={tally} />
           </Link>
         ))}
-      </SimpleGrid>
+      </div>
     </Card>
   );
 }

@@ -1,14 +1,15 @@
 import { gridFilters, type CohortReport, type GridRow, type Page } from '@tenon/domain';
-import { People } from 'iconsax-reactjs';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../../components/FilterChips';
 import type { QueryResult } from '../../../components/states';
 import { DataTable } from '../../../components/table/DataTable';
 import type { ListState } from '../../../components/table/useListState';
 import { CohortGap } from '../parts/CohortGap';
+import { monitoringPaths } from '../paths';
 import { ColumnArrows } from './ColumnArrows';
 import classes from './Grid.module.css';
+import { useActivityWindow } from './useActivityWindow';
 import { useGridColumns } from './useGridColumns';
 
 interface GridProps {
@@ -17,9 +18,11 @@ interface GridProps {
   query: QueryResult<Page<GridRow>>;
 }
 
+const bookletOf = ({ id }: GridRow): string => monitoringPaths.booklet(id);
+
 export function Grid({ cohort, list, query }: GridProps): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'monitoring.cohort' });
-  const [scroller, setScroller] = useState<HTMLElement | null>(null);
+  const activities = useActivityWindow(cohort);
   const filters = gridFilters
     .filter((filter) => filter !== 'left' || cohort.filters.left > 0)
     .map((filter) => ({
@@ -33,8 +36,8 @@ export function Grid({ cohort, list, query }: GridProps): ReactNode {
         label={t('grid')}
         list={list}
         query={query}
-        columns={useGridColumns(cohort)}
-        scrollerRef={setScroller}
+        columns={useGridColumns(cohort, activities)}
+        rowLink={bookletOf}
         searchLabel={t('search')}
         toolbar={
           <>
@@ -43,17 +46,10 @@ export function Grid({ cohort, list, query }: GridProps): ReactNode {
               value={list.params.filter}
               onChange={(filter) => list.update({ filter })}
             />
-            {scroller && <ColumnArrows scroller={scroller} />}
+            <ColumnArrows {...activities} />
           </>
         }
-        empty={
-          <CohortGap
-            to={`/cohorts/${cohort.id}/apprentices`}
-            icon={People}
-            title={t('noApprentices')}
-            hint={t('noApprenticesHint')}
-          />
-        }
+        empty={<CohortGap cohortId={cohort.id} lacking="apprentices" />}
       />
     </div>
   );

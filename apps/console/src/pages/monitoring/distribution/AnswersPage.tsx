@@ -1,9 +1,8 @@
-import { Anchor } from '@mantine/core';
 import type { DistributionReport, ListedAnswer, QuestionSummary } from '@tenon/domain';
 import { MessageText } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link, useParams, useSearchParams } from 'react-router';
+import { useParams, useSearchParams } from 'react-router';
 import { useDistributionReportQuery, useListedAnswersQuery } from '../../../api/monitoring';
 import { AnswerValue } from '../../../components/answers/AnswerValue';
 import { EmptyState } from '../../../components/EmptyState';
@@ -29,14 +28,7 @@ function Answers({ report, summary }: { report: DistributionReport; summary: Que
       sort: 'name',
       width: '30%',
       cell: (row) => (
-        <Anchor
-          component={Link}
-          to={monitoringPaths.activity(row.enrollmentId, row.id)}
-          c="inherit"
-          underline="never"
-        >
-          <Person name={row.apprentice.displayName} />
-        </Anchor>
+        <Person to={monitoringPaths.activity(row.enrollmentId, row.id)} name={row.apprentice.displayName} />
       ),
     },
     {

@@ -12,6 +12,7 @@ import { useDatedTitle } from '../../cohorts/activities/useDatedTitle';
 import { ExportButton } from '../parts/ExportButton';
 import { Figures, ShareFigure } from '../parts/Figures';
 import { MonitoringHeader } from '../parts/MonitoringHeader';
+import { monitoringPaths } from '../paths';
 import { RemindButton } from '../reminders/RemindButton';
 import { QuestionCard } from './QuestionCard';
 
@@ -50,11 +51,11 @@ function Summary({ report }: { report: DistributionReport }): ReactNode {
           {t('monitoring.distribution.withdrawn')}
         </Notice>
       )}
-      <Figures tally={tally}>
+      <Figures tally={tally} listOf={(filter) => monitoringPaths.grid(cohort.id, { filter, from: id })}>
         <ShareFigure label={t('monitoring.figures.handedIn')} progress={handedIn} />
       </Figures>
       <Notice>{t(questions.length > 0 ? 'monitoring.distribution.hint' : 'answers.noQuestions')}</Notice>
-      <SimpleGrid type="container" cols={{ base: 1, '54rem': 2 }} spacing="sm">
+      <SimpleGrid type="container" cols={{ base: 1, '44rem': 2 }} spacing="sm">
         {questions.map((summary) => (
           <QuestionCard key={summary.question.id} report={report} summary={summary} />
         ))}

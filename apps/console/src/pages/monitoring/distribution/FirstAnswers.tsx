@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useListedAnswersQuery } from '../../../api/monitoring';
 import { AnswerValue } from '../../../components/answers/AnswerValue';
+import { shownName } from '../../../components/Person';
 import { Loaded } from '../../../components/states';
 import { monitoringPaths } from '../paths';
 
@@ -46,7 +47,7 @@ export function FirstAnswers({
                   size="xs"
                   c="dimmed"
                 >
-                  {apprentice.displayName || t('terms.deletedUser')}
+                  {shownName(apprentice.displayName)}
                 </Anchor>
               </Box>
             ))}

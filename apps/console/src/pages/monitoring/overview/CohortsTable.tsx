@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import type { CohortFigures, Overview } from '@tenon/domain';
 import { Archive, Chart } from 'iconsax-reactjs';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { EmptyState } from '../../../components/EmptyState';
@@ -14,25 +14,30 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useTallyColumns } from '../parts/useTallyColumns';
 import { monitoringPaths } from '../paths';
 
+const pathOf = ({ id }: CohortFigures): string => monitoringPaths.cohort(id);
+
 function useColumns(): Column<CohortFigures>[] {
   const { t } = useTranslation();
   const format = useFormat();
   const tallies = useTallyColumns();
-  return [
-    {
-      header: t('cohorts.one'),
-      sort: 'name',
-      cell: ({ name, startDate, endDate }) => (
-        <Titled title={name} detail={format.dayRange(startDate, endDate)} />
-      ),
-    },
-    {
-      header: t('terms.roles.apprentice'),
-      sort: 'apprentices',
-      cell: ({ apprentices }) => format.number(apprentices),
-    },
-    ...Object.entries(tallies).map(([sort, column]) => ({ ...column, sort })),
-  ];
+  return useMemo<Column<CohortFigures>[]>(
+    () => [
+      {
+        header: t('cohorts.one'),
+        sort: 'name',
+        cell: ({ name, startDate, endDate }) => (
+          <Titled title={name} detail={format.dayRange(startDate, endDate)} />
+        ),
+      },
+      {
+        header: t('terms.roles.apprentice'),
+        sort: 'apprentices',
+        cell: ({ apprentices }) => format.number(apprentices),
+      },
+      ...Object.entries(tallies).map(([sort, column]) => ({ ...column, sort })),
+    ],
+    [t, format, tallies],
+  );
 }
 
 export function CohortsTable({
@@ -75,7 +80,7 @@ export function CohortsTable({
       list={{ ...list, narrowed: search !== '' }}
       query={query}
       columns={useColumns()}
-      rowLink={({ id }) => monitoringPaths.cohort(id)}
+      rowLink={pathOf}
       searchLabel={t('cohorts.search')}
       toolbar={
         <FilterChips

@@ -1,26 +1,38 @@
 import { Button } from '@mantine/core';
-import type { Icon } from 'iconsax-reactjs';
+import { Award, DocumentText, People } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 
+const gaps = {
+  apprentices: { icon: People, tab: 'apprentices' },
+  activities: { icon: DocumentText, tab: 'activities' },
+  framework: { icon: Award, tab: 'settings' },
+};
+
 interface CohortGapProps {
-  /** The tab of the cohort's page. */
-  to: string;
-  icon: Icon;
-  title: string;
-  hint: string;
+  cohortId: string;
+  lacking: keyof typeof gaps;
+  /** One line, where the page has more to show. */
+  inBrief?: boolean;
 }
 
-/** An empty view whose remedy is on the cohort's own page. */
-export function CohortGap({ to, ...state }: CohortGapProps): ReactNode {
+/** What a cohort lacks, and the way to the tab of its own page that adds it. */
+export function CohortGap({ cohortId, lacking, inBrief }: CohortGapProps): ReactNode {
   const { t } = useTranslation();
+  const { icon, tab } = gaps[lacking];
+  const { action, ...words } = t(`monitoring.gaps.${lacking}`, { returnObjects: true });
+  const button = (
+    <Button component={Link} to={`/cohorts/${cohortId}/${tab}`} variant={inBrief ? 'default' : 'filled'}>
+      {action}
+    </Button>
+  );
+  if (inBrief) return <Card {...words} icon={icon} actions={button} />;
   return (
-    <EmptyState {...state}>
-      <Button component={Link} to={to}>
-        {t('monitoring.cohort.open')}
-      </Button>
+    <EmptyState {...words} icon={icon}>
+      {button}
     </EmptyState>
   );
 }

@@ -1,6 +1,6 @@
-import { Box, Group, Progress, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../../i18n/useFormat';
+import classes from './bars.module.css';
 
 interface PercentBarProps {
   percent: number | null;
@@ -9,15 +9,14 @@ interface PercentBarProps {
 }
 
 export function PercentBar({ percent, children }: PercentBarProps): ReactNode {
-  const format = useFormat();
   return (
-    <Group gap="xs" wrap="nowrap">
-      <Box flex={1} miw="4rem">
-        {children ?? <Progress value={percent ?? 0} size={5} aria-hidden />}
-      </Box>
-      <Text size="sm" fw={600} w="2.9rem" flex="none">
-        {format.percent(percent)}
-      </Text>
-    </Group>
+    <div className={classes.percent}>
+      {children ?? (
+        <div className={classes.thin}>
+          <div style={{ width: `${percent ?? 0}%` }} />
+        </div>
+      )}
+      {useFormat().percent(percent)}
+    </div>
   );
 }

@@ -1,13 +1,12 @@
 import type { Standing } from '@tenon/domain';
+import { t } from 'i18next';
 import { EyeSlash } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ToneChip } from '../../../components/ToneChip';
 import { useFormat } from '../../../i18n/useFormat';
 import { standingLooks, standingName } from './standingLooks';
 
 export function StandingChip({ standing }: { standing: Standing | 'withdrawn' }): ReactNode {
-  const { t } = useTranslation();
   if (standing === 'withdrawn') {
     return (
       <ToneChip tone="other" icon={EyeSlash}>

@@ -1,21 +1,24 @@
-import { Box, ColorSwatch, Group, Progress, Text, Tooltip } from '@mantine/core';
+import { ColorSwatch, Group, Text } from '@mantine/core';
 import { standings, type Tally } from '@tenon/domain';
 import type { ReactNode } from 'react';
+import classes from './bars.module.css';
 import { describeTally, standingLooks, standingName } from './standingLooks';
+
+/** The colored parts that share out a bar, or a column. */
+export function TallyParts({ tally }: { tally: Tally }): ReactNode {
+  return standings
+    .filter((standing) => tally[standing] > 0)
+    .map((standing) => (
+      <div key={standing} style={{ flex: tally[standing], background: standingLooks[standing].fill }} />
+    ));
+}
 
 export function TallyBar({ tally }: { tally: Tally }): ReactNode {
   const description = describeTally(tally);
   return (
-    <Tooltip label={description}>
-      <Progress.Root role="img" aria-label={description} size={9} radius="xl">
-        {standings.map(
-          (standing) =>
-            tally[standing] > 0 && (
-              <Box key={standing} flex={tally[standing]} miw={4} bg={standingLooks[standing].fill} />
-            ),
-        )}
-      </Progress.Root>
-    </Tooltip>
+    <div role="img" aria-label={description} title={description} className={classes.track}>
+      <TallyParts tally={tally} />
+    </div>
   );
 }
 

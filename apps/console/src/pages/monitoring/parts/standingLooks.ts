@@ -1,5 +1,5 @@
 import { fills, tones, type Tone } from '@tenon/brand';
-import { standings, type Standing, type Tally } from '@tenon/domain';
+import type { Standing, Tally } from '@tenon/domain';
 import { t } from 'i18next';
 import { Clock, Edit2, Send2, TickCircle, type Icon } from 'iconsax-reactjs';
 
@@ -17,8 +17,5 @@ export function standingName(standing: Standing): string {
 
 /** What a bar shows by color, in words. */
 export function describeTally(tally: Tally): string {
-  return standings
-    .filter((standing) => tally[standing] > 0 || standing === 'validated')
-    .map((standing) => t('monitoring.counted', { label: standingName(standing), count: tally[standing] }))
-    .join(', ');
+  return t('monitoring.tally', tally);
 }

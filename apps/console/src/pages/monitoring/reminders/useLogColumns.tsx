@@ -2,7 +2,7 @@ import { Group, Text } from '@mantine/core';
 import type { Tone } from '@tenon/brand';
 import { reminderReasons, type LoggedReminder } from '@tenon/domain';
 import { useTranslation } from 'react-i18next';
-import { Person } from '../../../components/Person';
+import { Person, shownName } from '../../../components/Person';
 import type { Column } from '../../../components/table/DataTable';
 import { ToneChip } from '../../../components/ToneChip';
 import { useFormat } from '../../../i18n/useFormat';
@@ -45,8 +45,7 @@ export function useLogColumns(): Column<LoggedReminder>[] {
     },
     {
       header: t('reminders.log.origin'),
-      cell: ({ requestedBy }) =>
-        requestedBy === null ? t('reminders.log.digest') : requestedBy || t('terms.deletedUser'),
+      cell: ({ requestedBy }) => (requestedBy === null ? t('reminders.log.digest') : shownName(requestedBy)),
     },
     {
       header: t('reminders.log.delivery'),

@@ -16,7 +16,7 @@ export function AccessCard({ user }: { user: AdminUser }): ReactNode {
   const until = invitationExpiresAt && instant(invitationExpiresAt);
 
   return (
-    <Card title={t('invitations.access')} icon={Key}>
+    <Card title={t('invitations.access')} icon={Key} flex={1}>
       <Stack gap="xs" align="flex-start">
         <Standing user={user} />
         <Text size="sm">
@@ -25,8 +25,8 @@ export function AccessCard({ user }: { user: AdminUser }): ReactNode {
             : invitation && t(`invitations.hints.${invitation}`, { until })}
         </Text>
         <Group gap="xs">
-          {actions.map(({ label, run }) => (
-            <Button key={label} variant="default" size="sm" onClick={run}>
+          {actions.map(({ label, run, main }) => (
+            <Button key={label} variant={main ? 'filled' : 'default'} size="sm" onClick={run}>
               {label}
             </Button>
           ))}

@@ -5,6 +5,7 @@ import { Profile } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
+import { Email } from '../../../components/Person';
 import { useFormat } from '../../../i18n/useFormat';
 import { EditUserDialog } from '../EditUserDialog';
 import { LastSync } from '../facts';
@@ -14,7 +15,7 @@ export function DetailsCard({ user }: { user: AdminUser }): ReactNode {
   const { instant } = useFormat();
   const [editing, dialog] = useDisclosure();
   const facts = [
-    ['email', user.email],
+    ['email', <Email address={user.email} />],
     ['language', t(`terms.language.${user.language}`)],
     ['createdAt', instant(user.createdAt)],
     ['lastSyncAt', <LastSync user={user} />],
@@ -24,6 +25,7 @@ export function DetailsCard({ user }: { user: AdminUser }): ReactNode {
     <Card
       title={t('users.details')}
       icon={Profile}
+      flex={1}
       actions={
         <Button variant="default" size="sm" onClick={dialog.open}>
           {t('common.edit')}

@@ -6,12 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useEnrollmentsQuery } from '../../../api/enrollments';
 import { EmptyState } from '../../../components/EmptyState';
-import { Person } from '../../../components/Person';
+import { Person, shownName } from '../../../components/Person';
 import { DataTable, type Column } from '../../../components/table/DataTable';
 import { useListState } from '../../../components/table/useListState';
 import { useRowDialog } from '../../../components/table/useRowDialog';
 import { Titled } from '../../../components/Titled';
 import { PairingDialog } from '../../cohorts/apprentices/PairingDialog';
+import { monitoringPaths } from '../../monitoring/paths';
 
 /** The booklets that someone is in, in any seat. */
 export function Pairings({ userId }: { userId: string }): ReactNode {
@@ -22,8 +23,7 @@ export function Pairings({ userId }: { userId: string }): ReactNode {
 
   const names = (people: EnrollmentRow['tutors']): ReactNode => (
     <Text size="sm" c={people.length === 0 ? 'dimmed' : undefined}>
-      {people.map(({ displayName }) => displayName || t('terms.deletedUser')).join(', ') ||
-        t('users.unpaired')}
+      {people.map(({ displayName }) => shownName(displayName)).join(', ') || t('users.unpaired')}
     </Text>
   );
   const columns: Column<EnrollmentRow>[] = [
@@ -35,7 +35,7 @@ export function Pairings({ userId }: { userId: string }): ReactNode {
     {
       header: t('cohorts.one'),
       cell: ({ cohortId, cohortName }) => (
-        <Anchor component={Link} to={`/cohorts/${cohortId}`}>
+        <Anchor component={Link} to={`/cohorts/${cohortId}/apprentices`}>
           <Titled title={cohortName} />
         </Anchor>
       ),
@@ -55,6 +55,7 @@ export function Pairings({ userId }: { userId: string }): ReactNode {
         list={list}
         query={query}
         columns={columns}
+        rowLink={({ id }) => monitoringPaths.booklet(id)}
         rowActions={(enrollment) => (
           <Button variant="default" size="sm" onClick={() => pairing.open(enrollment)}>
             {t('users.pairings.change')}

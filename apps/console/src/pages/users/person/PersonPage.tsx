@@ -1,10 +1,10 @@
-import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { useUserQuery } from '../../../api/users';
 import { PageHeader } from '../../../components/PageHeader';
 import { Loaded } from '../../../components/states';
+import { TwoPanes } from '../../../components/TwoPanes';
 import { NotFoundPage } from '../../../shell/NotFoundPage';
 import { AccessCard } from './AccessCard';
 import { DetailsCard } from './DetailsCard';
@@ -25,10 +25,11 @@ export default function PersonPage(): ReactNode {
               parents={[{ label: t('shell.nav.users'), to: '/users' }]}
               subtitle={t(`terms.role.${user.role}`)}
             />
-            <SimpleGrid cols={{ base: 1, md: 2 }}>
-              <DetailsCard user={user} />
-              <AccessCard user={user} />
-            </SimpleGrid>
+            <TwoPanes
+              widths={[18, 26]}
+              first={<DetailsCard user={user} />}
+              second={<AccessCard user={user} />}
+            />
             {user.role !== 'admin' && <Pairings userId={user.id} />}
           </>
         )
