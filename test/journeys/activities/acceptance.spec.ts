@@ -45,16 +45,16 @@ test('acceptance 5: a blank required question blocks Submit, is highlighted and 
   center,
   openPhone,
 }) => {
-  const questions = Array.from({ length: 12 }, (_, index) => ({
+  const questions = Array.from({ length: 40 }, (_, index) => ({
     id: `q${index}`,
     type: 'text',
     label: `Question ${index}`,
-    required: index === 10,
+    required: index === 36,
   }));
   await center.distribute({ questions });
   const phone = await openPhone(center.apprentice);
   await row(phone, 'Follow-up point').click();
-  const required = field(phone, 'Question 10');
+  const required = field(phone, 'Question 36');
   await expect(required).not.toBeInViewport();
 
   await button(phone, 'Submit').click();

@@ -13,6 +13,8 @@ export interface HeaderProps {
   caption?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** One line and no caption, for when room is short. */
+  brief?: boolean;
   /** Under the title, across the whole width. */
   children?: ReactNode;
 }
@@ -27,6 +29,7 @@ export function Header({
   leading,
   trailing,
   children,
+  brief,
   titleSize,
 }: HeaderProps & { titleSize?: number }): ReactNode {
   // What trails goes under the title sooner than break one of its words.
@@ -38,11 +41,11 @@ export function Header({
           {leading}
           <View style={[layout.fill, { minWidth }]}>
             {!!title && (
-              <Text role="heading" variant="title" size={titleSize} numberOfLines={3}>
+              <Text role="heading" variant="title" size={titleSize} numberOfLines={brief ? 1 : 3}>
                 {title}
               </Text>
             )}
-            {!!caption && (
+            {!!caption && !brief && (
               <Text variant="caption" numberOfLines={2}>
                 {caption}
               </Text>

@@ -1,23 +1,25 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { colors, sizes } from '@tenon/brand';
-import { use, useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEngine } from '../hooks/useServices';
 import { SyncBanner } from '../pages/sync/SyncBanner';
 import { layout } from '../theme/layout';
+import { FormScrollView, RaisedFooterHeight } from './FormScrollView';
+
+const footerPadding = 12;
 
 interface Props {
   /** Stays at the top. */
   header?: ReactNode;
-  /** Stays at the bottom: a `Footer`. */
+  /** Stays at the bottom, or on top of the keyboard: a `Footer`. */
   footer?: ReactNode;
   /** False for a screen that brings its own list, which then takes `useScrollProps`. */
   scroll?: boolean;
   /** Pulling down syncs. */
   refreshable?: boolean;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** What is kept in view between the caret and the keyboard. */
   roomUnderCaret?: number;
   children?: ReactNode;
@@ -29,30 +31,35 @@ export function Screen({
   footer,
   scroll = true,
   refreshable = false,
-  scrollRef,
-  roomUnderCaret = 48,
+  roomUnderCaret,
   children,
 }: Props): ReactNode {
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useSafeAreaInsets();
   const scrollProps = useScrollProps({ refreshable });
+  const [footerHeight, setFooterHeight] = useState(0);
+  // What the footer keeps free for the home bar goes under the keys.
+  const underKeys = Math.max(0, bottom - footerPadding);
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {header}
       <SyncBanner />
-      {scroll ? (
-        <KeyboardAwareScrollView
-          {...scrollProps}
-          ref={scrollRef}
-          bottomOffset={roomUnderCaret}
-          keyboardDismissMode="interactive"
-          style={layout.fill}
+      <RaisedFooterHeight value={Math.max(0, footerHeight - underKeys)}>
+        {scroll ? (
+          <FormScrollView {...scrollProps} roomUnderCaret={roomUnderCaret} style={layout.fill}>
+            {children}
+          </FormScrollView>
+        ) : (
+          <View style={layout.fill}>{children}</View>
+        )}
+      </RaisedFooterHeight>
+      {!!footer && (
+        <KeyboardStickyView
+          offset={{ opened: underKeys }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={layout.fill}>{children}</View>
+          {footer}
+        </KeyboardStickyView>
       )}
-      {footer}
     </View>
   );
 }
@@ -60,7 +67,7 @@ export function Screen({
 /** The white bar that holds a screen's main buttons. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <View style={[styles.footer, { paddingBottom: Math.max(bottom, 12) }]}>{children}</View>;
+  return <View style={[styles.footer, { paddingBottom: Math.max(bottom, footerPadding) }]}>{children}</View>;
 }
 
 type ScrollProps = Pick<
@@ -69,7 +76,7 @@ type ScrollProps = Pick<
 >;
 
 /** Gutters, room for the tab pill, and pull-to-refresh, for a scroll view or a list. */
-export function useScrollProps({ refreshable = true } = {}): ScrollProps {
+export function useScrollProps({ refreshable = true, gap = 10 } = {}): ScrollProps {
   const engine = useEngine();
   const { bottom } = useSafeAreaInsets();
   const underTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -83,7 +90,7 @@ export function useScrollProps({ refreshable = true } = {}): ScrollProps {
   }
 
   return {
-    contentContainerStyle: [styles.content, { paddingBottom }],
+    contentContainerStyle: [styles.content, { gap, paddingBottom }],
     keyboardShouldPersistTaps: 'handled',
     tabIndex: 0,
     refreshControl: refreshable ? (
@@ -99,11 +106,11 @@ export function useScrollProps({ refreshable = true } = {}): ScrollProps {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
-  content: { flexGrow: 1, gap: 10, paddingHorizontal: sizes.gutter, paddingTop: 4 },
+  content: { flexGrow: 1, paddingHorizontal: sizes.gutter, paddingTop: 4 },
   footer: {
     gap: 10,
     paddingHorizontal: sizes.gutter,
-    paddingTop: 12,
+    paddingTop: footerPadding,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
     backgroundColor: colors.card,

@@ -30,6 +30,9 @@ export interface TextFieldProps extends Omit<TextInputProps, keyof typeof inputC
   ref?: Ref<TextInput>;
 }
 
+// Paper would animate its floating label, which is not used, at each keystroke.
+const still = { animation: { scale: 0 } };
+
 export function TextField({
   label,
   hideLabel,
@@ -49,6 +52,7 @@ export function TextField({
       <View style={styles.box}>
         <PaperInput
           {...inputColors}
+          theme={still}
           dense
           mode="outlined"
           aria-label={label}

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { groupOf, isBlank, isQuestionOpen } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Chip, OfflineChip, PendingChip } from '../../components/Chip';
 import { BackHeader } from '../../components/Header';
 import { ProgressBar } from '../../components/Progress';
@@ -15,6 +16,9 @@ import { layout } from '../../theme/layout';
 import { summaryOf } from '../activities/summaries';
 import { useActivityCaption } from '../activities/useActivityCaption';
 import { useActivity, useForm } from './useActivity';
+
+/** With less than this above the keyboard, a full header and the buttons would leave too little to type in. */
+const roomToType = 440;
 
 export function FormHeader(): ReactNode {
   const { t } = useTranslation();
@@ -41,35 +45,42 @@ export function FormHeader(): ReactNode {
     };
   });
   const settled = readOnly || summary.state === 'validated';
+  const { height, fontScale } = useWindowDimensions();
+  const cramped = useKeyboardState(
+    (keyboard) => keyboard.isVisible && height - keyboard.height < roomToType * fontScale,
+  );
 
   return (
     <BackHeader
       title={summary.title}
+      brief={cramped}
       caption={role === 'apprentice' ? caption : `${nameOf(booklet.apprentice.id)} · ${caption}`}
     >
-      {(pending || !settled) && (
+      {!cramped && (pending || !settled) && (
         <View style={layout.chips}>
-          {total === 0 && <Chip label={t(`common.groups.${groupOf(summary)}`)} tone="center" />}
-          {late && <Chip label={t('common.late')} tone="late" />}
+          {late ? (
+            <Chip label={t('common.late')} tone="late" />
+          ) : (
+            <Chip label={t(`common.groups.${groupOf(summary)}`)} tone="center" />
+          )}
           <OfflineChip />
           {pending && (
             <Touchable hitSlop={12} onPress={() => navigation.navigate('Sync')}>
               <PendingChip refused={pending === 'refused'} />
             </Touchable>
           )}
-          {total > 0 && (
-            <Text variant="caption" style={styles.count}>
-              {t('form.requiredDone', { done, total })}
-            </Text>
-          )}
         </View>
       )}
-      {total > 0 && <ProgressBar share={done / total} />}
+      {!cramped && total > 0 && (
+        <View style={[layout.row, styles.progress]}>
+          <View style={layout.fill}>
+            <ProgressBar share={done / total} />
+          </View>
+          <Text variant="caption">{t('form.requiredDone', { done, total })}</Text>
+        </View>
+      )}
     </BackHeader>
   );
 }
 
-const styles = StyleSheet.create({
-  // As tall as a chip, so that the form does not move when one comes and goes.
-  count: { marginLeft: 'auto', paddingVertical: 2 },
-});
+const styles = StyleSheet.create({ progress: { marginVertical: -4 } });

@@ -42,8 +42,9 @@ export function MessagesScreen({ booklet }: { booklet: Booklet }): ReactNode {
   );
   return (
     <AboveKeyboard>
-      <Screen scroll={false} header={header} footer={footer}>
+      <Screen scroll={false} header={header}>
         <MessageList ref={list} booklet={booklet} onShowLatest={showLatest} />
+        {footer}
       </Screen>
     </AboveKeyboard>
   );

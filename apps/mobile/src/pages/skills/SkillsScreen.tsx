@@ -38,7 +38,7 @@ export function SkillsScreen({ booklet }: { booklet: Booklet }): ReactNode {
 
 function SkillList({ booklet }: { booklet: Booklet }): ReactNode {
   const { t } = useTranslation();
-  const scrollProps = useScrollProps();
+  const scrollProps = useScrollProps({ gap: 0 });
   const blocks = blocksOf(booklet.framework);
   const latest = useAppSelector((state) => selectLatestRatings(state, booklet.enrollment.id));
   const { lines, filter, setFilter, setOpen } = useOutline(blocks, latest);
@@ -67,7 +67,6 @@ function SkillList({ booklet }: { booklet: Booklet }): ReactNode {
     <>
       <FlatList
         {...scrollProps}
-        contentContainerStyle={[scrollProps.contentContainerStyle, { gap: 0 }]}
         data={lines}
         renderItem={renderLine}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
