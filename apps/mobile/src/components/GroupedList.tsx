@@ -35,8 +35,9 @@ export function GroupedList<Item extends { id: string }>({
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         keyboardDismissMode="on-drag"
-        initialNumToRender={8}
-        windowSize={7}
+        initialNumToRender={6}
+        maxToRenderPerBatch={5}
+        windowSize={5}
       />
     </Animated.View>
   );

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { layout } from '../theme/layout';
+import { usePreloadedTabs } from './preloading';
 
 const icons = { Activities: TaskSquare, Skills: MedalStar, Calendar, Profile: User };
 export type TabName = keyof typeof icons;
@@ -17,6 +18,7 @@ export type TabName = keyof typeof icons;
 /** The booklet's three tabs in a floating pill, and Profile as a round button beside it. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  usePreloadedTabs(navigation);
 
   function tab(name: TabName): ReactNode {
     const Glyph = icons[name];

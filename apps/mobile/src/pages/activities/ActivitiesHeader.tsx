@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { TabHeader } from '../../components/TabHeader';
@@ -6,7 +6,7 @@ import { useBooklet } from '../../hooks/useBooklet';
 import { useMe } from '../../hooks/usePeople';
 import { useWhereThisWeek } from '../calendar/useWhereThisWeek';
 
-export function ActivitiesHeader(): ReactNode {
+export const ActivitiesHeader = memo(function ActivitiesHeader(): ReactNode {
   const { t } = useTranslation();
   const { role, displayName } = useMe();
   const booklet = useBooklet();
@@ -20,4 +20,4 @@ export function ActivitiesHeader(): ReactNode {
       leading={<Avatar name={displayName} size={52} />}
     />
   );
-}
+});

@@ -62,6 +62,7 @@ export function ActivitiesScreen(): ReactNode {
     <Screen scroll={false} header={<ActivitiesHeader />}>
       <AfterFirstSync>
         <GroupedList
+          key={enrollmentId}
           groups={groups}
           renderItem={(summary) => (
             <ActivityRow {...summary} turn={showsTurn(summary) ? summary.turn : undefined} />

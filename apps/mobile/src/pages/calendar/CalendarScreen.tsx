@@ -1,18 +1,18 @@
 import { monthOf, type Day } from '@tenon/domain';
 import { useState, type ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import { useToday } from '../../hooks/useToday';
 import type { Booklet } from '../../redux/booklets';
 import { CalendarHeader, type CalendarView } from './CalendarHeader';
 import { ListView } from './list/ListView';
 import { MonthView } from './month/MonthView';
-import { selectSchedule, trainingRange } from './schedule';
+import { trainingRange } from './schedule';
+import { useSchedule } from './useSchedule';
 import { YearView } from './year/YearView';
 
 export function CalendarScreen({ booklet }: { booklet: Booklet }): ReactNode {
   const today = useToday();
-  const schedule = useAppSelector((state) => selectSchedule(state, booklet, today));
+  const schedule = useSchedule(booklet);
   const [view, setView] = useState<CalendarView>('month');
   // Today is held as null, so that the choice follows it past midnight.
   const [picked, setPicked] = useState<Day | null>(null);

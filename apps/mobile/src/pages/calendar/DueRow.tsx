@@ -8,7 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { Chip, PendingChip } from '../../components/Chip';
 import { IconSquare } from '../../components/IconSquare';
 import { Row } from '../../components/Row';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useDates } from '../../hooks/useDates';
+import { selectActivityView } from '../../redux/booklets';
 import { pendingStateOf } from '../../sync/outbox/pendingChange';
 import type { DueActivity } from './schedule';
 
@@ -23,14 +25,13 @@ interface Props {
 }
 
 /** An activity by its due date. A tap opens it. */
-export function DueRow({
-  due: { activity, template, pending, dueDate, mark },
-  tile,
-  onLeave,
-}: Props): ReactNode {
+export function DueRow({ due: { activity, template, dueDate, mark }, tile, onLeave }: Props): ReactNode {
   const { t } = useTranslation();
   const dates = useDates();
   const navigation = useNavigation();
+  const pending = useAppSelector((state) =>
+    pendingStateOf(selectActivityView(state, activity.id)?.pending ?? []),
+  );
   const state = t(`common.groups.${groupOf(activity)}`).toLowerCase();
   const caption = tile
     ? [t('calendar.activity'), state]
@@ -45,10 +46,12 @@ export function DueRow({
       caption={caption.join(' · ')}
       leading={tile ?? <IconSquare icon={mark === 'done' ? TickCircle : TaskSquare} tone={markTones[mark]} />}
       chips={
-        <>
-          {mark === 'late' && <Chip label={t('common.late')} tone="late" />}
-          {pending.length > 0 && <PendingChip refused={pendingStateOf(pending) === 'refused'} />}
-        </>
+        (mark === 'late' || pending) && (
+          <>
+            {mark === 'late' && <Chip label={t('common.late')} tone="late" />}
+            {pending && <PendingChip refused={pending === 'refused'} />}
+          </>
+        )
       }
       onPress={() => {
         onLeave?.();

@@ -26,9 +26,9 @@ export function WeekRow({ days, chosen, onChoose }: Props): ReactNode {
   const words = useCalendarWords();
   return (
     <View style={styles.week}>
-      {bandsOf(days).map(({ kind, from, length }) => (
+      {bandsOf(days).map(({ kind, from, length }, index) => (
         <View
-          key={from}
+          key={index}
           aria-hidden
           style={[
             styles.band,
@@ -68,12 +68,15 @@ function DayFace({ day, kind, mark, chosen }: CalendarDay & { chosen: boolean })
   const ink = kind ? tones[kind].ink : colors.secondaryText;
   return (
     <>
-      <View style={[layout.centered, styles.disc, chosen && styles.chosen, isToday && styles.today]}>
-        <Text variant="row" color={isToday ? colors.card : ink} maxFontSizeMultiplier={largestScale}>
-          {Number(day.slice(8))}
-        </Text>
-      </View>
-      {mark && <DueGlyph mark={mark} />}
+      {(chosen || isToday) && <View style={[styles.disc, isToday ? styles.today : styles.chosen]} />}
+      <Text variant="row" color={isToday ? colors.card : ink} maxFontSizeMultiplier={largestScale}>
+        {Number(day.slice(8))}
+      </Text>
+      {mark && (
+        <View style={styles.mark}>
+          <DueGlyph mark={mark} />
+        </View>
+      )}
     </>
   );
 }
@@ -108,9 +111,10 @@ const styles = StyleSheet.create({
     paddingLeft: 3.5,
     paddingTop: 3,
   },
-  day: { flex: 1, alignItems: 'center', height: 50, paddingTop: 10 },
+  day: { flex: 1, alignItems: 'center', justifyContent: 'center', height: 50, paddingBottom: 2 },
   pressed: { opacity: 0.5 },
-  disc: { width: 28, height: 28, borderRadius: 14 },
+  mark: { position: 'absolute', bottom: 2 },
+  disc: { position: 'absolute', top: 10, width: 28, height: 28, borderRadius: 14 },
   chosen: { borderWidth: 2, borderColor: colors.timber },
   today: { backgroundColor: colors.timber },
 });
