@@ -15,7 +15,8 @@ export const tableRow = mentioning('row');
 export const row = mentioning('button');
 export const step = (page, label, name) => choice(page.getByRole('radiogroup', { name: label }), name);
 /** Screens under the one on show stay in the page. */
-export const shown = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
+export const shown = (page, words) =>
+  page.getByText(words, { exact: true }).and(page.locator(':visible:not([aria-hidden=true] *)'));
 
 export const press = (page, name) => button(page, name).click();
 export const confirm = (page, name) => press(page.getByRole('dialog'), name);

@@ -2,7 +2,7 @@ import { colors, radii, sizes } from '@tenon/brand';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusedFieldInView } from '../hooks/useFocusedFieldInView';
 import { backdropColor } from '../theme/themes';
@@ -17,7 +17,6 @@ interface Props extends OverlayProps {
 }
 
 export function Sheet({ caption, footer, children, ...overlay }: Props): ReactNode {
-  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const scrollRef = useFocusedFieldInView();
   return (
@@ -29,7 +28,7 @@ export function Sheet({ caption, footer, children, ...overlay }: Props): ReactNo
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <View style={[styles.space, { minHeight: top + 24 }]} />
-      <View style={[styles.sheet, { paddingBottom: Math.max(bottom, sizes.gutter) }]}>
+      <View style={[sheetShape, { paddingBottom: Math.max(bottom, sizes.gutter) }]}>
         {/* A new subject starts from the top. */}
         <ScrollView
           key={overlay.title}
@@ -38,39 +37,53 @@ export function Sheet({ caption, footer, children, ...overlay }: Props): ReactNo
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <View style={styles.heading}>
-            <Text role="heading" variant="heading" size={overlay.title.length > 80 ? 15 : undefined}>
-              {overlay.title}
-            </Text>
-            {!!caption && <Text variant="caption">{caption}</Text>}
-          </View>
+          <SheetHeading title={overlay.title} caption={caption} />
           {children}
         </ScrollView>
         {!!footer && <View style={styles.footer}>{footer}</View>}
-        <IconButton
-          icon={CloseCircle}
-          color={colors.secondaryText}
-          label={t('common.close')}
-          onPress={overlay.onDismiss}
-          style={styles.close}
-        />
+        <SheetClose onPress={overlay.onDismiss} />
       </View>
     </Overlay>
   );
 }
 
+export function SheetHeading({ title, caption }: Pick<Props, 'title' | 'caption'>): ReactNode {
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="heading" size={title.length > 80 ? 15 : undefined}>
+        {title}
+      </Text>
+      {!!caption && <Text variant="caption">{caption}</Text>}
+    </View>
+  );
+}
+
+export function SheetClose({ onPress }: { onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={CloseCircle}
+      color={colors.secondaryText}
+      label={t('common.close')}
+      onPress={onPress}
+      style={styles.close}
+    />
+  );
+}
+
+export const sheetShape: ViewStyle = {
+  flexShrink: 1,
+  overflow: 'hidden',
+  borderTopLeftRadius: radii.sheet,
+  borderTopRightRadius: radii.sheet,
+  backgroundColor: colors.card,
+};
+
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: backdropColor },
   space: { flexGrow: 1, pointerEvents: 'none' },
-  sheet: {
-    flexShrink: 1,
-    overflow: 'hidden',
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.card,
-  },
-  content: { gap: 8, paddingHorizontal: sizes.gutter, paddingTop: 22 },
-  heading: { gap: 2, marginBottom: 6, marginRight: 36 },
+  content: { gap: 8, paddingHorizontal: sizes.gutter },
+  heading: { gap: 2, marginTop: 22, marginBottom: 6, marginRight: 36 },
   footer: { gap: 8, paddingHorizontal: sizes.gutter, paddingTop: 14 },
   close: { position: 'absolute', top: 12, right: 10 },
 });
