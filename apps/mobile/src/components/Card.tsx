@@ -11,6 +11,7 @@ interface Props extends ViewProps {
   onPress?(): void;
 }
 
+/** On iOS, Paper's surface is two views, and `flexGrow` stretches only the outer one. */
 export function Card({ summary, onPress, style, ...props }: Props): ReactNode {
   const look = [styles.card, summary && styles.summary, style];
   if (onPress) return <Touchable {...props} onPress={onPress} style={look} />;

@@ -13,22 +13,20 @@ const marks = ['open', 'done', 'late'] as const;
 export const Legend = memo(function Legend({ strong }: { strong?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View aria-hidden style={styles.legend}>
-      <View style={[layout.chips, styles.line]}>
-        {kinds.map((kind) => (
-          <Key key={kind} label={t(`calendar.kinds.${kind}`)}>
-            <View
-              style={[
-                layout.centered,
-                styles.swatch,
-                { backgroundColor: strong ? fills[kind] : tones[kind].ground },
-              ]}
-            >
-              <KindGlyph kind={kind} size={11} strong={strong} />
-            </View>
-          </Key>
-        ))}
-      </View>
+    <View aria-hidden style={[layout.chips, styles.line, styles.legend]}>
+      {kinds.map((kind) => (
+        <Key key={kind} label={t(`calendar.kinds.${kind}`)}>
+          <View
+            style={[
+              layout.centered,
+              styles.swatch,
+              { backgroundColor: strong ? fills[kind] : tones[kind].ground },
+            ]}
+          >
+            <KindGlyph kind={kind} size={11} strong={strong} />
+          </View>
+        </Key>
+      ))}
       <View style={[layout.chips, styles.line]}>
         {marks.map((mark) => (
           <Key key={mark} label={t(`calendar.marks.${mark}`)}>
@@ -44,7 +42,7 @@ function Key({ label, children }: { label: string; children: ReactNode }): React
   return (
     <View style={[layout.row, styles.key]}>
       {children}
-      <Text variant="caption" size={12}>
+      <Text variant="caption" size={12} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </View>
@@ -52,7 +50,7 @@ function Key({ label, children }: { label: string; children: ReactNode }): React
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: 4, marginTop: 6 },
+  legend: { marginTop: 6 },
   line: { justifyContent: 'center', columnGap: 12, rowGap: 4 },
   key: { gap: 4 },
   swatch: { width: 17, height: 17, borderRadius: 5 },

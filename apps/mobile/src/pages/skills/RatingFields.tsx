@@ -20,7 +20,7 @@ export function RatingFields({ form }: { form: RatingForm }): ReactNode {
           <Choice
             key={level}
             leading={
-              <Text variant="input" weight={700}>
+              <Text variant="input" weight={700} style={{ fontVariant: ['tabular-nums'] }}>
                 {level}
               </Text>
             }

@@ -15,6 +15,7 @@ import { Chip, PendingChip } from '../../components/Chip';
 import { ProgressBar } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useColumn } from '../../hooks/useColumn';
 import { isQueued } from '../../sync/overlay';
 import { layout } from '../../theme/layout';
 
@@ -40,7 +41,7 @@ export const SkillRow = memo(function SkillRow({ skill, last, width, onPress, ..
     <View style={[styles.card, last && styles.last]}>
       <Touchable onPress={() => onPress(skill)} style={styles.row}>
         <View style={styles.title}>
-          <Text variant="row" size={14} numberOfLines={4} style={layout.fill}>
+          <Text variant="row" size={14} numberOfLines={4} style={useColumn(130)}>
             {skill.label}
           </Text>
           {isAcquired(latest) && <Chip label={t('skills.acquired')} tone="done" />}
@@ -86,7 +87,7 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: padding, backgroundColor: colors.card },
   last: { paddingBottom: 2, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   row: { gap: 8, paddingVertical: 13, borderTopWidth: 1, borderTopColor: colors.hairline },
-  title: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 10, rowGap: 4 },
   levels: { flexDirection: 'row', flexWrap: 'wrap', gap: levelGap },
   level: { gap: 3 },
   legend: { flexDirection: 'row', justifyContent: 'space-between' },

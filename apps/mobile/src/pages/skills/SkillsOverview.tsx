@@ -28,7 +28,7 @@ export function SkillsOverview({ progress, filter, onFilter }: Props): ReactNode
     <View style={styles.overview}>
       <Card summary style={[layout.row, styles.progress]}>
         <ProgressRing percent={progress.percent} size={72} color={tones.done.ink} />
-        <View style={layout.fill}>
+        <View style={useColumn(130)}>
           <Text size={16} weight={700}>
             {t('skills.share', { count: progress.done, total: progress.total })}
           </Text>
@@ -62,7 +62,7 @@ export function SkillsOverview({ progress, filter, onFilter }: Props): ReactNode
 
 const styles = StyleSheet.create({
   overview: { gap: 10 },
-  progress: { gap: 16, padding: 16 },
+  progress: { flexWrap: 'wrap', gap: 16, padding: 16 },
   filters: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   toggle: { gap: 6, paddingHorizontal: 10 },
 });

@@ -1,9 +1,8 @@
-import { radii, sizes, tones } from '@tenon/brand';
+import { colors, radii, sizes, tones } from '@tenon/brand';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useMe } from '../../hooks/usePeople';
 import { ActivitiesPicture, ApprenticesPicture } from './pictures/lists';
@@ -27,7 +26,7 @@ export function TutorialCard({ topic, shown }: { topic: Topic; shown: boolean })
   const { Picture, ground } = scenes[topic];
   return (
     <ScrollView tabIndex={shown ? 0 : -1} contentContainerStyle={styles.page}>
-      <Card summary aria-hidden={!shown} style={styles.card}>
+      <View aria-hidden={!shown} style={styles.card}>
         <View aria-hidden style={[styles.picture, { backgroundColor: ground }]}>
           <Svg viewBox="0 0 280 260" width="100%" height="100%" style={StyleSheet.absoluteFill}>
             {topic === 'activities' && role !== 'apprentice' ? <ApprenticesPicture /> : <Picture />}
@@ -41,14 +40,14 @@ export function TutorialCard({ topic, shown }: { topic: Topic; shown: boolean })
             {t(`tutorial.${role}.${topic}.body`)}
           </Text>
         </View>
-      </Card>
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, paddingHorizontal: sizes.gutter },
-  card: { flexGrow: 1, padding: 8 },
+  card: { flexGrow: 1, padding: 8, gap: 10, borderRadius: radii.summary, backgroundColor: colors.card },
   picture: { flexGrow: 1, minHeight: 180, borderRadius: radii.card },
   words: { minHeight: 156, gap: 8, padding: 12 },
 });

@@ -94,4 +94,12 @@ function RemoveButton({ onRemove }: { onRemove(): void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ source: { flexGrow: 1, flexShrink: 1, gap: 6, paddingHorizontal: 8 } });
+const styles = StyleSheet.create({
+  source: {
+    flexGrow: 1,
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    justifyContent: 'center',
+    paddingHorizontal: 0,
+  },
+});

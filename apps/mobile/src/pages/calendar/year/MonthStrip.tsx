@@ -1,4 +1,4 @@
-import { colors, fills } from '@tenon/brand';
+import { colors, fills, sizes } from '@tenon/brand';
 import { dueMarks, highlightKinds, layOutDays, monthRange, type CalendarDay, type Day } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,15 +79,15 @@ function DayBar({
 const gapShare = 0.3;
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', alignItems: 'center', paddingVertical: 2 },
+  strip: { flexDirection: 'row', alignItems: 'center', height: sizes.touch },
   name: { width: 34 },
   days: { flex: 1, flexDirection: 'row' },
   day: {
     alignItems: 'center',
     width: `${100 / 31 - gapShare}%`,
-    height: 26,
+    height: 36,
     marginLeft: `${gapShare}%`,
-    paddingVertical: 2.5,
+    paddingVertical: 4,
     borderRadius: 3.5,
   },
   mark: { marginTop: 'auto', paddingVertical: 1.5, borderRadius: 4, backgroundColor: colors.card },
