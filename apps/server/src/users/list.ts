@@ -41,12 +41,12 @@ async function readPairings(db: Db, userIds: string[]): Promise<Map<string, Admi
   const { rows } = await sql<AdminUser['pairedWith'] & { userId: string }>`
     select user_id, (array_agg(display_name order by role desc, display_name))[1:${namesShown}] as names, count(*) as total
     from (
-      select distinct user_id,
-        unnest(case when user_id = apprentice_id then tutor_ids || referent_ids else array[apprentice_id] end) as id
+      select distinct user_id, users.id, display_name, role
       from memberships join enrollments on enrollments.id = enrollment_id
-      where active and user_id = any(${userIds})
-    ) as pairs join users using (id)
-    where not deleted
+      join users
+        on users.id = any(case when user_id = apprentice_id then tutor_ids || referent_ids else array[apprentice_id] end)
+      where active and user_id = any(${userIds}) and not deleted
+    ) as pairs
     group by user_id`.execute(db);
   return new Map(rows.map(({ userId, ...pairedWith }) => [userId, pairedWith]));
 }
