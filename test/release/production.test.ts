@@ -30,9 +30,10 @@ async function startBuild({ environment }) {
   return server;
 }
 
-test('the server names the settings that are missing', async () => {
-  await expect(run(process.execPath, [main], { env: { MAIL_FROM: 'tenon@example.org' } })).rejects.toThrow(
-    'DATABASE_URL is missing; SMTP_URL is missing; PUBLIC_URL is missing; AUTH_SECRET is missing',
+test('the server names the settings that are missing, and takes an empty one as not set', async () => {
+  const env = { MAIL_FROM: 'tenon@example.org', SMTP_URL: '', IOS_APP_URL: '' };
+  await expect(run(process.execPath, [main], { env })).rejects.toThrow(
+    'DATABASE_URL is missing; SMTP_URL is missing; PUBLIC_URL is missing; AUTH_SECRET is missing.',
   );
 });
 
@@ -85,11 +86,12 @@ test('the build runs a center from org:create, logs no secret, stops cleanly, an
 
   await site.inbox.stop();
   await admin.post('/admin/users', rows[0]);
-  await vi.waitFor(() => expect(server.log.join()).toContain('A mail was not sent'), 30_000);
+  await vi.waitFor(() => expect(server.log.join()).toContain('SMTP_URL'), 30_000);
 
   const dump = path.join(tmpdir(), `${randomUUID()}.dump`);
   onTestFinished(() => rm(dump, { force: true }));
   await run('pg_dump', ['--format=custom', `--file=${dump}`, site.environment.DATABASE_URL]);
+  process.kill(server.pid, 'SIGINT');
   expect(await server.stop()).toEqual([0, null]);
   for (const secret of [
     code,

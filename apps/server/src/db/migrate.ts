@@ -2,6 +2,7 @@ import { runMigrations } from 'graphile-worker';
 import { Migrator, sql } from 'kysely';
 import { jobLogger } from '../jobs/logger';
 import type { Services } from '../services';
+import { isDatabaseDown } from './errors';
 import people from './migrations/001-people';
 import signIn from './migrations/002-sign-in';
 import content from './migrations/003-content';
@@ -22,8 +23,11 @@ const scripts: Record<string, string> = {
 
 const migrationLock = 0x7e404;
 
-/** Brings the database up to date. Servers that start together take turns. */
-export async function migrate({ db, pool, log }: Pick<Services, 'db' | 'pool' | 'log'>): Promise<void> {
+type Database = Pick<Services, 'db' | 'pool' | 'log'>;
+
+async function runScripts({ db, pool, log }: Database): Promise<void> {
+  const { rows } = await pool.query('show server_encoding');
+  if (rows[0].server_encoding !== 'UTF8') throw new Error('its encoding must be UTF8');
   const migrations = Object.fromEntries(
     Object.entries(scripts).map(([name, script]) => [
       name,
@@ -37,5 +41,13 @@ export async function migrate({ db, pool, log }: Pick<Services, 'db' | 'pool' | 
     const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
     const { error } = await migrator.migrateToLatest();
     if (error) throw error;
+  });
+}
+
+/** Brings the database up to date. Servers that start together take turns. */
+export function migrate(database: Database): Promise<void> {
+  return runScripts(database).catch((cause: Error & { code?: string }) => {
+    const trouble = isDatabaseDown(cause) ? 'PostgreSQL does not answer' : 'Tenon cannot use the database';
+    throw new Error(`${trouble} at DATABASE_URL: ${cause.message || cause.code}`, { cause });
   });
 }

@@ -5,15 +5,19 @@ import type { Settings } from '../settings';
 import { DeliveryError, type Delivery } from './delivery';
 import { letterAsHtml, letterAsText, logoContentId } from './layout';
 
-interface SmtpError {
+interface SmtpError extends Error {
   code?: string;
   command?: string;
   responseCode?: number;
 }
 
-/** The mail server's own words are left out, since they quote the address. */
-function toDeliveryError({ code, command, responseCode = 0 }: SmtpError): DeliveryError {
-  const message = `${code} at ${command}, with ${responseCode || 'no answer'}`;
+/** Past connecting, the mail server's own words are left out, since they quote addresses. */
+function toDeliveryError({ code, command, responseCode = 0, message: words }: SmtpError): DeliveryError {
+  const detail =
+    command === 'CONN' && !responseCode
+      ? words
+      : `${code} at ${command}, with ${responseCode || 'no answer'}`;
+  const message = `The mail server at SMTP_URL ${responseCode ? 'refuses' : 'does not answer'}: ${detail}`;
   if (code === 'EAUTH' || responseCode === 530) return new DeliveryError(message, 'signInRefused', false);
   if (command === 'RCPT TO') return new DeliveryError(message, 'addressRefused', responseCode >= 500);
   // A refused sender is a setting to mend, after which the queue should still go out.
