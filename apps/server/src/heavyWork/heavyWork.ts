@@ -36,7 +36,8 @@ export function createHeavyWork(databaseUrl: string, log: FastifyBaseLogger): He
     maxMemoryLimitBeforeRecycle: 48 * 2 ** 20,
   });
   const report = (err: Error): void => log.warn({ err }, 'The process for heavy work was stopped');
-  pool.on('error', report);
+  // A task would go on waiting for a process that died while starting.
+  pool.on('error', report).on('error', () => pool.cancelPendingTasks());
   // Tasks wait here and not in the pool, so that their time counts from their turn.
   const turns = new Mutex();
   let loaded: string | undefined;

@@ -59,6 +59,9 @@ export async function createHttpApp(services: Services): Promise<Api> {
     done();
   });
 
+  // A connection that is busy when the server stops would otherwise stay open after its answer, and hold up the stop.
+  api.addHook('preClose', async () => void (api.server.keepAliveTimeout = 1));
+
   guardRoutes(api, services);
   await describeApi(api);
   await serveConsole(api);
