@@ -65,6 +65,12 @@ test('an apprentice opens on their current training, and can read a closed one',
     endDate: addDays(today, 300),
   });
   await center.enroll(center.apprentice, { cohortId: next.id });
+  await admin.post(`/admin/cohorts/${next.id}/copy`, {
+    name: 'Prepared for next year',
+    startDate: addDays(today, 365),
+    endDate: addDays(today, 665),
+    withApprentices: true,
+  });
   const phone = await openPhone(center.apprentice);
 
   await row(phone, 'Pastry. Switch training').click();
