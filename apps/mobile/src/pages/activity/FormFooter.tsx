@@ -1,6 +1,7 @@
 import { openTaskOf } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useAccount } from '../../hooks/useServices';
 import { useWrite } from '../../hooks/useWrite';
 import { ActionPair } from './ActionPair';
@@ -17,6 +18,7 @@ export function FormFooter({ onSubmit }: { onSubmit(): void }): ReactNode {
 
   // Answers are saved as they are given. This also starts an activity that has none yet, and sends at once.
   async function saveDraft(): Promise<void> {
+    Keyboard.dismiss();
     if (readActivity()?.state !== 'inProgress') await account.writes.answer(activityId, {});
     await account.saveDrafts();
   }

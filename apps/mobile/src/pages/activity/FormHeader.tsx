@@ -83,4 +83,4 @@ export function FormHeader(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ progress: { marginVertical: -4 } });
+const styles = StyleSheet.create({ progress: { marginTop: -2 } });
