@@ -50,8 +50,8 @@ function Key({ label, children }: { label: string; children: ReactNode }): React
 }
 
 const styles = StyleSheet.create({
-  legend: { marginTop: 6 },
-  line: { justifyContent: 'center', columnGap: 12, rowGap: 4 },
+  legend: { marginTop: 6, marginHorizontal: -8 },
+  line: { justifyContent: 'center', columnGap: 10, rowGap: 4 },
   key: { gap: 4 },
   swatch: { width: 17, height: 17, borderRadius: 5 },
 });

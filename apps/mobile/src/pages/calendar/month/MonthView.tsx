@@ -11,14 +11,14 @@ export function MonthView(props: MonthProps): ReactNode {
   const { t } = useTranslation();
   // The grid answers the finger first, and the rows under it follow.
   const listedDay = useDeferredValue(chosen);
+  const planned = schedule.highlights.length + schedule.dues.length > 0;
   return (
     <ScrollView {...useScrollProps()}>
-      <MonthCard {...props} />
-      {schedule.highlights.length + schedule.dues.length > 0 ? (
-        <DayAgenda schedule={schedule} day={listedDay} />
-      ) : (
+      {!planned && (
         <Notice tone="accent" title={t('calendar.empty.title')} message={t('calendar.empty.hint')} />
       )}
+      <MonthCard {...props} />
+      {planned && <DayAgenda schedule={schedule} day={listedDay} />}
     </ScrollView>
   );
 }
