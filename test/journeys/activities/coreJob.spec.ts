@@ -104,5 +104,5 @@ test('from an empty organization, a form filled in offline reaches the tutor and
   await button(tutor, 'Validate').click();
   await confirm(tutor, 'Validate');
   for (const page of [tutor, phone]) await expect(shown(page, '100%')).toBeVisible();
-  await expect(desk.getByRole('row', { name: 'Validated: 1' })).toBeVisible();
+  await expect(desk.getByRole('row', { name: '1 validated' })).toBeVisible();
 });
