@@ -2,8 +2,10 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { defineTask } from 'expo-task-manager';
 import { AccessibilityInfo, Linking, NativeModules, Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Text } from '../../apps/mobile/src/components/Text';
 import { downloads } from '../../apps/mobile/src/infrastructure/native/downloads';
 import { install, launch } from './support/app';
@@ -55,6 +57,12 @@ test('a form filled in offline survives a restart, and the background task sends
   fitCamera();
   await press('Take a photo');
   await screen.findByText('Saved on this phone');
+  await waitFor(() => screen.UNSAFE_getByType(Image));
+  await press('Saved on this phone');
+  const layout = { width: 390, height: 700 };
+  fireEvent(screen.UNSAFE_getAllByType(GestureHandlerRootView).at(-1), 'layout', { nativeEvent: { layout } });
+  expect(screen.UNSAFE_getAllByType(Image).at(1).props.source).toMatch(/^file:.*\.jpg$/);
+  fireEvent.press(screen.getByLabelText('Close'));
   await press('Submit');
   await screen.findByText('Submitted · 1');
   expect(NativeModules.RNCDatePicker.open).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
@@ -155,6 +163,25 @@ test('viewed photos leave the phone with their booklet', async () => {
   await act(() => defineTask.mock.lastCall[1]());
   expect(screen.getByText('This activity is no longer here')).toBeOnTheScreen();
   expect(photo.exists).toBe(false);
+});
+
+test('every screen behind Profile opens with native components', async () => {
+  await install(questions);
+  launch();
+  await press('Profile');
+  await press('Tutorial');
+  await press('Next');
+  expect(screen.getByText('2 of 4')).toBeOnTheScreen();
+  await press('Skip');
+  for (const [entry, words] of [
+    ['Sync now', 'Everything is synced'],
+    ['Password and devices', 'Sign out my other devices'],
+    ['Request data deletion', 'Send my request'],
+  ]) {
+    await press(entry);
+    expect(await screen.findByText(words)).toBeOnTheScreen();
+    fireEvent.press(screen.getByLabelText('Back'));
+  }
 });
 
 test('a keystroke in a form of 100 questions renders only its own', async () => {

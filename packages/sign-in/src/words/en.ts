@@ -65,7 +65,7 @@ export const en = {
     email: 'Enter your full e-mail address.',
     code: `Enter all ${codeLength} characters of the code.`,
     noPassword: 'Enter your password.',
-    wrongPassword: 'This is not your current password.',
+    wrongPassword: 'This is not your current password. If you forgot it, sign out and ask for a code.',
     shortPassword: `Use at least ${limits.shortestPassword} characters.`,
     longPassword: `Use at most ${limits.passwordLength} characters.`,
     commonPassword: 'Choose a less common password.',

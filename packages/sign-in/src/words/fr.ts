@@ -66,7 +66,8 @@ export const fr: typeof en = {
     email: 'Saisissez votre adresse e-mail complète.',
     code: `Saisissez les ${codeLength} caractères du code.`,
     noPassword: 'Saisissez votre mot de passe.',
-    wrongPassword: 'Ce n’est pas votre mot de passe actuel.',
+    wrongPassword:
+      'Ce n’est pas votre mot de passe actuel. En cas d’oubli, déconnectez-vous et demandez un code.',
     shortPassword: `Utilisez au moins ${limits.shortestPassword} caractères.`,
     longPassword: `Utilisez au plus ${limits.passwordLength} caractères.`,
     commonPassword: 'Choisissez un mot de passe moins courant.',

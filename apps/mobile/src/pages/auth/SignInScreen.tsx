@@ -26,7 +26,7 @@ export function SignInScreen(): ReactNode {
     <Screen roomUnderCaret={roomForGuidance}>
       <View style={styles.column}>
         <Brand />
-        <Text role="heading" variant="title" size={28}>
+        <Text role="heading" variant="title" size={28} maxFontSizeMultiplier={1.4}>
           {t(`${ending || words}.title`)}
         </Text>
         <Text muted weight={500}>

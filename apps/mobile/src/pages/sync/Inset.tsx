@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type Action } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useColumn } from '../../hooks/useColumn';
 
 interface Props {
   label?: string;
@@ -16,7 +17,7 @@ interface Props {
 export function Inset({ label, outlined, action, children }: Props): ReactNode {
   return (
     <View style={[styles.inset, outlined && styles.outlined]}>
-      <View style={styles.words}>
+      <View style={[useColumn(130), styles.words]}>
         {!!label && (
           <Text variant="caption" size={12}>
             {label}
@@ -32,8 +33,9 @@ export function Inset({ label, outlined, action, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   inset: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 8,
+    justifyContent: 'flex-end',
     paddingHorizontal: 12,
     paddingVertical: 9,
     borderRadius: radii.card,
@@ -42,6 +44,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   outlined: { borderColor: colors.accentBright, backgroundColor: colors.card },
-  words: { flex: 1, gap: 2 },
-  action: { paddingHorizontal: 2 },
+  words: { gap: 2 },
+  action: { marginRight: -10 },
 });

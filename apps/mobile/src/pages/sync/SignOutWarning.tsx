@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { ButtonProps } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
@@ -10,8 +11,6 @@ import { selectUnfinishedTexts, selectUnsent } from '../../redux/attention';
 import { excerpt } from './content';
 import { Inset } from './Inset';
 import { useDescribeUnsent } from './useDescribeUnsent';
-
-const itemsListed = 3;
 
 interface Props {
   onSynced(): void;
@@ -26,6 +25,8 @@ export function SignOutWarning({ onSynced, onLeave, onStay }: Props): ReactNode 
   const { all } = useAppSelector(selectUnsent);
   const damaged = useAppSelector(({ outbox }) => outbox.damaged);
   const unfinished = useAppSelector(selectUnfinishedTexts);
+  // Large text must leave the buttons in sight.
+  const itemsListed = useWindowDimensions().fontScale > 1.2 ? 1 : 3;
   const [attempt, setAttempt] = useState<'none' | 'running' | 'over'>('none');
 
   // As an effect, this cannot sign out someone who chose to stay while the sync ran.

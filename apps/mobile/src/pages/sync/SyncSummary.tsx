@@ -64,9 +64,12 @@ function useHeading(): Heading {
   const workMayBeMissing = useAppSelector(
     ({ outbox, notes }) => notes.serverRestored || Object.keys(outbox.damaged).length > 0,
   );
-  const { offline, lastFailure } = useAppSelector(({ syncStatus }) => syncStatus);
+  const { offline, lastFailure, photoUpload } = useAppSelector(({ syncStatus }) => syncStatus);
   const trouble =
-    lastFailure && !offline && t(`sync.summary.${lastFailure === 'bad_reply' ? 'wifiHint' : 'failingHint'}`);
+    lastFailure &&
+    !offline &&
+    !photoUpload &&
+    t(`sync.summary.${lastFailure === 'bad_reply' ? 'wifiHint' : 'failingHint'}`);
   const count = all.length;
 
   function outlook(): string {

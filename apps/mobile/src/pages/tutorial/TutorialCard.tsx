@@ -33,7 +33,7 @@ export function TutorialCard({ topic, shown }: { topic: Topic; shown: boolean })
           </Svg>
         </View>
         <View style={styles.words}>
-          <Text role="heading" variant="title" size={24}>
+          <Text role="heading" variant="title" size={24} maxFontSizeMultiplier={1.5}>
             {t(`tutorial.${role}.${topic}.title`)}
           </Text>
           <Text muted size={16}>

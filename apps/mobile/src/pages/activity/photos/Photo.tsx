@@ -28,7 +28,8 @@ function selectDelivery({ outbox, syncStatus }: AppState, fileId: string): keyof
   const change = outbox.changes.find((queued) => photoIdsOf(queued).includes(fileId));
   if (!change || outbox.storageFailing) return undefined;
   if (change.rejection) return 'refused';
-  return syncStatus.offline || syncStatus.lastFailure ? 'waiting' : 'sending';
+  const { offline, lastFailure, photoUpload } = syncStatus;
+  return (offline || lastFailure) && !photoUpload ? 'waiting' : 'sending';
 }
 
 interface Props {

@@ -1,4 +1,4 @@
-import { colors } from '@tenon/brand';
+import { colors, radii } from '@tenon/brand';
 import Camera from 'iconsax-react-nativejs/dist/esm/Camera';
 import CameraSlash from 'iconsax-react-nativejs/dist/esm/CameraSlash';
 import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
@@ -6,14 +6,13 @@ import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Dialog } from '../../../components/Dialog';
 import { FieldError } from '../../../components/FieldError';
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { useDevice } from '../../../hooks/useServices';
 import { field } from '../../../theme/field';
-import { layout } from '../../../theme/layout';
 import type { InputProps } from '../questions/inputProps';
 import { Photo } from './Photo';
 import { useAddPhoto } from './useAddPhoto';
@@ -38,19 +37,18 @@ export function PhotoInput({ question, answer, invalid, onChange }: InputProps):
           trailing={<RemoveButton onRemove={() => onChange(null)} />}
         />
       ) : (
-        <View role="group" aria-label={question.label} style={layout.chips}>
-          {sources.map(([source, icon]) => (
-            <Button
-              key={source}
-              compact
-              variant="soft"
-              icon={icon}
-              label={t(`form.photo.${source}`)}
-              busy={status === source}
-              onPress={() => add(source)}
-              style={[field.box, styles.source, invalid && field.invalid]}
-            />
-          ))}
+        <View role="group" aria-label={question.label} style={[styles.sources, invalid && field.invalid]}>
+          <ButtonRow
+            compact
+            buttons={sources.map(([source, icon]) => ({
+              variant: 'soft',
+              icon,
+              label: t(`form.photo.${source}`),
+              busy: status === source,
+              onPress: () => add(source),
+              style: styles.source,
+            }))}
+          />
         </View>
       )}
       {status === 'failed' && <FieldError message={t('form.photo.failed')} />}
@@ -95,11 +93,6 @@ function RemoveButton({ onRemove }: { onRemove(): void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  source: {
-    flexGrow: 1,
-    flexDirection: 'column',
-    alignItems: 'stretch',
-    justifyContent: 'center',
-    paddingHorizontal: 0,
-  },
+  sources: { margin: -4, padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.card },
+  source: { flexGrow: 1, flexShrink: 1 },
 });
