@@ -1,6 +1,7 @@
 import { button, confirm, field, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { signInOnPhone } from '../../support/browser/phone';
+import { checkScreen } from '../../support/browser/screens';
 import { submitPassword } from '../../support/browser/signIn';
 import { addPhoto, restartOffline } from '../activities/forms';
 import { inStore } from './storage';
@@ -87,6 +88,16 @@ test('a photo shows offline to its author and to its reviewer, until its booklet
     await row(phone, title).click();
     await expectPhoto(phone);
   }
+
+  // The system purges the author's copy.
+  await inStore(author, 'downloads', 'clear');
+  await button(author, 'Back').click();
+  await row(author, title).click();
+  await shown(author, 'Shows when you’re online').scrollIntoViewIfNeeded();
+  await checkScreen(author, 'sync-photo-offline');
+  await author.unroute('**/files/*');
+  await author.context().setOffline(false);
+  await expectPhoto(author);
 
   await admin.patch(`/admin/enrollments/${enrollment.id}`, { tutorIds: [] });
   await tutor.context().setOffline(false);
