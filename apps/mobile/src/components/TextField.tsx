@@ -74,8 +74,8 @@ export function TextField({
           contentStyle={[
             styles.input,
             props.multiline && styles.multiline,
-            Glyph && styles.afterIcon,
-            !!trailing && styles.beforeTrailing,
+            // In a browser, only an inline style overrides Paper's own padding.
+            { paddingLeft: Glyph ? 46 : 16, paddingRight: trailing ? 52 : 16 },
             style,
           ]}
         />
@@ -97,8 +97,6 @@ const styles = StyleSheet.create({
   outline: { borderRadius: radii.card, borderWidth: 2, backgroundColor: colors.field },
   input: { height: 'auto', minHeight: sizes.field, minWidth: 0 },
   multiline: { paddingTop: 15, paddingBottom: 15, lineHeight: 22 },
-  afterIcon: { paddingLeft: 46 },
-  beforeTrailing: { paddingRight: 52 },
   icon: { position: 'absolute', left: 16, pointerEvents: 'none' },
   trailing: { position: 'absolute', right: 4 },
 });
