@@ -11,7 +11,7 @@ test('the checklist leads from an empty organization to a running cohort', async
   const { admin, today, addPerson } = await createOrganization(server);
   await addPerson('referent', 'Nadia Benali');
   const page = await openConsole(admin);
-  const { field, fill, press, choose, paste, says } = deskOf(page);
+  const { t, field, fill, press, choose, paste, says } = deskOf(page);
   const takeStep = (name) => says(`setup.steps.${name}.title`).click();
   async function invite(role, name) {
     await press(`enrollments.invite.${role}`);
@@ -75,7 +75,8 @@ test('the checklist leads from an empty organization to a running cohort', async
   await press('distributions.form.repeat');
   await says('distributions.form.every.months', { count: 3 }).click();
   await press('distributions.form.submit', { count: 4 });
-  await expect(page.getByRole('row', { name: /Follow-up point.*To do: 1/ })).toHaveCount(4);
+  const oneToDo = t('monitoring.tally', { validated: 0, submitted: 0, late: 0, inProgress: 0, todo: 1 });
+  await expect(page.getByRole('row', { name: 'Follow-up point' }).getByLabel(oneToDo)).toHaveCount(4);
 
   expect((await admin.get('/admin/frameworks')).items).toMatchObject([{ skillCount: 3, cohortCount: 1 }]);
   await page.getByRole('link', { name: 'Monitoring' }).click();

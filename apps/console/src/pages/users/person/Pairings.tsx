@@ -11,6 +11,7 @@ import { DataTable, type Column } from '../../../components/table/DataTable';
 import { useListState } from '../../../components/table/useListState';
 import { useRowDialog } from '../../../components/table/useRowDialog';
 import { Titled } from '../../../components/Titled';
+import { ToneChip } from '../../../components/ToneChip';
 import { PairingDialog } from '../../cohorts/apprentices/PairingDialog';
 import { monitoringPaths } from '../../monitoring/paths';
 
@@ -56,11 +57,15 @@ export function Pairings({ userId }: { userId: string }): ReactNode {
         query={query}
         columns={columns}
         rowLink={({ id }) => monitoringPaths.booklet(id)}
-        rowActions={(enrollment) => (
-          <Button variant="default" size="sm" onClick={() => pairing.open(enrollment)}>
-            {t('users.pairings.change')}
-          </Button>
-        )}
+        rowActions={(enrollment) =>
+          enrollment.cohortClosed ? (
+            <ToneChip tone="other">{t('cohorts.phase.closed')}</ToneChip>
+          ) : (
+            <Button variant="default" size="sm" onClick={() => pairing.open(enrollment)}>
+              {t('users.pairings.change')}
+            </Button>
+          )
+        }
         empty={
           <EmptyState
             icon={Profile2User}
