@@ -7,9 +7,17 @@ import { Link } from 'react-router';
 import { RowMenu } from '../../components/RowMenu';
 import { useUserActions } from './useUserActions';
 
+/** A component of its own, so that only the open menu prepares its actions. */
+function AccessItems({ user }: { user: AdminUser }): ReactNode {
+  return useUserActions(user).map(({ label, icon: Glyph, run }) => (
+    <Menu.Item key={label} leftSection={<Glyph size={18} aria-hidden />} onClick={run}>
+      {label}
+    </Menu.Item>
+  ));
+}
+
 export function UserMenu({ user, onEdit }: { user: AdminUser; onEdit(): void }): ReactNode {
   const { t } = useTranslation();
-  const actions = useUserActions(user);
   return (
     <RowMenu name={user.displayName}>
       <Menu.Item leftSection={<Edit2 size={18} aria-hidden />} onClick={onEdit}>
@@ -21,11 +29,7 @@ export function UserMenu({ user, onEdit }: { user: AdminUser; onEdit(): void }):
         </Menu.Item>
       )}
       <Menu.Divider />
-      {actions.map(({ label, icon: Glyph, run }) => (
-        <Menu.Item key={label} leftSection={<Glyph size={18} aria-hidden />} onClick={run}>
-          {label}
-        </Menu.Item>
-      ))}
+      <AccessItems user={user} />
     </RowMenu>
   );
 }
