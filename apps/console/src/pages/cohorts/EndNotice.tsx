@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useToday } from '../../api/organization';
-import { ActionNotice } from './ActionNotice';
+import { ActionNotice } from '../../components/ActionNotice';
 import { ClosingButton } from './ClosingButton';
 
 /** What comes next once a training is over: closing it, then preparing the next one. */

@@ -4,11 +4,11 @@ import { Clock } from 'iconsax-reactjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutdatedQuery, useRedistributeMutation } from '../../api/distributions';
+import { ActionNotice } from '../../components/ActionNotice';
 import { confirmAndRun } from '../../components/confirm';
 import { Notice } from '../../components/Notice';
 import { Titled } from '../../components/Titled';
 import { useFormat } from '../../i18n/useFormat';
-import { ActionNotice } from '../cohorts/ActionNotice';
 
 // It appears on saving, which can be done from far down a long form.
 function reveal(notice: HTMLElement | null): void {
