@@ -2,9 +2,11 @@ import { addDays, mondayToFriday, repeatDueDate } from '@tenon/domain';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { selectActivityView } from '../../apps/mobile/src/redux/booklets';
 import { Engine } from '../../apps/mobile/src/sync/engine';
+import { dayScope } from '../../apps/server/src/monitoring/scope';
+import { findWaiting } from '../../apps/server/src/reminders/waiting';
 import { createMemoryDevice } from '../../dev/memoryDevice';
 import { createCenter, simpleTemplate } from '../support/center';
-import { activityChange, messageChange } from '../support/changes';
+import { activityChange, messageChange, ratingChange } from '../support/changes';
 import { followChanges } from '../support/pulls';
 import { startTestServer } from '../support/server';
 
@@ -307,6 +309,65 @@ describe('a template’s new version', () => {
       { id: offline.id, templateVersion: 1, state: 'submitted', dueDate: today, ...answered },
     ]);
     expect(await activitiesOf(noah)).toMatchObject([{ templateVersion: 3, dueDate: today }]);
+  });
+
+  test('hides nobody’s answers when two versions were filled in offline', async () => {
+    const { apprentice, revise } = await centerWithSeries(10);
+    const [first] = await activitiesOf(apprentice);
+    await revise('Second');
+    const [second] = await activitiesOf(apprentice);
+    const phone = new Engine(server.url, createMemoryDevice());
+    await phone.signIn(apprentice.signedIn);
+
+    await apprentice.push(activityChange(first, 'submit', answered));
+    await phone.account.sync.now();
+    expect(await revise('Third')).toBe(0);
+    await apprentice.push(activityChange(second, 'submit', { answers: { new: 'Well' } }));
+    await phone.account.sync.now();
+    expect(await activitiesOf(apprentice)).toHaveLength(2);
+    for (const { id } of [first, second])
+      expect(selectActivityView(phone.store.getState(), id).activity.state).toBe('submitted');
+  });
+
+  test('counts levels given in a form as answers', async () => {
+    const { apprentice, tutor, enrollment, skills, revise } = await centerWithSeries(10, 20, 30);
+    const rateIn = ({ id }) => tutor.push(ratingChange(enrollment, skills[0], 3, { activityId: id }));
+    const [rated, queued, doubled] = await activitiesOf(apprentice);
+    await rateIn(rated);
+    expect(await revise('Second')).toBe(2);
+
+    const successor = (await activitiesOf(apprentice))[2];
+    for (const activity of [queued, successor, doubled]) await rateIn(activity);
+    const idsOf = (activities) => activities.map(({ id }) => id).sort();
+    expect(idsOf(await activitiesOf(apprentice))).toEqual(idsOf([rated, queued, doubled, successor]));
+  });
+
+  test('leaves an activity that came back in its date’s figures and reminders, with its exceptions', async () => {
+    const { admin, apprentice, cohort, today, revise } = await centerWithSeries(10);
+    const listed = async () => (await admin.get('/admin/distributions')).items[0];
+    const [[activity], replaced] = [await activitiesOf(apprentice), await listed()];
+    await revise('Second');
+    await apprentice.push(activityChange(activity, 'save', answered));
+    const { id } = await listed();
+    const forAll = (edit) => admin.patch(`/admin/distributions/${id}`, edit);
+    const forOne = (edit) => admin.patch(`/admin/activities/${activity.id}`, edit);
+
+    const dueDate = addDays(today, -1);
+    await forAll({ dueDate });
+    expect((await listed()).tally.late).toBe(2);
+    expect((await admin.get(`/admin/monitoring/cohorts/${cohort.id}`)).tally.late).toBe(2);
+    expect(await admin.get(`/admin/monitoring/distributions/${replaced.id}`)).toMatchObject({
+      dueDate,
+      replaced: true,
+      tally: { late: 1 },
+    });
+    const scope = await dayScope(server.services, cohort.orgId);
+    expect(await findWaiting(scope, { distributionId: id })).toHaveLength(2);
+
+    await forOne({ dueDate: activity.dueDate, withdrawn: true });
+    for (const edit of [{ dueDate: today }, { withdrawn: true }, { withdrawn: false }]) await forAll(edit);
+    expect(await apprentice.get('/sync')).not.toHaveProperty('activities');
+    expect(await forOne({ withdrawn: false })).toMatchObject({ dueDate: activity.dueDate });
   });
 });
 

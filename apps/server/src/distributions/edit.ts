@@ -14,6 +14,7 @@ import { notErased } from '../deletion/notErased';
 import { Refusal } from '../http/refusal';
 import { wakeBooklets } from '../live/wake';
 import type { SyncedWrite } from '../sync/writeSynced';
+import { orReplaced } from './replaced';
 
 function updateActivities({ db, stamp }: SyncedWrite) {
   return db
@@ -36,17 +37,17 @@ export async function editDistribution(
   const change = changesTo(distribution, edit, ['cohortId', 'templateId']);
   const { dueDate, withdrawn } = change;
 
-  const withPredecessors = write.db
-    .selectFrom('distributions')
-    .select('id')
-    .where('cohortId', '=', cohortId)
-    .where((row) => row.or({ id, replacedBy: id }));
-  const all = updateActivities(write).where('distributionId', 'in', withPredecessors);
+  const all = updateActivities(write).where('distributionId', '=', orReplaced([id]));
   const unvalidated = all.where('state', '<>', 'validated');
   if (dueDate) {
     await unvalidated
       .set({ dueDate: sql`greatest(${dueDate}, catch_up_date)` })
       .where('ownDueDate', 'is', null)
+      .execute();
+    await write.db
+      .updateTable('distributions')
+      .set({ dueDate })
+      .where('id', '=', orReplaced([id]))
       .execute();
   }
   if (withdrawn) await unvalidated.set({ withdrawn }).execute();
@@ -74,7 +75,8 @@ export async function editAssignment(
   { baseRev, ...edit }: AssignmentEdit,
 ): Promise<Activity> {
   const activity = await findOwned(write, 'activities', id);
-  const distribution = await findOwned(write, 'distributions', activity.distributionId);
+  const { replacedBy } = await findOwned(write, 'distributions', activity.distributionId);
+  const distribution = await findOwned(write, 'distributions', replacedBy ?? activity.distributionId);
   await findOpenCohort(write, distribution.cohortId);
   const { dueDate, withdrawn } = changesTo(activity, edit, []);
   if (activity.state === 'validated' && (dueDate || withdrawn))

@@ -1,12 +1,17 @@
-import type { AppliedChange, Day, OutdatedDistribution } from '@tenon/domain';
+import type { Activity, AppliedChange, Day, OutdatedDistribution } from '@tenon/domain';
 import { sql } from 'kysely';
 import { findOwned, type OrgScope } from '../db/owned';
 import { wakeBooklets } from '../live/wake';
 import type { SyncedWrite } from '../sync/writeSynced';
 import { addDistribution } from './assign';
+import { orReplaced } from './replaced';
 
 /** The columns that say when one apprentice's activity is due, and whether it shows. */
 const terms = sql`due_date, own_due_date, catch_up_date, withdrawn, withdrawn_alone`;
+
+/** On a row of `activities`. Levels given in a form leave its state as it was. */
+const isStarted = sql`(activities.state <> 'todo' or exists (
+  select from ratings where ratings.enrollment_id = activities.enrollment_id and activity_id = activities.id))`;
 
 /** A template's dates still to come, in open cohorts, that use an earlier version. */
 export async function listOutdated(
@@ -15,7 +20,8 @@ export async function listOutdated(
   today: Day,
 ): Promise<OutdatedDistribution[]> {
   const { version } = await findOwned(scope, 'templates', templateId);
-  const started = sql<boolean>`exists (select from activities where distribution_id = distributions.id and state <> 'todo')`;
+  const started = sql<boolean>`exists (
+    select from activities where distribution_id = ${orReplaced(sql`array[distributions.id]`)} and ${isStarted})`;
   return scope.db
     .selectFrom('distributions')
     .innerJoin('cohorts', 'cohorts.id', 'cohortId')
@@ -49,33 +55,43 @@ export async function redistribute(write: SyncedWrite, templateId: string, today
     await db
       .updateTable('distributions')
       .set({ withdrawn: true, replacedBy: successor.id, stamp })
-      .where('cohortId', '=', cohortId)
-      .where((row) => row.or({ id, replacedBy: id }))
+      .where('id', '=', orReplaced([id]))
       .execute();
     await wakeBooklets(write, { cohortId });
   }
   return blank.length;
 }
 
-/** Answers that a phone still held bring a superseded activity back, in the place of its successor if that is blank. */
-export async function reviveSuperseded({ db, stamp }: SyncedWrite, applied: AppliedChange[]): Promise<void> {
-  const ids = applied.flatMap(({ entity, record }) =>
-    entity === 'activity' && record.withdrawn ? record.id : [],
-  );
+/**
+ * Answers or levels that a phone still held bring a superseded activity back, on the terms of the version that stood in
+ * for it. If that one is blank it is superseded in turn, and so can come back too.
+ */
+export async function reviveSuperseded(
+  { db, stamp }: SyncedWrite,
+  applied: AppliedChange[],
+  activities: Map<string, Activity>,
+): Promise<void> {
+  const ids = applied
+    .map(({ entity, record }) =>
+      entity === 'rating' ? record.activityId : entity === 'activity' && record.id,
+    )
+    .filter((id) => id && activities.get(id)!.withdrawn);
   if (ids.length === 0) return;
   await sql`
     with pairs as (
-      select answered.id as answered_id, successor.id as successor_id
+      select answered.id as answered_id, stand_in.id as stand_in_id
       from activities as answered
       join distributions on distributions.id = answered.distribution_id
-      join activities as successor
-        on successor.distribution_id = replaced_by and successor.enrollment_id = answered.enrollment_id
+      join activities as stand_in on stand_in.enrollment_id = answered.enrollment_id and not stand_in.superseded
+        and stand_in.distribution_id = ${orReplaced(sql`array[distributions.id, distributions.replaced_by]`)}
       where answered.id = any(${ids}) and answered.superseded
     ), revived as (
       update activities set superseded = false, stamp = ${stamp}, rev = rev + 1,
-        (${terms}) = (select ${terms} from activities where id = successor_id)
-      from pairs where id = answered_id
+        (${terms}) = (
+          select ${terms} from pairs join activities as stand_in on stand_in.id = stand_in_id
+          where answered_id = activities.id order by withdrawn limit 1)
+      where id in (select answered_id from pairs)
     )
-    update activities set withdrawn = true, withdrawn_alone = true, stamp = ${stamp}, rev = rev + 1
-    from pairs where id = successor_id and state = 'todo'`.execute(db);
+    update activities set withdrawn = true, superseded = true, stamp = ${stamp}, rev = rev + 1
+    where id in (select stand_in_id from pairs) and not ${isStarted}`.execute(db);
 }

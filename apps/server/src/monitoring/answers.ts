@@ -30,7 +30,7 @@ interface Count {
 export async function findDistribution(
   scope: OrgScope,
   id: string,
-): Promise<Distribution & { template: Template }> {
+): Promise<Distribution & { template: Template; replacedBy: string | null }> {
   const distribution = await findOwned(scope, 'distributions', id);
   return { ...distribution, template: (await loadTemplates(scope.db, [distribution]))(distribution) };
 }
@@ -74,14 +74,23 @@ function summarize(question: Question, rows: Count[]): QuestionSummary {
 }
 
 export async function readDistributionReport(scope: DayScope, id: string): Promise<DistributionReport> {
-  const { template, cohortId, dueDate, withdrawn } = await findDistribution(scope, id);
+  const { template, cohortId, dueDate, withdrawn, replacedBy } = await findDistribution(scope, id);
   const [cohort, tallyOf, counts] = await Promise.all([
     findOwned(scope, 'cohorts', cohortId),
     tallyDistributions(scope, [id]),
     countAnswers(scope, id, template.questions),
   ]);
   const questions = template.questions.map((question) => summarize(question, counts));
-  return { ...template, id, dueDate, withdrawn, cohort, tally: tallyOf(id), questions };
+  return {
+    ...template,
+    id,
+    dueDate,
+    withdrawn,
+    replaced: replacedBy !== null,
+    cohort,
+    tally: tallyOf(id),
+    questions,
+  };
 }
 
 /** The answers to one question, by apprentice. */

@@ -1,5 +1,6 @@
 import { sumOfTallies, type CohortFigures, type Day, type Overview, type Tally } from '@tenon/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { orReplaced } from '../distributions/replaced';
 import { isPresent, tallyOn } from './counting';
 import type { DayScope } from './scope';
 
@@ -30,7 +31,7 @@ function lookUp(rows: { id: string | null; tally: Tally }[]): (id: string) => Ta
 /** What `tallyOn` sums, for the chosen `distributions`. Their activities are counted in the order of an index. */
 function countedActivities(today: Day, chosen: RawBuilder<SqlBool>): RawBuilder<unknown> {
   return sql`(
-    select cohort_id, distributions.id as distribution_id, counted.* from distributions, lateral (
+    select cohort_id, distributions.id as distribution_id, replaced_by, counted.* from distributions, lateral (
       select due_date, state, count(*)::integer as alike from activities
       where distribution_id = distributions.id and not withdrawn and enrollment_id not in (
         select id from enrollments
@@ -53,13 +54,15 @@ export async function tallyCohorts(
   return { tallyOfCohort: lookUp(rows), months };
 }
 
+/** A replaced distribution counts with its successor, unless it is asked for too. */
 export async function tallyDistributions(
   { db, today }: DayScope,
   distributionIds: string[],
 ): Promise<(distributionId: string) => Tally> {
   const { rows } = await sql<{ id: string; tally: Tally }>`
-    select distribution_id as id, ${tallyOn(today)} as tally
-    from ${countedActivities(today, sql`distributions.id = any(${distributionIds})`)}
-    group by distribution_id`.execute(db);
+    select case when distribution_id = any(${distributionIds}) then distribution_id else replaced_by end as id,
+      ${tallyOn(today)} as tally
+    from ${countedActivities(today, sql`distributions.id = ${orReplaced(distributionIds)}`)}
+    group by id`.execute(db);
   return lookUp(rows);
 }

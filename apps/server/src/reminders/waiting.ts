@@ -12,6 +12,7 @@ import {
 } from '@tenon/domain';
 import { sql } from 'kysely';
 import { anyOf } from '../db/columns';
+import { orReplaced } from '../distributions/replaced';
 import { isPresent, standingOn } from '../monitoring/counting';
 import type { DayScope } from '../monitoring/scope';
 import { loadTemplates } from '../templates/versions';
@@ -33,7 +34,7 @@ type Narrowing = Omit<RemindRequest, 'about'> & { activityIds?: string[]; standi
 /** The activities that may be worth a reminder, by due date. None is in a closed cohort or an ended booklet. */
 export async function findWaiting(
   { db, orgId, today }: DayScope,
-  { activityIds, standings, ...within }: Narrowing,
+  { activityIds, distributionId, standings, ...within }: Narrowing,
 ): Promise<WaitingActivity[]> {
   const activities = await db
     .selectFrom('activities')
@@ -55,6 +56,9 @@ export async function findWaiting(
     )
     .where((row) => row.and({ ...within, 'cohorts.orgId': orgId, closed: false, withdrawn: false }))
     .$if(activityIds !== undefined, (query) => query.where('activities.id', '=', anyOf(activityIds!)))
+    .$if(distributionId !== undefined, (query) =>
+      query.where('distributionId', '=', orReplaced([distributionId!])),
+    )
     .$if(standings !== undefined, (query) => query.where(standingOn(today), '=', anyOf(standings!)))
     .where(isPresent(today))
     .where('state', '<>', 'validated')

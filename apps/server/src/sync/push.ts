@@ -22,7 +22,7 @@ function commit(services: Services, orgId: string, deliveries: Delivery[]): Prom
     });
     const applied = settled.flatMap((delivery) => delivery.applied);
     await storeChanges(write, applied);
-    await reviveSuperseded(write, applied);
+    await reviveSuperseded(write, applied, ledger.activities);
     write.concerns(applied.flatMap(({ record }) => ledger.membersOf(record.enrollmentId)));
     const wrote = { value: write.stamp, tag: write.tag };
     return settled.map(({ results, cursor }) => ({

@@ -73,6 +73,8 @@ export const monitoring = defineCatalogue({
       hint: 'Answers count once they are handed in. Drafts are left out.',
       withdrawn:
         'This activity is withdrawn, so its unvalidated answers are left out. Restore it from the cohort’s page.',
+      replaced:
+        'This date now uses a newer version. These are the answers of those who had started this one.',
       summary: 'Summary',
       exportSummary: 'Summary, by question',
       exportAnswers: 'All answers, by apprentice',
@@ -161,6 +163,8 @@ export const monitoring = defineCatalogue({
       hint: 'Une réponse compte dès qu’elle est envoyée. Les brouillons ne sont pas comptés.',
       withdrawn:
         'Cette activité est retirée : ses réponses non validées ne sont pas comptées. Rétablissez-la depuis la page de la promotion.',
+      replaced:
+        'Cette échéance utilise une version plus récente. Voici les réponses des personnes qui avaient commencé celle-ci.',
       summary: 'Synthèse',
       exportSummary: 'Synthèse, par question',
       exportAnswers: 'Toutes les réponses, par apprenti',

@@ -133,6 +133,8 @@ export type QuestionSummary = z.infer<typeof questionSummarySchema>;
 export const distributionReportSchema = distributionFiguresSchema.extend({
   cohort: cohortSchema,
   withdrawn: z.boolean(),
+  /** Withdrawn for a newer version of its template. */
+  replaced: z.boolean(),
   questions: z.array(questionSummarySchema),
 });
 export type DistributionReport = z.infer<typeof distributionReportSchema>;

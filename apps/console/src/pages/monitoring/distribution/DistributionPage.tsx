@@ -46,7 +46,8 @@ function Summary({ report }: { report: DistributionReport }): ReactNode {
         />
         {!cohort.closed && <RemindButton late={tally.late} within={{ distributionId: id }} />}
       </MonitoringHeader>
-      {report.withdrawn && (
+      {report.replaced && <Notice>{t('monitoring.distribution.replaced')}</Notice>}
+      {report.withdrawn && !report.replaced && (
         <Notice tone="other" icon={EyeSlash}>
           {t('monitoring.distribution.withdrawn')}
         </Notice>
