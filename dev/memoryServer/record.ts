@@ -23,6 +23,7 @@ export function recordOf(booklets: Booklets, user: User): Promise<Buffer> {
       people: new Map(users.map((person) => [person.id, person])),
       frameworkTitle: framework?.title ?? '',
       blocks: currentBlocks(framework),
+      otherBlocks: [],
       latest: latestRatingsBySkill(ratings.filter(inBooklet)),
       activities: activities
         .filter(inBooklet)

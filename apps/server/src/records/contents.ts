@@ -1,5 +1,4 @@
 import {
-  currentBlocks,
   dayIn,
   isRecordAvailable,
   latestRatingsBySkill,
@@ -10,18 +9,17 @@ import {
   type Enrollment,
   type LatestRatings,
   type Organization,
-  type SkillBlock,
   type Template,
   type User,
 } from '@tenon/domain';
 import type { Caller } from '../auth/access';
 import { fieldsOf } from '../db/columns';
 import type { Db } from '../db/connect';
-import { readFramework } from '../frameworks/read';
 import { Refusal } from '../http/refusal';
 import { readOrganization } from '../organizations/read';
 import type { Services } from '../services';
 import { isItsVersion } from '../templates/versions';
+import { readRecordedSkills, type RecordedSkills } from './skills';
 
 type Training = Enrollment & Omit<Cohort, 'id'>;
 export type RecordedActivity = Pick<
@@ -31,14 +29,12 @@ export type RecordedActivity = Pick<
   Pick<Template, 'title' | 'place'>;
 
 /** All that an apprenticeship record says. */
-export interface RecordContents {
+export interface RecordContents extends RecordedSkills {
   organization: Organization;
   issuedOn: Day;
   training: Training;
   /** Everyone who ever belonged to the booklet, by id. */
   people: Map<string, Pick<User, 'displayName' | 'deleted' | 'language'>>;
-  frameworkTitle: string;
-  blocks: SkillBlock[];
   latest: Map<string, LatestRatings>;
   activities: RecordedActivity[];
 }
@@ -84,8 +80,7 @@ export async function readRecordContents(
   const organization = await readOrganization({ db, orgId });
   const issuedOn = dayIn(organization.timeZone, now());
   const training = await findEndedTraining(db, userId, issuedOn, enrollmentId);
-  const [framework, ratings, activities, people] = await Promise.all([
-    training.frameworkId ? readFramework({ db, orgId }, training.frameworkId) : null,
+  const [ratings, activities, people] = await Promise.all([
     db.selectFrom('ratings').select(fieldsOf(ratingSchema)).where('enrollmentId', '=', training.id).execute(),
     readActivities(db, training.id),
     db
@@ -95,14 +90,14 @@ export async function readRecordContents(
       .where('enrollmentId', '=', training.id)
       .execute(),
   ]);
+  const latest = latestRatingsBySkill(ratings);
   return {
     organization,
     issuedOn,
     training,
     people: new Map(people.map((person) => [person.id, person])),
-    frameworkTitle: framework?.title ?? '',
-    blocks: currentBlocks(framework).filter(({ skills }) => skills.length > 0),
-    latest: latestRatingsBySkill(ratings),
+    ...(await readRecordedSkills({ db, orgId }, training.frameworkId, latest)),
+    latest,
     activities,
   };
 }

@@ -55,6 +55,24 @@ test('it leaves out an activity that was withdrawn before its validation arrived
   expect((await recordOf(apprentice)).join()).not.toContain(template.title);
 });
 
+test('it keeps an acquired skill that left the framework, or whose framework left the cohort', async () => {
+  const { admin, apprentice, tutor, cohort, enrollment, skills } = await endedCenter();
+  await tutor.push(ratingChange(enrollment, skills[0], 3), ratingChange(enrollment, skills[1], 2));
+  const blocks = [{ title: 'Pastry', skills: [{ label: 'Temper chocolate' }] }];
+
+  await admin.patch(`/admin/frameworks/${cohort.frameworkId}`, { blocks });
+  const edited = (await recordOf(apprentice)).join(' ');
+  expect(edited).toContain(skills[0].label);
+  expect(edited).toContain('1 of 2 Skills acquired');
+  expect(edited).not.toContain(skills[1].label);
+
+  const { id } = await admin.post('/admin/frameworks', { title: 'New edition', blocks });
+  await admin.patch(`/admin/cohorts/${cohort.id}`, { frameworkId: id });
+  const changed = (await recordOf(apprentice)).join(' ');
+  expect(changed).toContain(skills[0].label);
+  expect(changed).toContain('0 of 1 Skills acquired');
+});
+
 test('its address is of no use to anyone else', async () => {
   const { admin, apprentice, tutor, addPerson } = await endedCenter();
   const { url, fileId } = await apprentice.post('/record');

@@ -51,7 +51,7 @@ export const frameworks = defineCatalogue({
         question_one: 'Take 1 skill out of the framework?',
         question_other: 'Take {{count, number}} skills out of the framework?',
         effect:
-          'What you take out is archived: it leaves the Skills tab and stops counting in progress, and its ratings are kept. This also changes the records of past cohorts, so for a new edition, duplicate the framework instead.',
+          'What you take out is archived: it leaves the Skills tab and stops counting in progress, and its ratings are kept. It stays in the records of those who acquired it, and leaves the others, past cohorts included. For a new edition, duplicate the framework instead.',
         action: 'Save and archive',
       },
     },
@@ -107,7 +107,7 @@ export const frameworks = defineCatalogue({
         question_one: 'Retirer 1 compétence du référentiel ?',
         question_other: 'Retirer {{count, number}} compétences du référentiel ?',
         effect:
-          'Une compétence retirée est archivée : elle quitte l’onglet Compétences et ne compte plus dans la progression. Ses évaluations sont conservées. Les relevés des promotions passées changent aussi : pour une nouvelle édition, dupliquez plutôt le référentiel.',
+          'Une compétence retirée est archivée : elle quitte l’onglet Compétences et ne compte plus dans la progression. Ses évaluations sont conservées. Elle reste sur le relevé de ceux qui l’ont acquise et quitte les autres, promotions passées comprises. Pour une nouvelle édition, dupliquez plutôt le référentiel.',
         action: 'Enregistrer et archiver',
       },
     },

@@ -84,8 +84,12 @@ function drawSection(sheet: Sheet, title: string, tables: Table[], whenEmpty: st
   }
 }
 
-export function drawSkills(sheet: Sheet, { blocks, latest }: RecordContents, say: Wording): void {
-  const tables = blocks.map((block) => {
+export function drawSkills(
+  sheet: Sheet,
+  { blocks, otherBlocks, latest }: RecordContents,
+  say: Wording,
+): void {
+  const tables = [...blocks, ...otherBlocks].map((block) => {
     const { done, total } = skillProgressOf([block], latest);
     return {
       banner: blockBanner(sheet, block.title, say.blockShare(done, total)),
