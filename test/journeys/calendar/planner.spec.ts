@@ -89,10 +89,21 @@ test('an admin imports a timetable, updates it, and copies another cohort', asyn
   await dropFile(desk, 'timetable.ics', timetable);
   await expect(desk.getByText('Everything in this file is already on the calendar.')).toBeVisible();
   await button(desk, 'Choose another file').click();
-  const changed = icsFile(lesson('English', '20270112'), allDay('Jury', '20270621', '20270622'));
+  const changed = icsFile(
+    allDay('Bakehouse', '20270112', '20270113'),
+    lesson('English', '20270114'),
+    allDay('Jury', '20270621', '20270622'),
+  );
   await dropFile(desk, 'timetable.ics', changed);
-  await button(desk, 'Add 1 and remove 2').click();
+  await expect(button(desk, 'Add 3 highlights')).toBeVisible();
+  const removeAll = desk.getByLabel('Remove what was imported earlier');
+  await removeAll.check();
+  await desk.getByLabel('Kind of Bakehouse').selectOption('center');
+  await expect(button(desk, 'Add 2 and remove 1')).toBeVisible();
+  await removeAll.check();
+  await button(desk, 'Add 2 and remove 2').click();
   for (const day of ['2027-01-11', '2027-06-14']) await expectDay(desk, day, 'Nothing planned');
+  await expectDay(desk, '2027-01-12', 'At the center');
   await expectDay(desk, '2027-06-21', 'Other: Jury');
 
   await button(desk, 'Copy a cohort').click();

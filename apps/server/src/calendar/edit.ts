@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import {
   contentKey,
   highlightSchema,
-  limits,
   spanProblemOf,
   spanProblems,
   type AdminHighlight,
@@ -20,6 +19,7 @@ import { findOwned } from '../db/owned';
 import { Refusal } from '../http/refusal';
 import { wakeBooklets } from '../live/wake';
 import type { SyncedWrite } from '../sync/writeSynced';
+import { checkHighlightCount } from './limit';
 import { readHighlights } from './read';
 
 /** Every change to a cohort's highlights goes through here, whole or not at all. Gives the edit that undoes it. */
@@ -35,9 +35,7 @@ export async function editCalendar(
   if (replaced.length < expected.size || (baseRev ?? rev) !== rev) {
     throw new Refusal('edit_conflict', 'Someone else has changed this calendar since you loaded it.');
   }
-  if (highlights.length - replaced.length + after.length > limits.highlightsPerCohort) {
-    throw new Refusal('too_large', `A cohort may have at most ${limits.highlightsPerCohort} highlights.`);
-  }
+  checkHighlightCount(highlights.length - replaced.length + after.length);
 
   await write.db
     .updateTable('highlights')

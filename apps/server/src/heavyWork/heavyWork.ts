@@ -1,10 +1,10 @@
 import { extname } from 'node:path';
-import { Mutex } from 'async-mutex';
-import type { FastifyBaseLogger } from 'fastify';
+import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
 import { Tinypool } from 'tinypool';
 import { Refusal } from '../http/refusal';
 import type { PreviewOutcome, PreviewTask } from './previewTask';
 import type { RecordTask } from './recordTask';
+import { createTurns } from './turns';
 
 const longestTaskMs = 30_000;
 
@@ -18,8 +18,8 @@ const loader = extension === '.ts' ? ['--import', 'tsx'] : [];
  */
 export interface HeavyWork {
   /** Gives the preview as JSON. */
-  preview(task: PreviewTask): Promise<Buffer>;
-  drawRecord(task: RecordTask): Promise<Buffer>;
+  preview(request: FastifyRequest, task: PreviewTask): Promise<Buffer>;
+  drawRecord(request: FastifyRequest, task: RecordTask): Promise<Buffer>;
   close(): Promise<void>;
 }
 
@@ -39,29 +39,30 @@ export function createHeavyWork(databaseUrl: string, log: FastifyBaseLogger): He
   // A task would go on waiting for a process that died while starting.
   pool.on('error', report).on('error', () => pool.cancelPendingTasks());
   // Tasks wait here and not in the pool, so that their time counts from their turn.
-  const turns = new Mutex();
+  const inTurn = createTurns();
   let loaded: string | undefined;
 
-  function run<Result>(module: 'previewTask' | 'recordTask', task: object): Promise<Result> {
-    return turns.runExclusive(async () => {
-      // Only a new process gives back the memory of the other task's libraries.
-      if (module !== loaded) await pool.recycleWorkers();
-      loaded = module;
-      const filename = new URL(module + extension, import.meta.url).href;
-      return pool.run(task, { filename, signal: AbortSignal.timeout(longestTaskMs) });
-    });
+  async function run<Result>(module: 'previewTask' | 'recordTask', task: object): Promise<Result> {
+    // Only a new process gives back the memory of the other task's libraries.
+    if (module !== loaded) await pool.recycleWorkers();
+    loaded = module;
+    const filename = new URL(module + extension, import.meta.url).href;
+    return pool.run(task, { filename, signal: AbortSignal.timeout(longestTaskMs) });
   }
 
   return {
-    async preview(task) {
-      const outcome = await run<PreviewOutcome>('previewTask', task).catch((err: Error) => {
-        report(err);
-        throw new Refusal('too_large', 'This file takes too much time or memory to read. Split it.');
-      });
+    async preview(request, task) {
+      const outcome = await inTurn(request, () =>
+        run<PreviewOutcome>('previewTask', { ...task, orgId: request.caller.orgId }).catch((err: Error) => {
+          report(err);
+          throw new Refusal('too_large', 'This file takes too much time or memory to read. Split it.');
+        }),
+      );
       if ('json' in outcome) return Buffer.from(outcome.json);
       throw 'error' in outcome ? outcome.error : new Refusal(outcome.code, outcome.message);
     },
-    drawRecord: async (task) => Buffer.from(await run<Uint8Array>('recordTask', task)),
+    drawRecord: async (request, task) =>
+      Buffer.from(await inTurn(request, () => run<Uint8Array>('recordTask', task))),
     close: () => pool.destroy(),
   };
 }

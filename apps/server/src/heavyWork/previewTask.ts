@@ -1,4 +1,5 @@
 import type { CalendarChoices, ErrorCode, FrameworkChoices, RosterChoices } from '@tenon/domain';
+import { planImport, type ImportChoices } from '../calendar/ics/plan';
 import { previewCalendar } from '../calendar/ics/preview';
 import { connectDatabase } from '../db/connect';
 import type { OrgScope } from '../db/owned';
@@ -7,10 +8,11 @@ import { previewFramework } from '../imports/framework/preview';
 import { previewRoster } from '../imports/roster/preview';
 import { createLog } from '../log';
 
-export type PreviewTask = { orgId: string; content: Uint8Array } & (
+export type PreviewTask = { content: Uint8Array } & (
   | { kind: 'roster'; fields: RosterChoices }
   | { kind: 'framework'; fields: FrameworkChoices }
   | { kind: 'calendar'; fields: CalendarChoices }
+  | { kind: 'calendarImport'; fields: ImportChoices }
 );
 
 /** An error loses its class and its fields between processes, so a refusal travels as plain data. */
@@ -25,12 +27,14 @@ function preview(scope: OrgScope, { kind, content, fields }: PreviewTask): Promi
       return previewFramework(scope, file, fields);
     case 'calendar':
       return previewCalendar(scope, file, fields);
+    case 'calendarImport':
+      return planImport(scope, file, fields);
   }
 }
 
 const log = createLog('warn');
 
-export default async function previewTask(task: PreviewTask): Promise<PreviewOutcome> {
+export default async function previewTask(task: PreviewTask & { orgId: string }): Promise<PreviewOutcome> {
   const { db, pool } = connectDatabase(process.env.DATABASE_URL!, log);
   try {
     return { json: Buffer.from(JSON.stringify(await preview({ db, orgId: task.orgId }, task))) };

@@ -43,7 +43,7 @@ export function importRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const upload = await readUpload(request, rosterChoicesSchema, limits.importBytes);
-      const json = await heavyWork.preview({ kind: 'roster', orgId: request.caller.orgId, ...upload });
+      const json = await heavyWork.preview(request, { kind: 'roster', ...upload });
       return sendJson(reply, json);
     },
   );
@@ -74,7 +74,7 @@ export function importRoutes(api: Api, services: Services): void {
     },
     async (request, reply) => {
       const upload = await readUpload(request, frameworkChoicesSchema, limits.importBytes);
-      const json = await heavyWork.preview({ kind: 'framework', orgId: request.caller.orgId, ...upload });
+      const json = await heavyWork.preview(request, { kind: 'framework', ...upload });
       return sendJson(reply, json);
     },
   );

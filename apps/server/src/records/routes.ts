@@ -16,10 +16,11 @@ export function recordRoutes(api: Api, services: Services): void {
         response: { 200: issuedRecordSchema },
       },
     },
-    async ({ caller, body }) => {
+    async (request) => {
+      const { caller, body } = request;
       const contents = await readRecordContents(services, caller, body?.enrollmentId);
       const language = body?.language ?? contents.people.get(caller.userId)!.language;
-      const pdf = await services.heavyWork.drawRecord({ contents, language });
+      const pdf = await services.heavyWork.drawRecord(request, { contents, language });
       const record = await storeRecord(services, contents, pdf);
       return { ...record, url: `${services.settings.PUBLIC_URL}/record/${record.id}` };
     },

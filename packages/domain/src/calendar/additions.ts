@@ -5,12 +5,6 @@ import { cutOut, type CalendarEdit } from './edits';
 import { isPeriod, type HighlightDraft } from './highlights';
 import { coveredDays, foldDays, isWithin, overlaps, weekAround, type DayRange } from './spans';
 
-/** What an earlier import added and a file does not have: a whole highlight, or some days of a period. */
-export interface Leftover extends Highlight {
-  /** Whether the file seems to have moved or cancelled it. Otherwise it may well come from another calendar. */
-  outdated: boolean;
-}
-
 /** Without the kind, which an admin may have corrected since the last import. */
 function nameKey({ title, start, end }: HighlightDraft): string {
   return [foldText(title), start, end].join();
@@ -58,8 +52,11 @@ function weeksCoveredBy(drafts: HighlightDraft[]): DayRange {
   return { start: weekAround(edges[0]!, 1).start, end: weekAround(edges.at(-1)!, 1).end };
 }
 
-/** A cohort may have imported several calendars, so a file speaks only for its own weeks, kinds and titles. */
-export function leftoversOf(highlights: Highlight[], drafts: HighlightDraft[]): Leftover[] {
+/**
+ * What earlier imports added and a file lacks, within its own weeks, kinds and titles: whole highlights, or some days
+ * of a period. They may come from another calendar, so only an admin can say which should go.
+ */
+export function leftoversOf(highlights: Highlight[], drafts: HighlightDraft[]): Highlight[] {
   const names = new Set(drafts.map(nameKey));
   const titles = new Set(drafts.map(({ title }) => foldText(title)));
   const isConfirmed = daysBy('kind', drafts);
@@ -69,18 +66,17 @@ export function leftoversOf(highlights: Highlight[], drafts: HighlightDraft[]): 
   );
   const allWeeks = drafts.length > 0 && weeksCoveredBy(drafts);
 
-  return highlights.flatMap((highlight): Leftover[] => {
+  return highlights.flatMap((highlight): Highlight[] => {
     if (!allWeeks || highlight.source !== 'import' || names.has(nameKey(highlight))) return [];
     const weeks = weeksByKind.get(highlight.kind);
     if (isPeriod(highlight)) {
       const gone = coveredDays(highlight).filter(
         (day) => weeks && isWithin(weeks, day) && !isConfirmed(day, highlight),
       );
-      return foldDays(gone, highlight.weekdays).map((span) => ({ ...highlight, ...span, outdated: true }));
+      return foldDays(gone, highlight.weekdays).map((span) => ({ ...highlight, ...span }));
     }
     const named = titles.has(foldText(highlight.title));
-    const within = overlaps(highlight, allWeeks);
-    return named || (weeks && within) ? [{ ...highlight, outdated: named && within }] : [];
+    return named || (weeks && overlaps(highlight, allWeeks)) ? [highlight] : [];
   });
 }
 
@@ -91,7 +87,7 @@ export function leftoversOf(highlights: Highlight[], drafts: HighlightDraft[]): 
 export function planAdditions(
   highlights: Highlight[],
   drafts: HighlightDraft[],
-  dropped: Leftover[] = [],
+  dropped: Highlight[] = [],
 ): CalendarEdit {
   const added = drafts.flatMap(missingFrom(highlights));
   const taken = new Set(added.filter(isPeriod).flatMap(coveredDays));

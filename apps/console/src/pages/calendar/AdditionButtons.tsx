@@ -1,5 +1,5 @@
 import { Button, Group } from '@mantine/core';
-import { missingFrom, planAdditions, type HighlightDraft, type Leftover } from '@tenon/domain';
+import { missingFrom, planAdditions, type Highlight, type HighlightDraft } from '@tenon/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { notifyOutcome } from '../../components/notify';
@@ -8,7 +8,7 @@ import { usePlannerWords } from './usePlannerWords';
 
 interface AdditionButtonsProps extends PlannerDialogProps {
   drafts: HighlightDraft[];
-  dropped?: Leftover[];
+  dropped?: Highlight[];
   /** Another button, before these. */
   children?: ReactNode;
 }

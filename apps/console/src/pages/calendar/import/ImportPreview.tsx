@@ -5,10 +5,11 @@ import {
   limits,
   missingFrom,
   type CalendarPreview,
+  type Highlight,
   type HighlightDraft,
   type HighlightKind,
 } from '@tenon/domain';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useFormat } from '../../../i18n/useFormat';
@@ -26,13 +27,17 @@ interface ImportPreviewProps extends PlannerDialogProps {
 
 type Row = HighlightDraft & { skipped?: boolean };
 
+const keyOf = ({ id, start, end }: Highlight): string => id + start + end;
+
 export function ImportPreview({ preview, edits, onStartAgain, onClose }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { failures } = usePlannerWords();
   const tooMany = preview.rows.length > limits.highlightsPerCohort;
   const [rows, setRows] = useState<Row[]>(tooMany ? [] : preview.rows);
-  const [leftovers, setLeftovers] = useState(() => leftoversOf(edits.highlights, rows));
+  const leftovers = useMemo(() => leftoversOf(edits.highlights, rows), [edits.highlights, rows]);
+  const [ticked, setTicked] = useState(new Set<string>());
+  const dropped = leftovers.filter((leftover) => ticked.has(keyOf(leftover)));
   const missing = missingFrom(edits.highlights);
   const isKnown = (row: Row): boolean => missing(row).length === 0;
 
@@ -51,7 +56,11 @@ export function ImportPreview({ preview, edits, onStartAgain, onClose }: ImportP
                 <Table.Th w="10rem">{t('calendar.form.kind')}</Table.Th>
               </Table.Tr>
             </Table.Thead>
-            <Leftovers leftovers={leftovers} onChange={setLeftovers} />
+            <Leftovers
+              leftovers={leftovers}
+              dropped={dropped}
+              onChange={(chosen) => setTicked(new Set(chosen.map(keyOf)))}
+            />
             <Table.Tbody>
               {rows.map((row, index) => (
                 <Table.Tr key={index}>
@@ -85,7 +94,7 @@ export function ImportPreview({ preview, edits, onStartAgain, onClose }: ImportP
       )}
       <AdditionButtons
         drafts={rows.filter(({ skipped }) => !skipped)}
-        dropped={leftovers.filter(({ outdated }) => outdated)}
+        dropped={dropped}
         edits={edits}
         onClose={onClose}
       >

@@ -1,21 +1,22 @@
 import { Checkbox, Table } from '@mantine/core';
-import type { Leftover } from '@tenon/domain';
+import type { Highlight } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ToneChip } from '../../../components/ToneChip';
 import { useFormat } from '../../../i18n/useFormat';
 
 interface LeftoversProps {
-  leftovers: Leftover[];
-  onChange(leftovers: Leftover[]): void;
+  leftovers: Highlight[];
+  dropped: Highlight[];
+  onChange(dropped: Highlight[]): void;
 }
 
 /** The rows of an import's preview that offer to remove what the file no longer has. */
-export function Leftovers({ leftovers, onChange }: LeftoversProps): ReactNode {
+export function Leftovers({ leftovers, dropped, onChange }: LeftoversProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   if (leftovers.length === 0) return null;
-  const all = leftovers.every(({ outdated }) => outdated);
+  const all = dropped.length === leftovers.length;
 
   return (
     <Table.Tbody>
@@ -25,26 +26,29 @@ export function Leftovers({ leftovers, onChange }: LeftoversProps): ReactNode {
             fw={600}
             label={t('calendar.import.leftovers')}
             checked={all}
-            indeterminate={!all && leftovers.some(({ outdated }) => outdated)}
-            onChange={() => onChange(leftovers.map((leftover) => ({ ...leftover, outdated: !all })))}
+            indeterminate={!all && dropped.length > 0}
+            onChange={() => onChange(all ? [] : leftovers)}
           />
         </Table.Td>
       </Table.Tr>
       {leftovers.map((leftover, index) => {
-        const { title, start, end, outdated } = leftover;
+        const { title, start, end } = leftover;
+        const goes = dropped.includes(leftover);
         return (
           <Table.Tr key={index}>
             <Table.Td pl="2.6rem">
               <Checkbox
                 label={title}
-                checked={outdated}
-                onChange={() => onChange(leftovers.with(index, { ...leftover, outdated: !outdated }))}
+                checked={goes}
+                onChange={() =>
+                  onChange(goes ? dropped.filter((other) => other !== leftover) : [...dropped, leftover])
+                }
               />
             </Table.Td>
             <Table.Td style={{ whiteSpace: 'nowrap' }}>{format.dayRange(start, end)}</Table.Td>
             <Table.Td>
-              <ToneChip tone={outdated ? 'late' : 'other'}>
-                {t(outdated ? 'calendar.import.goes' : 'calendar.import.stays')}
+              <ToneChip tone={goes ? 'late' : 'other'}>
+                {t(goes ? 'calendar.import.goes' : 'calendar.import.stays')}
               </ToneChip>
             </Table.Td>
           </Table.Tr>
