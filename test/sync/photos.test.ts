@@ -1,8 +1,9 @@
 import { afterAll, describe, expect, test } from 'vitest';
+import { fetchFile } from '../../apps/mobile/src/infrastructure/fetchFile';
 import { selectAlarm } from '../../apps/mobile/src/redux/attention';
 import { photoUri } from '../support/photo';
 import { startTestServer } from '../support/server';
-import { killBefore, noNetwork, nth, on } from '../support/virtualPhone/faults';
+import { answered, killBefore, noNetwork, nth, on } from '../support/virtualPhone/faults';
 import { createScene } from '../support/virtualPhone/scene';
 
 const server = await startTestServer();
@@ -15,6 +16,18 @@ describe('fault 8: photos', () => {
     ...ids.map((id) => ({ id, type: 'photo', label: id, required: true })),
     { id: 'note', type: 'text', label: 'Note' },
   ];
+
+  test('one is fetched through a lapsed token, and a login page is never taken for it', async () => {
+    const { phone, activity } = await createScene(server, { questions });
+    await phone.writes.attachPhoto(activity.id, 'front', photo);
+    await phone.sync();
+    const fetchIt = () => fetchFile(phone.engine.api, `/files/${phone.shown(activity).answers.front}`);
+
+    await phone.expireAccessToken();
+    expect([...(await fetchIt()).slice(0, 2)]).toEqual([0xff, 0xd8]);
+    const loginPage = answered(200, Buffer.from('<!doctype html><title>Hotel Wi-Fi</title>'));
+    await expect(phone.do(fetchIt, on('request', loginPage))).rejects.toThrow();
+  });
 
   test('three taken offline arrive before the submission, through a kill and a cut upload', async () => {
     const { phone, activity, onServer } = await createScene(server, { questions });
