@@ -129,7 +129,11 @@ for (const language of tourLanguages) {
     await button(desk, words.import.open).click();
     const changed = ['20270112', '20270215'].map((day) => lesson('Technologie professionnelle', day));
     await dropFile(desk, 'timetable.ics', icsFile(...changed, allDay('Examen oral', '20270322', '20270323')));
-    await expect(desk.getByText(words.import.stays)).toBeVisible();
+    await desk
+      .getByRole('checkbox', { name: /M\. Girard/ })
+      .first()
+      .check();
+    await expect(desk.getByText(words.import.stays).first()).toBeVisible();
     await checkScreen(desk, 'planner-import-again');
     await close();
     await button(desk, words.copy.open).click();
