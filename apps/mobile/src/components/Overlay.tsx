@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AboveKeyboard } from './AboveKeyboard';
+import { ToastHost } from './toast';
 
 export interface OverlayProps {
   title: string;
@@ -25,6 +26,7 @@ export function Overlay({ title, visible = true, onDismiss, children }: OverlayP
       onRequestClose={onDismiss}
     >
       <AboveKeyboard onAccessibilityEscape={onDismiss}>{children}</AboveKeyboard>
+      <ToastHost />
     </Modal>
   );
 }

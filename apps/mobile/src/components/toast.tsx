@@ -1,15 +1,19 @@
 import { colors, radii, sizes, tones } from '@tenon/brand';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { layout } from '../theme/layout';
 import { Text } from './Text';
 
+let current: ToastShowParams | undefined;
+const forgetToast = (): void => (current = undefined);
+
 export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
-  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 6_000 : 2_500 });
+  current = { type, text1: message, visibilityTime: type === 'error' ? 6_000 : 2_500, onHide: forgetToast };
+  Toast.show(current);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -32,12 +36,34 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
 
 const config = { success: renderToast, error: renderToast };
 
-/** Toasts show above the tab pill and a form's buttons, so that they hide neither. */
+const hosts: ((onTop: boolean) => void)[] = [];
+
+/**
+ * The app has one host, and each overlay its own, since nothing else can be drawn over it. Only the top one
+ * is mounted: among several, the library picks the one that was drawn last, which may be covered.
+ */
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return (
-    <Toast config={config} position="bottom" bottomOffset={bottom + sizes.tabPill + 2 * sizes.tabInset} />
-  );
+  const [onTop, setOnTop] = useState(true);
+
+  useEffect(() => {
+    forgetToast();
+    hosts.at(-1)?.(false);
+    hosts.push(setOnTop);
+    return () => {
+      hosts.splice(hosts.indexOf(setOnTop), 1);
+      hosts.at(-1)?.(true);
+    };
+  }, []);
+
+  // A toast outlives the overlay that it was shown on.
+  useEffect(() => {
+    if (onTop && current) Toast.show(current);
+  }, [onTop]);
+
+  // Above the tab pill and a form's buttons, so that it hides neither.
+  const offset = bottom + sizes.tabPill + 2 * sizes.tabInset;
+  return onTop && <Toast config={config} position="bottom" bottomOffset={offset} />;
 }
 
 const styles = StyleSheet.create({
