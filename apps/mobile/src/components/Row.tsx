@@ -1,7 +1,7 @@
 import { colors } from '@tenon/brand';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout } from '../theme/layout';
 import { Card } from './Card';
 import { Text } from './Text';
@@ -22,18 +22,31 @@ interface Props {
 
 /** One item of a list, as a card of its own. */
 export function Row({ title, caption, leading, chips, trailing, children, onPress }: Props): ReactNode {
-  return (
-    <Card accessible={!!onPress || !trailing} onPress={onPress} style={layout.row}>
-      {leading}
-      <View style={[layout.fill, layout.chips]}>
-        <View style={styles.words}>
-          <Text variant="row">{title}</Text>
-          {!!caption && <Text variant="caption">{caption}</Text>}
-          {children}
-        </View>
-        {!!chips && <View style={[layout.chips, styles.chips]}>{chips}</View>}
+  // In large text, a long word needs the card's whole width, so what stood on either side goes above.
+  const stacked = useWindowDimensions().fontScale >= 1.5;
+  const end = trailing ?? (onPress && <ArrowRight2 size={16} color={colors.secondaryText} />);
+  const body = (
+    <View style={[!stacked && layout.fill, layout.chips]}>
+      <View style={styles.words}>
+        <Text variant="row">{title}</Text>
+        {!!caption && <Text variant="caption">{caption}</Text>}
+        {children}
       </View>
-      {trailing ?? (onPress && <ArrowRight2 size={16} color={colors.secondaryText} />)}
+      {!!chips && <View style={[layout.chips, styles.chips]}>{chips}</View>}
+    </View>
+  );
+  return (
+    <Card accessible={!!onPress || !trailing} onPress={onPress} style={!stacked && layout.row}>
+      {stacked ? (
+        <View style={[layout.row, styles.ends]}>
+          {leading}
+          {end}
+        </View>
+      ) : (
+        leading
+      )}
+      {body}
+      {!stacked && end}
     </Card>
   );
 }
@@ -41,4 +54,5 @@ export function Row({ title, caption, leading, chips, trailing, children, onPres
 const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, gap: 1 },
   chips: { flexShrink: 1 },
+  ends: { justifyContent: 'space-between' },
 });

@@ -29,6 +29,8 @@ export function SearchField({ label, value, onChangeText }: Props): ReactNode {
       maxFontSizeMultiplier={use(LargestTextScale)}
       icon={({ color }) => <SearchNormal1 size={20} color={color} />}
       searchAccessibilityLabel={t('common.search')}
+      // Paper hides its own clear button behind `right`, but would still look for an icon font to draw it.
+      clearIcon={() => null}
       right={() =>
         value !== '' && (
           <IconButton

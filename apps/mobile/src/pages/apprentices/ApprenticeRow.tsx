@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
 import { ProgressRing } from '../../components/Progress';
@@ -31,13 +31,11 @@ export const ApprenticeRow = memo(function ApprenticeRow({
   const name = useNameOf()(booklet.apprentice.id);
   const chips = chipTones.filter(([kind]) => counts[kind] > 0);
   const cohortName = chips.length === 0 ? booklet.cohort.name : undefined;
-  // In large text, a long name needs the avatar's room.
-  const roomy = useWindowDimensions().fontScale < 1.5;
   return (
     <Row
       title={name}
       caption={booklet.apprentice.status === 'invited' ? t('apprentices.notJoined') : cohortName}
-      leading={roomy && <Avatar name={name} />}
+      leading={<Avatar name={name} />}
       trailing={<ProgressRing percent={percent} size={48} />}
       onPress={() => onOpen(id)}
     >

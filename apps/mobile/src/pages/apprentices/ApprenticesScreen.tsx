@@ -29,9 +29,11 @@ export function ApprenticesScreen({ route }: StaticScreenProps<{ tab: TabName } 
   const today = useToday();
   const standings = useAppSelector((state) => selectStandings(state, me.role, today), sameItems);
   const open = useOpenBooklet(route.params?.tab);
-  const [search, setSearch] = useState('');
+  const [typed, setTyped] = useState('');
 
   const any = standings.length > 0;
+  const searchable = standings.length > 1;
+  const search = searchable ? typed : '';
   const waiting = standings.reduce((sum, standing) => sum + waitingIn(standing), 0);
   const found = standings.filter(({ booklet: { apprentice, enrollment, cohort } }) =>
     matchesSearch(`${apprentice.displayName} ${enrollment.company} ${cohort.name}`, search),
@@ -51,7 +53,9 @@ export function ApprenticesScreen({ route }: StaticScreenProps<{ tab: TabName } 
           caption={any ? t('apprentices.waiting', { count: waiting }) : undefined}
           trailing={profileButton}
         >
-          {any && <SearchField label={t('apprentices.search')} value={search} onChangeText={setSearch} />}
+          {searchable && (
+            <SearchField label={t('apprentices.search')} value={search} onChangeText={setTyped} />
+          )}
         </Header>
       }
     >
