@@ -1,4 +1,4 @@
-import { monthOf, type Day } from '@tenon/domain';
+import { monthOf, nearestWithin, type Day } from '@tenon/domain';
 import { useState, type ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { useToday } from '../../hooks/useToday';
@@ -15,15 +15,17 @@ export function CalendarScreen({ booklet }: { booklet: Booklet }): ReactNode {
   const schedule = useSchedule(booklet);
   const [view, setView] = useState<CalendarView>('month');
   // Today is held as null, so that the choice follows it past midnight.
-  const [picked, setPicked] = useState<Day | null>(null);
+  const [picked, setPicked] = useState<Day | null>();
   const choose = (day: Day): void => setPicked(day === today ? null : day);
+  const training = trainingRange(booklet);
+  const chosen = picked === undefined ? nearestWithin(training, today) : (picked ?? today);
 
   function openMonth(month: Day): void {
     choose(month === monthOf(today) ? today : month);
     setView('month');
   }
 
-  const shared = { schedule, chosen: picked ?? today, onOpenMonth: openMonth };
+  const shared = { schedule, chosen, onOpenMonth: openMonth };
   const header = (
     <CalendarHeader
       highlights={schedule.highlights}
@@ -36,7 +38,7 @@ export function CalendarScreen({ booklet }: { booklet: Booklet }): ReactNode {
     <Screen header={header} scroll={false}>
       {view === 'month' && <MonthView {...shared} onChoose={choose} />}
       {view === 'list' && <ListView schedule={schedule} />}
-      {view === 'year' && <YearView {...shared} training={trainingRange(booklet)} />}
+      {view === 'year' && <YearView {...shared} training={training} />}
     </Screen>
   );
 }
