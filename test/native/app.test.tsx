@@ -69,7 +69,8 @@ test('a form filled in offline survives a restart, and the background task sends
 
   kill();
   launch();
-  await screen.findByText('pending sync');
+  await screen.findByText('Safe on this phone');
+  expect(screen.getAllByText('pending sync')).toHaveLength(2);
   expect(activityOn(server).state).toBe('todo');
 
   kill();

@@ -1,8 +1,9 @@
 import { addDays } from '@tenon/domain';
 import { invite } from '../../support/accounts';
-import { button, row, shown } from '../../support/browser/controls';
+import { button, confirm, row, shown } from '../../support/browser/controls';
 import { expect, test } from '../../support/browser/fixtures';
 import { signInOnPhone } from '../../support/browser/phone';
+import { activityChange } from '../../support/changes';
 
 test('a tutor searches, switches apprentice from a tab, and loses a booklet when unpaired', async ({
   server,
@@ -26,9 +27,10 @@ test('a tutor searches, switches apprentice from a tab, and loses a booklet when
   await center.admin.patch(`/admin/enrollments/${enrollment.id}`, { tutorIds: [] });
   await expect(shown(tutor, 'Your apprentices')).toBeVisible();
   await expect(row(tutor, 'Inès Kaci')).toBeHidden();
+  await expect(tutor.getByRole('searchbox')).toBeHidden();
 });
 
-test('among a year of activities, a tutor is led to the one that waits for them', async ({
+test('among a year of activities, a tutor is led to all that waits for them', async ({
   center,
   openPhone,
 }) => {
@@ -50,6 +52,48 @@ test('among a year of activities, a tutor is led to the one that waits for them'
   await expect(shown(tutor, 'Handed in, ready for validation')).toBeVisible();
   await button(tutor, 'Back').click();
   await expect(row(tutor, 'Waiting for your review')).toContainText('First month');
+
+  await center.distribute({ title: 'First week', questions }, addDays(center.today, -20));
+  await expect(row(tutor, 'Waiting for your')).toHaveText([
+    /answers.*First week.*Late/,
+    /review.*First month/,
+  ]);
+  await tutor.context().setOffline(true);
+  await row(tutor, 'Waiting for your review').click();
+  await button(tutor, 'Validate').click();
+  await confirm(tutor, 'Validate');
+  await expect(shown(tutor, /^Saved on this phone/)).toBeVisible();
+  await expect(row(tutor, 'pending sync Safe on this phone')).toBeInViewport();
+});
+
+test('after the training only what was handed in waits, and an erased apprentice has no completion', async ({
+  center,
+  openPhone,
+}) => {
+  const { admin, apprentice, today } = center;
+  const { activity } = await center.distribute({}, addDays(today, -70));
+  await center.distribute({ title: 'Never begun' }, addDays(today, -40));
+  await apprentice.push(
+    activityChange(activity, 'save', { answers: { hardest: 'The heat' } }),
+    activityChange(activity, 'submit'),
+  );
+  await admin.patch(`/admin/cohorts/${center.cohort.id}`, { endDate: addDays(today, -40) });
+  const tutor = await openPhone(center.tutor);
+
+  await row(tutor, '1 to validate').click();
+  await row(tutor, 'Follow-up point').click();
+  await button(tutor, 'Validate').click();
+  await confirm(tutor, 'Validate');
+  await expect(row(tutor, 'Follow-up point')).toContainText('Company · validated');
+  await tutor.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(row(tutor, /^Never begun Due/)).toBeVisible();
+  await row(tutor, 'Switch apprentice').click();
+  await expect(shown(tutor, 'Training finished')).toBeVisible();
+  await expect(row(tutor, 'Léa Martin')).toContainText('50%');
+
+  const request = await apprentice.post('/deletion-requests', {});
+  await admin.post(`/admin/deletion-requests/${request.id}/execute`, {});
+  await expect(row(tutor, 'Deleted user')).toContainText('—');
 });
 
 test('an apprentice opens on their current training, and can read a closed one', async ({

@@ -1,9 +1,16 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { completionOf, hasLeft, isLate, isReadOnly, type BookletRole, type Day } from '@tenon/domain';
+import {
+  completionOf,
+  isLate,
+  type Activity,
+  type BookletRole,
+  type Day,
+  type Progress,
+} from '@tenon/domain';
 import type { BookletSummary } from '../sync/cache/cache';
 import { selectActivityViews, selectBookletsByName, type ActivityView, type Booklet } from './booklets';
 import type { AppState } from './store';
-import { tasksIn, type Task } from './tasks';
+import { isFinished, tasksIn, type Task } from './tasks';
 import { selectUnreadCount } from './unread';
 
 /** Where one apprentice stands, for the tutor or referent who follows them. */
@@ -14,16 +21,24 @@ export interface Standing extends BookletSummary {
 
 export const standingGroups = ['needYou', 'upToDate', 'finished'] as const;
 
+/** Erasing an apprentice withdraws all that was not validated, so what is left would always make 100%. */
+export function bookletCompletion(
+  { apprentice }: Booklet,
+  activities: Pick<Activity, 'state' | 'withdrawn'>[],
+): Progress {
+  return completionOf(apprentice.deleted ? [] : activities);
+}
+
 const workIn = weakMapMemoize((views: ActivityView[], booklet: Booklet, role: BookletRole, today: Day) => {
-  const finished = isReadOnly(booklet) || hasLeft(booklet.enrollment, today);
+  const finished = isFinished(booklet, today);
   const activities = views.map(({ activity }) => activity);
-  const tasks = tasksIn(views, role, today);
+  const tasks = tasksIn(views, booklet, role, today);
   const awaiting = (turn: Task['turn']): number => tasks.filter((task) => task.turn === turn).length;
   return {
     finished,
-    percent: completionOf(activities).percent,
-    toValidate: isReadOnly(booklet) ? 0 : awaiting('validate'),
-    toAnswer: finished ? 0 : awaiting('answer'),
+    percent: bookletCompletion(booklet, activities).percent,
+    toValidate: awaiting('validate'),
+    toAnswer: awaiting('answer'),
     late: finished ? 0 : activities.filter((activity) => isLate(activity, today)).length,
   };
 });

@@ -4,7 +4,8 @@ export const form = catalogue({
   en: {
     gone: 'This activity is no longer here',
     goneHint: 'The training center has withdrawn it, or you no longer follow this booklet.',
-    requiredDone: '{{done}} of {{total}} required',
+    requiredDone_one: '{{done}} of {{count}} required',
+    requiredDone_other: '{{done}} of {{count}} required',
     parts: {
       own: 'Your part',
       apprentice: 'Apprentice’s part',
@@ -90,6 +91,7 @@ export const form = catalogue({
     submit: 'Submit',
     submitted: 'Handed in, ready for validation',
     validate: 'Validate',
+    keptOffline: 'Saved on this phone. It sends by itself once online.',
     validated: 'Activity validated',
     validateTitle: 'Validate this activity?',
     validateHint: 'It then counts as done, and nobody can change it any more.',
@@ -103,7 +105,8 @@ export const form = catalogue({
   fr: {
     gone: 'Cette activité n’est plus disponible',
     goneHint: 'Le centre de formation l’a retirée, ou vous ne suivez plus ce livret.',
-    requiredDone: '{{done}} sur {{total}} requises',
+    requiredDone_one: '{{done}} sur {{count}} requise',
+    requiredDone_other: '{{done}} sur {{count}} requises',
     parts: {
       own: 'Votre partie',
       apprentice: 'Partie de l’apprenti',
@@ -189,6 +192,7 @@ export const form = catalogue({
     submit: 'Envoyer',
     submitted: 'Activité envoyée, prête à être validée',
     validate: 'Valider',
+    keptOffline: 'Enregistré. Envoi au retour du réseau.',
     validated: 'Activité validée',
     validateTitle: 'Valider cette activité\u00a0?',
     validateHint: 'Elle comptera comme terminée, et plus personne ne pourra la modifier.',

@@ -8,6 +8,7 @@ export const sync = catalogue({
     neverSynced: 'Not synced yet',
     attention: 'Needs your attention',
     waiting: 'Waiting to send',
+    savedHere: 'Safe on this phone',
     more_one: 'And {{count}} more',
     more_other: 'And {{count}} more',
     summary: {
@@ -69,6 +70,7 @@ export const sync = catalogue({
     neverSynced: 'Pas encore synchronisé',
     attention: 'À vérifier',
     waiting: 'En attente d’envoi',
+    savedHere: 'Enregistré',
     more_one: 'Et {{count}} autre',
     more_other: 'Et {{count}} autres',
     summary: {

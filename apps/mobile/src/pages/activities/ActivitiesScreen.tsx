@@ -1,7 +1,8 @@
-import { activityGroups, completionOf, groupOf, isReadOnly } from '@tenon/domain';
+import { activityGroups, groupOf, isReadOnly } from '@tenon/domain';
 import TaskSquare from 'iconsax-react-nativejs/dist/esm/TaskSquare';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { AfterFirstSync } from '../../components/FirstSync';
 import { GroupedList } from '../../components/GroupedList';
@@ -11,28 +12,31 @@ import { useBooklet } from '../../hooks/useBooklet';
 import { useMe } from '../../hooks/usePeople';
 import { useToday } from '../../hooks/useToday';
 import { selectActivityViews } from '../../redux/booklets';
+import { bookletCompletion } from '../../redux/standings';
 import { tasksIn } from '../../redux/tasks';
 import { ActivitiesHeader } from './ActivitiesHeader';
 import { ActivityRow } from './ActivityRow';
 import { BookletProgress } from './BookletProgress';
 import { compareSummaries, summaryOf, type ActivitySummary } from './summaries';
-import { TaskShortcut } from './TaskShortcut';
+import { TaskShortcuts } from './TaskShortcuts';
 
-/** About as many as a phone shows before any scrolling. */
-const rowsInView = 4;
+/** Roughly: a row with its chips, and the header, the totals and the tab pill together. */
+const rowHeight = 96;
+const frameHeight = 400;
 
 export function ActivitiesScreen(): ReactNode {
   const { t } = useTranslation();
   const { role } = useMe();
   const booklet = useBooklet();
   const today = useToday();
+  const { height, fontScale } = useWindowDimensions();
   const enrollmentId = booklet?.enrollment.id ?? '';
   const summaries = useAppSelector(
     (state) => selectActivityViews(state, enrollmentId).map((view) => summaryOf(view, role)),
     sameItems,
   );
   const tasks = useAppSelector(
-    (state) => tasksIn(selectActivityViews(state, enrollmentId), role, today),
+    (state) => (booklet ? tasksIn(selectActivityViews(state, enrollmentId), booklet, role, today) : []),
     sameItems,
   );
 
@@ -43,12 +47,8 @@ export function ActivitiesScreen(): ReactNode {
 
   const writable = booklet !== undefined && !isReadOnly(booklet);
   const isTask = ({ id }: ActivitySummary): boolean => tasks.some((task) => task.id === id);
-  const hiddenTask =
-    writable &&
-    groups
-      .flatMap(({ items }) => items)
-      .slice(rowsInView)
-      .find(isTask);
+  const rowsInView = Math.max(1, Math.floor((height - frameHeight) / (rowHeight * fontScale)));
+  const hidesTask = groups.flatMap(({ items }) => items).findLastIndex(isTask) >= rowsInView;
 
   function showsTurn(summary: ActivitySummary): boolean {
     if (!writable || summary.state !== 'todo') return writable;
@@ -70,8 +70,8 @@ export function ActivitiesScreen(): ReactNode {
           header={
             booklet && (
               <>
-                <BookletProgress booklet={booklet} completion={completionOf(summaries)} />
-                {hiddenTask && <TaskShortcut {...hiddenTask} />}
+                <BookletProgress booklet={booklet} completion={bookletCompletion(booklet, summaries)} />
+                {hidesTask && <TaskShortcuts tasks={summaries.filter(isTask)} />}
               </>
             )
           }

@@ -26,7 +26,8 @@ export function FormHeader(): ReactNode {
   const { activityId, booklet, role, readOnly } = useForm();
   const nameOf = useNameOf();
   const summary = useActivity((view) => summaryOf(view, role));
-  const { caption, late } = useActivityCaption(summary);
+  // The form itself says when it was validated, so its header keeps the due date.
+  const { caption, late } = useActivityCaption({ ...summary, validatedAt: null });
   const pending = useAppSelector(({ outbox }) =>
     pendingStateOf(
       outbox.changes.filter(
@@ -76,7 +77,7 @@ export function FormHeader(): ReactNode {
           <View style={layout.fill}>
             <ProgressBar share={done / total} />
           </View>
-          <Text variant="caption">{t('form.requiredDone', { done, total })}</Text>
+          <Text variant="caption">{t('form.requiredDone', { done, count: total })}</Text>
         </View>
       )}
     </BackHeader>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { awaitedSides, turnOf } from '@tenon/domain';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useServices';
+import { useAccount, useEngine } from '../../hooks/useServices';
 import { useWrite } from '../../hooks/useWrite';
 import { useForm, useReadActivity } from './useActivity';
 
@@ -18,6 +18,7 @@ type Command = (action: keyof typeof confirmations, seenRev: number, comment?: s
 export function useCommand(): Command {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { store } = useEngine();
   const { writes } = useAccount();
   const { activityId, role, side, template } = useForm();
   const readActivity = useReadActivity();
@@ -29,7 +30,8 @@ export function useCommand(): Command {
   }
 
   return async (action, seenRev, comment) => {
-    const confirmation = action === 'submit' && isLastPart() ? 'form.submitted' : confirmations[action];
+    const outcome = action === 'submit' && isLastPart() ? 'form.submitted' : confirmations[action];
+    const confirmation = store.getState().syncStatus.offline ? 'form.keptOffline' : outcome;
     const stored = await write(writes.command(activityId, action, seenRev, comment), t(confirmation));
     if (!stored) return false;
     void impactAsync(ImpactFeedbackStyle.Light);

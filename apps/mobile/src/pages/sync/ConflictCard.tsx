@@ -12,6 +12,7 @@ import { useAccount } from '../../hooks/useServices';
 import { useWrite } from '../../hooks/useWrite';
 import { selectConflicts } from '../../redux/attention';
 import { selectActivityView, selectBooklet } from '../../redux/booklets';
+import { useDatedTitle } from '../activities/useDatedTitle';
 import { GivenAnswer } from '../activity/questions/GivenAnswer';
 import { CardHeading } from './CardHeading';
 import { Inset } from './Inset';
@@ -23,6 +24,7 @@ export function ConflictCard({ activityId }: { activityId: string }): ReactNode 
   const { role } = useMe();
   const { dayAndTime } = useDates();
   const nameOf = useNameOf();
+  const datedTitle = useDatedTitle();
   const write = useWrite();
   const view = useAppSelector((state) => selectActivityView(state, activityId));
   const booklet = useAppSelector((state) => view && selectBooklet(state, view.activity.enrollmentId));
@@ -30,8 +32,8 @@ export function ConflictCard({ activityId }: { activityId: string }): ReactNode 
   if (!view || !booklet) return null;
 
   const { activity, template } = view;
-  const title =
-    role === 'apprentice' ? template.title : `${template.title} · ${nameOf(booklet.apprentice.id)}`;
+  const dated = datedTitle(template.title, activity.dueDate);
+  const title = role === 'apprentice' ? dated : `${dated} · ${nameOf(booklet.apprentice.id)}`;
   return (
     <Card>
       <CardHeading icon={Warning2} tone="late" title={title} caption={t('sync.alarms.conflict')} />

@@ -9,6 +9,7 @@ import { useToday } from '../../hooks/useToday';
 import type { UnsentItem } from '../../redux/attention';
 import { selectActivityView } from '../../redux/booklets';
 import { placeIcons } from '../../theme/placeIcons';
+import { useDatedTitle } from '../activities/useDatedTitle';
 import type { Heading } from './CardHeading';
 import { contentOf, excerpt } from './content';
 
@@ -18,12 +19,13 @@ const marks = {
   message: { icon: Messages2, tone: 'other' },
 } as const;
 
-/** Names unsent work as its author thinks of it: "Follow-up point 2", "Draft with 1 photo · 09:31". */
+/** Names unsent work as its author thinks of it: "Follow-up point · due 5 Jan", "Draft with 1 photo · 09:31". */
 export function useDescribeUnsent(): (item: UnsentItem) => Heading {
   const { t } = useTranslation();
   const { store } = useEngine();
   const { role } = useMe();
   const dates = useDates();
+  const datedTitle = useDatedTitle();
   const today = useToday();
 
   function summarize(item: UnsentItem): string {
@@ -38,12 +40,15 @@ export function useDescribeUnsent(): (item: UnsentItem) => Heading {
 
   return (item) => {
     const { entity, recordId, subject, createdAt } = item.at(-1)!;
-    const place = selectActivityView(store.getState(), recordId)?.template.place;
+    const view = selectActivityView(store.getState(), recordId);
+    const place = view?.template.place;
     const when = dates.dayOf(createdAt) === today ? dates.time(createdAt) : dates.dayAndTime(createdAt);
     const whose = role !== 'apprentice' && (subject.apprenticeName || t('common.deletedUser'));
     return {
       ...(place ? { icon: placeIcons[place], tone: place } : marks[entity]),
-      title: subject.title || t('unsent.kinds.message'),
+      title: view
+        ? datedTitle(subject.title, view.activity.dueDate)
+        : subject.title || t('unsent.kinds.message'),
       caption: [whose, summarize(item), when].filter(Boolean).join(' · '),
     };
   };
