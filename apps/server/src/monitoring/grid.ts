@@ -31,7 +31,7 @@ function sortKey(sort: GridQuery['sort'], today: Day): RawBuilder<unknown> {
   const is = (standing: Standing): RawBuilder<number> => sql`(${standingOn(today)} = ${standing})::integer`;
   return {
     name: folded('users.displayName'),
-    completion: sql`(select coalesce(avg(${is('validated')}), -1) from ${ownActivities})`,
+    completion: sql`(select coalesce(avg(${is('validated')}), -1) from ${ownActivities} and not users.deleted)`,
     late: sql`(select coalesce(sum(${is('late')}), 0) from ${ownActivities})`,
     lastSync: sql`coalesce(users.last_sync_at, '-infinity')`,
   }[sort];
@@ -91,7 +91,9 @@ export async function readGrid(scope: DayScope, cohort: Cohort, query: GridQuery
   ]);
   const rows = items.map((item) => {
     const cells = cellsOf.get(item.id) ?? {};
-    const tally = tallyOfStandings(Object.values(cells).map(({ standing }) => standing));
+    // Erasing withdraws all that was not validated, so what is left would always make 100%.
+    const counted = item.apprentice.deleted ? [] : Object.values(cells);
+    const tally = tallyOfStandings(counted.map(({ standing }) => standing));
     return { ...item, cells, tally, skills: progressOf(acquired.get(item.id) ?? 0, skillIds.length) };
   });
   return { items: rows, total };

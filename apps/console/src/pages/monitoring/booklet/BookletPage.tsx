@@ -23,7 +23,7 @@ function Booklet({ booklet }: { booklet: BookletReport }): ReactNode {
   const { enrollment, cohort, today } = booklet;
   const apprentice = booklet.people[enrollment.apprenticeId];
   const name = shownName(apprentice?.displayName);
-  const tally = tallyOf(booklet.activities, today);
+  const tally = tallyOf(apprentice?.deleted ? [] : booklet.activities, today);
   const skills = skillProgressOf(booklet.blocks, latestRatingsBySkill(booklet.ratings));
   const left = hasLeft(enrollment, today);
   const path = monitoringPaths.booklet(enrollment.id);
