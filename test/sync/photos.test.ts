@@ -1,6 +1,7 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { fetchFile } from '../../apps/mobile/src/infrastructure/fetchFile';
 import { selectAlarm } from '../../apps/mobile/src/redux/attention';
+import { forgetDownloadsOfLostBooklets } from '../../apps/mobile/src/shell/forgetDownloads';
 import { photoUri } from '../support/photo';
 import { startTestServer } from '../support/server';
 import { answered, killBefore, noNetwork, nth, on } from '../support/virtualPhone/faults';
@@ -27,6 +28,25 @@ describe('fault 8: photos', () => {
     expect([...(await fetchIt()).slice(0, 2)]).toEqual([0xff, 0xd8]);
     const loginPage = answered(200, Buffer.from('<!doctype html><title>Hotel Wi-Fi</title>'));
     await expect(phone.do(fetchIt, on('request', loginPage))).rejects.toThrow();
+  });
+
+  test('downloads are sorted out even on a phone that started without its copy of the booklets', async () => {
+    const { phone, activity } = await createScene(server, { questions });
+    await phone.writes.attachPhoto(activity.id, 'front', photo);
+    await phone.sync();
+    const fileName = `${phone.shown(activity).answers.front}.jpg`;
+    async function keptAfter(step) {
+      const { items } = phone.device;
+      for (const key of items.keys()) if (key.includes('/cache/')) items.delete(key);
+      await phone.launch();
+      const kept = [];
+      forgetDownloadsOfLostBooklets(phone.engine.store, { keepOnly: (names) => kept.push([...names]) });
+      await step();
+      return kept;
+    }
+
+    expect(await keptAfter(() => phone.sync())).toEqual([[fileName]]);
+    expect(await keptAfter(() => phone.engine.signOut())).toEqual([[]]);
   });
 
   test('three taken offline arrive before the submission, through a kill and a cut upload', async () => {
