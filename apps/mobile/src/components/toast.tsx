@@ -3,6 +3,7 @@ import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { layout } from '../theme/layout';
@@ -44,6 +45,8 @@ const hosts: ((onTop: boolean) => void)[] = [];
  */
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only.
+  const keys = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const [onTop, setOnTop] = useState(true);
 
   useEffect(() => {
@@ -62,8 +65,8 @@ export function ToastHost(): ReactNode {
   }, [onTop]);
 
   // Above the tab pill and a form's buttons, so that it hides neither.
-  const offset = bottom + sizes.tabPill + 2 * sizes.tabInset;
-  return onTop && <Toast config={config} position="bottom" bottomOffset={offset} />;
+  const offset = Math.max(bottom, keys) + sizes.tabPill + 2 * sizes.tabInset;
+  return onTop && <Toast config={config} position="bottom" bottomOffset={offset} avoidKeyboard={false} />;
 }
 
 const styles = StyleSheet.create({

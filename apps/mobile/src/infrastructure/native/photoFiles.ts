@@ -12,7 +12,10 @@ export const photoFiles: PhotoFiles = {
     photoFolder().create({ idempotent: true });
     await new File(temporaryUri).move(fileOf(fileId));
     // This file goes once it is sent. The copy, if there is room for one, still shows it offline.
-    await downloads.save(photoFileName(fileId), await fileOf(fileId).bytes()).catch(() => undefined);
+    await fileOf(fileId)
+      .bytes()
+      .then((content) => downloads.save(photoFileName(fileId), content))
+      .catch(() => undefined);
   },
   async uriOf(fileId) {
     const { exists, uri } = fileOf(fileId);

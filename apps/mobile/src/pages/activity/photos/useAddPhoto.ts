@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../../components/toast';
 import { useAccount, useDevice } from '../../../hooks/useServices';
 import type { PhotoSource } from '../../../infrastructure/device';
 import { useForm } from '../useActivity';
@@ -7,6 +9,7 @@ import { useForm } from '../useActivity';
 type Status = PhotoSource | 'denied' | 'failed' | null;
 
 export function useAddPhoto(questionId: string): { status: Status; add(source: PhotoSource): void } {
+  const { t } = useTranslation();
   const { photoPicker } = useDevice();
   const account = useAccount();
   const { activityId } = useForm();
@@ -30,7 +33,11 @@ export function useAddPhoto(questionId: string): { status: Status; add(source: P
     status,
     add(source) {
       setStatus(source);
-      pickAndAttach(source).then(setStatus, () => setStatus('failed'));
+      pickAndAttach(source).then(setStatus, () => {
+        setStatus('failed');
+        // The question may have been scrolled away meanwhile.
+        showToast(t('form.photo.failed'), 'error');
+      });
     },
   };
 }
