@@ -1,6 +1,7 @@
 import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { AfterOpening } from '../components/AfterOpening';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { ActivityScreen } from '../pages/activity/ActivityScreen';
 import { ApprenticesScreen } from '../pages/apprentices/ApprenticesScreen';
@@ -16,7 +17,6 @@ import { SyncScreen } from '../pages/sync/SyncScreen';
 import { FirstRunScreen, TutorialScreen, useIsFirstRun } from '../pages/tutorial/TutorialScreen';
 import { selectMe } from '../redux/lookups';
 import { navigationTheme } from '../theme/themes';
-import { AfterOpening } from './AfterOpening';
 import { homeTabs } from './homeTabs';
 import { withBooklet } from './withBooklet';
 

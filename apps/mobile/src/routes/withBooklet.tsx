@@ -2,13 +2,13 @@ import { useRoute } from '@react-navigation/native';
 import Book1 from 'iconsax-react-nativejs/dist/esm/Book1';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterOpening } from '../components/AfterOpening';
 import { EmptyState } from '../components/EmptyState';
 import { AfterFirstSync } from '../components/FirstSync';
 import { BackHeader, Header } from '../components/Header';
 import { Screen } from '../components/Screen';
 import { useBooklet } from '../hooks/useBooklet';
 import type { Booklet } from '../redux/booklets';
-import { AfterOpening } from './AfterOpening';
 import type { TabName } from './TabBar';
 
 /** Hands a screen the chosen booklet, and starts it afresh when another is chosen. */

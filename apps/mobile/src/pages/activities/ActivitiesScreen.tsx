@@ -3,6 +3,7 @@ import TaskSquare from 'iconsax-react-nativejs/dist/esm/TaskSquare';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { AfterOpening } from '../../components/AfterOpening';
 import { EmptyState } from '../../components/EmptyState';
 import { AfterFirstSync } from '../../components/FirstSync';
 import { GroupedList } from '../../components/GroupedList';
@@ -61,24 +62,26 @@ export function ActivitiesScreen(): ReactNode {
   return (
     <Screen scroll={false} header={<ActivitiesHeader />}>
       <AfterFirstSync>
-        <GroupedList
-          key={enrollmentId}
-          groups={groups}
-          renderItem={(summary) => (
-            <ActivityRow {...summary} turn={showsTurn(summary) ? summary.turn : undefined} />
-          )}
-          header={
-            booklet && (
-              <>
-                <BookletProgress booklet={booklet} completion={bookletCompletion(booklet, summaries)} />
-                {hidesTask && <TaskShortcuts tasks={summaries.filter(isTask)} />}
-              </>
-            )
-          }
-          empty={
-            <EmptyState icon={TaskSquare} title={t('activities.empty')} hint={t('activities.emptyHint')} />
-          }
-        />
+        <AfterOpening enrollmentId={enrollmentId}>
+          <GroupedList
+            key={enrollmentId}
+            groups={groups}
+            renderItem={(summary) => (
+              <ActivityRow {...summary} turn={showsTurn(summary) ? summary.turn : undefined} />
+            )}
+            header={
+              booklet && (
+                <>
+                  <BookletProgress booklet={booklet} completion={bookletCompletion(booklet, summaries)} />
+                  {hidesTask && <TaskShortcuts tasks={summaries.filter(isTask)} />}
+                </>
+              )
+            }
+            empty={
+              <EmptyState icon={TaskSquare} title={t('activities.empty')} hint={t('activities.emptyHint')} />
+            }
+          />
+        </AfterOpening>
       </AfterFirstSync>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { LoadingState } from '../components/EmptyState';
+import { LoadingState } from './EmptyState';
 import { useAppSelector } from '../hooks/useAppSelector';
 
 interface Props {
