@@ -28,7 +28,8 @@ function npx(command, apiUrl = 'https://booklet.example.org') {
 }
 
 test('the production entry compiles to Hermes bytecode for both platforms, without development code', async () => {
-  await npx(['expo', 'export', '--source-maps', '--output-dir', output]);
+  // Metro leaves a core free by default, which on two is half the machine.
+  await npx(['expo', 'export', '--max-workers', '2', '--source-maps', '--output-dir', output]);
 
   for (const platform of ['ios', 'android']) {
     const folder = path.join(output, '_expo/static/js', platform);
