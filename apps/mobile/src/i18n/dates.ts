@@ -42,6 +42,8 @@ export function createDates(language: Language, today: Day, t: TFunction): Dates
   const locale = language === 'en' && !monthFirst ? 'en-gb' : language;
   // The device counts weekdays from Sunday.
   const { uses24hourClock, firstWeekday } = getCalendars()[0];
+  // French says "1er", and plain numbers for the other days.
+  const dayPattern = language === 'fr' ? 'Do' : 'D';
   const timePattern = language === 'fr' || (uses24hourClock ?? !monthFirst) ? 'HH:mm' : 'h:mm A';
 
   const format = (day: Day, pattern: string): string => dayMoment(day).locale(locale).format(pattern);
@@ -55,7 +57,7 @@ export function createDates(language: Language, today: Day, t: TFunction): Dates
         : format(day, monthFirst ? 'MMM D' : 'D MMM'),
     withWeekday: (day) => format(day, monthFirst ? 'ddd, MMM D' : 'ddd D MMM'),
     withYear: (day) => format(day, 'll'),
-    long: (day) => format(day, monthFirst ? 'dddd, MMMM D' : 'dddd D MMMM'),
+    long: (day) => format(day, monthFirst ? 'dddd, MMMM D' : `dddd ${dayPattern} MMMM`),
     relative(day) {
       const days = daysBetween(today, day);
       const near = nearDays[days + 1];

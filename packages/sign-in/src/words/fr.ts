@@ -141,7 +141,7 @@ export const fr: typeof en = {
   },
   remedies: {
     retry: 'Réessayer',
-    newCode: 'Recevoir un nouveau code',
+    newCode: 'Renvoyer un code',
     enterCode: 'Saisir mon code',
     signIn: 'Aller à la connexion',
     getApp: 'Obtenir l’application',

@@ -24,8 +24,9 @@ export const templates = defineCatalogue({
       hint: 'Start from ready-made integration, follow-up and satisfaction forms, or write your own.',
     },
     readers: {
-      all: 'Read by the apprentice, their tutors and referents, and administrators.',
-      notTutors: 'Read by the apprentice, their referents and administrators. Tutors never see the answers.',
+      all: 'Visible to the apprentice, their tutors and referents, and administrators.',
+      notTutors:
+        'Visible to the apprentice, their referents and administrators. Tutors never see the answers.',
     },
     archive: {
       action: 'Archive',

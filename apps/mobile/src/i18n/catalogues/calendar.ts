@@ -118,7 +118,7 @@ export const calendar = catalogue({
     sheet: { due: 'À rendre à ces dates', nothingDue: 'Aucune activité n’est à rendre à ces dates.' },
     week: {
       title: 'La semaine',
-      entry: 'Qui est où, et ce qui est à rendre',
+      entry: 'Lieux et échéances',
       center: '{{count}} au centre',
       company: '{{count}} en entreprise',
       due: '{{count}} à rendre',

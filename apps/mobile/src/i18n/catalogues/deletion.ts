@@ -8,7 +8,7 @@ export const deletion = catalogue({
     erased: 'What will be erased',
     kept: 'What stays, under “Deleted user”',
     items: {
-      account: 'Your name, e-mail address and password. You can no longer sign in.',
+      account: 'Your name, e-mail address and password. You will no longer be able to sign in.',
       booklet: 'The answers, comments and photos of your booklet, with their history.',
       record: 'Your apprenticeship record. If it is ready, download it first.',
       pairings: 'Your pairings with apprentices.',

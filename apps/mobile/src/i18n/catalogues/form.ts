@@ -13,13 +13,13 @@ export const form = catalogue({
       referent: 'Referent’s part',
     },
     readers: {
-      apprentice: 'Read by you, your tutor, your referent and the center’s administrators.',
-      supervisor: 'Read by the apprentice, their tutor, their referent and the center’s administrators.',
+      apprentice: 'Visible to you, your tutor, your referent and the center’s administrators.',
+      supervisor: 'Visible to the apprentice, their tutor, their referent and the center’s administrators.',
       notTutors: {
         apprentice:
-          'Read by you, your referent and the center’s administrators. Tutors never see these answers.',
+          'Visible to you, your referent and the center’s administrators. Tutors never see these answers.',
         supervisor:
-          'Read by the apprentice, their referent and the center’s administrators. Tutors never see these answers.',
+          'Visible to the apprentice, their referent and the center’s administrators. Tutors never see these answers.',
       },
     },
     private: 'These answers are private',

@@ -38,7 +38,7 @@ export const shell = catalogue({
       hint: 'Rien n’a été effacé. Vérifiez qu’il reste de la place sur ce téléphone et que Tenon est à jour, puis réessayez.',
     },
     firstSync: {
-      loading: 'Tout se prépare pour fonctionner hors ligne…',
+      loading: 'Préparation du mode hors ligne…',
       failed: 'Le téléchargement n’est pas terminé',
       failedHint:
         'Tenon a besoin d’une connexion cette première fois. Il reprendra tout seul dès qu’il en aura une.',

@@ -37,7 +37,7 @@ export const sync = catalogue({
       damaged: 'A saved change is damaged',
       damagedHint: 'Copy what you need from it, and enter it again.',
       restored: 'The server was restored from a backup',
-      restoredHint: 'Check your recent work, and enter again what is missing.',
+      restoredHint: 'Check your recent work, and re-enter anything missing.',
       conflict: 'Updated by another user—check answers',
       conflictHint: 'Both answers are kept: you choose.',
     },

@@ -91,7 +91,7 @@ export const tutorial = catalogue({
       },
       offline: {
         title: 'Même au fond de l’atelier',
-        body: 'Pas besoin de réseau. Vos réponses sont enregistrées sur votre téléphone et partent dès qu’il revient.',
+        body: 'Pas besoin de réseau. Vos réponses sont enregistrées sur votre téléphone et partent au retour de la connexion.',
       },
       skills: {
         title: 'Évaluez ce que vous voyez',
