@@ -7,6 +7,8 @@ import { cacheOf, enrollmentIdOf, piecesOf, shelvesOf, type StoredShelf } from '
 
 const indexKey = 'index';
 const summariesKey = 'summaries';
+/** One at a time, a first sync would spend most of its time waiting. All at once, a full disk would be told late. */
+const writesAtOnce = 24;
 
 /** Names the pieces of each shelf. Writing it is the one step that replaces a stored cache with the next. */
 const indexSchema = z.object({
@@ -90,10 +92,19 @@ export class CacheStore {
 
   private async write(cache: Cache): Promise<void> {
     const next = new Map<string, StoredShelf>();
+    const writing: Promise<void>[] = [];
+    const writePiece = (piece: string): string => {
+      const key = this.newId();
+      writing.push(this.storage.setItem(key, piece));
+      return key;
+    };
     for (const [name, content] of shelvesOf(cache)) {
       const stored = this.stored.get(name);
-      next.set(name, stored && stored.content === content ? stored : await this.writeShelf(content));
+      if (stored && stored.content === content) next.set(name, stored);
+      else next.set(name, { content, pieceKeys: Array.from(piecesOf(JSON.stringify(content)), writePiece) });
+      if (writing.length >= writesAtOnce) await Promise.all(writing.splice(0));
     }
+    await Promise.all(writing);
     const shelves = Object.fromEntries([...next].map(([name, { pieceKeys }]) => [name, pieceKeys]));
     const index = JSON.stringify({ cursor: cache.cursor, complete: cache.complete, shelves });
     if (index === this.storedIndex) return;
@@ -105,15 +116,5 @@ export class CacheStore {
     for (const key of await this.storage.getAllKeys()) {
       if (!inUse.has(key)) await this.storage.removeItem(key);
     }
-  }
-
-  private async writeShelf(content: unknown): Promise<StoredShelf> {
-    const pieceKeys: string[] = [];
-    for (const piece of piecesOf(JSON.stringify(content))) {
-      const key = this.newId();
-      await this.storage.setItem(key, piece);
-      pieceKeys.push(key);
-    }
-    return { content, pieceKeys };
   }
 }
