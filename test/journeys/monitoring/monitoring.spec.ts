@@ -29,7 +29,7 @@ test('acceptance 7: an activity 2 days past due has the late badge, and monitori
 
   await expect(row(phone, 'First month')).toContainText('Late');
   await expect(row(phone, 'Second month')).not.toContainText('Late');
-  await expect(figure(desk, 'Late activities')).toHaveText(/^1Late/);
+  await expect(figure(desk, 'Late activity')).toHaveText(/^1Late/);
   await follow(desk, center.cohort.name);
   await expect(tableRow(desk, 'Léa Martin')).toContainText('LateTo do');
   await tableRow(desk, 'Léa Martin').getByRole('link', { name: 'Late' }).click();

@@ -17,7 +17,7 @@ export function Card({ title, hint, icon, actions, children, ...paper }: CardPro
       {title && (
         <Group gap="sm" mb={children ? 'sm' : 0}>
           {icon && <IconSquare icon={icon} />}
-          <Box flex="1 1 8rem">
+          <Box flex="1 1 7rem">
             <Title order={2} size="h3">
               {title}
             </Title>

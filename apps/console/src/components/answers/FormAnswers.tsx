@@ -21,7 +21,7 @@ export function FormAnswers({ template, answers }: FormAnswersProps): ReactNode 
       {template.questions.map((question) => (
         <li key={question.id}>
           <Group gap={8} mb={6} align="baseline">
-            <Text size="sm" fw={600} flex="1 1 auto">
+            <Text size="sm" fw={600} flex="1 1 8rem">
               {question.label}
             </Text>
             {question.required && (

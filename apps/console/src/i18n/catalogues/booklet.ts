@@ -27,9 +27,9 @@ export const booklet = defineCatalogue({
     },
     history: {
       save: '{{name}} saved a draft',
-      submit: '{{name}} handed in',
-      validate: '{{name}} validated',
-      reopen: '{{name}} reopened',
+      submit: '{{name}} handed in their part',
+      validate: '{{name}} validated the activity',
+      reopen: '{{name}} reopened the activity',
       changes_one: '{{count, number}} answer changed',
       changes_other: '{{count, number}} answers changed',
       cleared: 'Answer cleared',
@@ -64,8 +64,8 @@ export const booklet = defineCatalogue({
     history: {
       save: '{{name}} a enregistré un brouillon',
       submit: '{{name}} a envoyé sa partie',
-      validate: '{{name}} a validé',
-      reopen: '{{name}} a rouvert',
+      validate: '{{name}} a validé l’activité',
+      reopen: '{{name}} a rouvert l’activité',
       changes_one: '{{count, number}} réponse modifiée',
       changes_other: '{{count, number}} réponses modifiées',
       cleared: 'Réponse effacée',

@@ -38,7 +38,8 @@ export const cohorts = defineCatalogue({
       model: {
         label: 'Start from',
         placeholder: 'A blank cohort',
-        description: 'Another cohort’s calendar and activities are moved to the new dates, for you to check.',
+        description:
+          'Another cohort’s calendar and activities are copied to the new dates, for you to check.',
       },
       withApprentices: {
         label: 'Its apprentices go on to this cohort',
@@ -116,7 +117,7 @@ export const cohorts = defineCatalogue({
         label: 'Partir de',
         placeholder: 'Une promotion vierge',
         description:
-          'Le calendrier et les activités d’une autre promotion sont décalés aux nouvelles dates. Vérifiez-les ensuite.',
+          'Le calendrier et les activités d’une autre promotion sont copiés aux nouvelles dates. Vérifiez-les ensuite.',
       },
       withApprentices: {
         label: 'Ses apprentis passent dans cette promotion',

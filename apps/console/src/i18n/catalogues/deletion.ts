@@ -49,9 +49,9 @@ export const deletion = defineCatalogue({
   },
   fr: {
     subtitle:
-      'Les demandes viennent de l’application, ou de vous depuis Utilisateurs. Rien n’est effacé sans votre accord.',
+      'Les demandes viennent de l’application ou de la page Utilisateurs. Rien n’est effacé sans votre accord.',
     all: 'Toutes',
-    states: { pending: 'En attente', done: 'Effacée', rejected: 'Refusée' },
+    states: { pending: 'En attente', done: 'Exécutée', rejected: 'Refusée' },
     pendingCount: '{{count}} en attente',
     columns: { person: 'Personne', requested: 'Demande' },
     none: {

@@ -63,7 +63,7 @@ export const distributions = defineCatalogue({
       apprentice: 'Restore',
       question: 'Restore {{title}}?',
       effect:
-        'It returns to every booklet of the cohort, except those from which it was withdrawn one by one. If its due date has passed, it shows as late at once.',
+        'It returns to every booklet of the cohort, except those from which it was withdrawn individually. If its due date has passed, it shows as late at once.',
       done: 'Activity restored',
     },
   },
@@ -129,7 +129,7 @@ export const distributions = defineCatalogue({
       apprentice: 'Rétablir',
       question: 'Rétablir « {{title}} » ?',
       effect:
-        'L’activité revient dans tous les livrets de la promotion, sauf ceux dont elle avait été retirée un par un. Si son échéance est passée, elle apparaît aussitôt en retard.',
+        'L’activité revient dans tous les livrets de la promotion, sauf ceux dont elle avait été retirée individuellement. Si son échéance est passée, elle apparaît aussitôt en retard.',
       done: 'Activité rétablie',
     },
   },

@@ -85,7 +85,7 @@ export const imports = defineCatalogue({
     },
     problems: {
       title: 'To correct or check',
-      hint: 'What has an error is left out. You can import the rest now, and the corrected file later.',
+      hint: 'Entries with errors are left out. You can import the rest now, and the corrected file later.',
       afterHint: 'Correct these in your file and import it again. Nothing will be duplicated.',
       error: 'Left out',
       warning: 'To check',
@@ -117,7 +117,7 @@ export const imports = defineCatalogue({
       sheet: 'Feuille',
       headerLine: 'Ligne des noms de colonnes',
       noHeader: 'Aucune',
-      encoding: 'Si les accents s’affichent mal',
+      encoding: 'Accents mal affichés',
       automatic: 'Automatique',
       column: 'Colonne de votre fichier',
       unnamed: 'Colonne {{number}}',

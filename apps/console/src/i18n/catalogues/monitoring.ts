@@ -14,7 +14,8 @@ export const monitoring = defineCatalogue({
     toValidate: 'To validate',
     figures: {
       validated: 'Activities validated',
-      late: 'Late activities',
+      late_one: 'Late activity',
+      late_other: 'Late activities',
       submitted: 'Waiting for validation',
       tutorsToJoin: 'Tutors yet to join',
       skills: 'Skills acquired',
@@ -102,7 +103,8 @@ export const monitoring = defineCatalogue({
     toValidate: 'À valider',
     figures: {
       validated: 'Activités validées',
-      late: 'Activités en retard',
+      late_one: 'Activité en retard',
+      late_other: 'Activités en retard',
       submitted: 'En attente de validation',
       tutorsToJoin: 'Comptes tuteurs à activer',
       skills: 'Compétences acquises',

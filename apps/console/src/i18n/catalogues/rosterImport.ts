@@ -103,7 +103,7 @@ export const rosterImport = defineCatalogue({
       unnamed: 'Sans promotion dans le fichier',
       destination: 'Les inscrire dans',
       choose: 'Choisir une promotion',
-      create: 'Une nouvelle promotion',
+      create: 'Nouvelle promotion',
       none: 'Aucune pour l’instant',
       noneHint:
         'Ils seront seulement invités. Réimportez le fichier plus tard pour les inscrire et les associer.',

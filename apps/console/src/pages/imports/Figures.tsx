@@ -30,11 +30,14 @@ export function PreviewFigures({
 }): ReactNode {
   const { t } = useTranslation();
   const wrongLines = new Set(problems.filter(isError).flatMap(({ line }) => line ?? []));
-  const figures = importStatuses.map((status) => ({
-    ...statusLooks[status],
-    label: t(`imports.counts.${status}`),
-    count: rows.filter((row) => row.status === status).length,
-  }));
+  const figures = importStatuses.map((status) => {
+    const count = rows.filter((row) => row.status === status).length;
+    return {
+      ...statusLooks[status],
+      count,
+      label: t(`imports.${count < 2 ? 'status' : 'counts'}.${status}`),
+    };
+  });
   return (
     <Figures
       figures={[

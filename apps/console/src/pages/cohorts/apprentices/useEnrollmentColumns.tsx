@@ -1,8 +1,7 @@
-import { Text } from '@mantine/core';
 import type { EnrollmentRow, PairedPerson } from '@tenon/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Person } from '../../../components/Person';
+import { Email, Person } from '../../../components/Person';
 import type { Column } from '../../../components/table/DataTable';
 import { ToneChip } from '../../../components/ToneChip';
 import { useFormat } from '../../../i18n/useFormat';
@@ -24,14 +23,7 @@ export function useEnrollmentColumns(): Column<EnrollmentRow>[] {
       sort: 'apprentice',
       width: '30%',
       cell: ({ apprentice }) => (
-        <Person
-          name={apprentice.displayName}
-          detail={
-            <Text span inherit lineClamp={1}>
-              {apprentice.email}
-            </Text>
-          }
-        />
+        <Person name={apprentice.displayName} detail={<Email address={apprentice.email} />} />
       ),
     },
     { header: t('enrollments.company'), sort: 'company', cell: ({ company }) => company || '—' },

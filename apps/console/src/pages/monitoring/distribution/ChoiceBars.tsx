@@ -21,7 +21,7 @@ export function ChoiceBars({
           <div key={choice} role="listitem">
             <BarCaption
               label={isScale ? t('answers.outOfFive', { step: choice }) : choice}
-              value={`${format.number(count)} · ${format.percent(percent)}`}
+              value={`${format.number(count)} (${format.percent(percent)})`}
             />
             <Progress value={percent ?? 0} size={9} aria-hidden />
           </div>

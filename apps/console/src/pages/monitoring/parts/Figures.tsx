@@ -42,7 +42,13 @@ export function Figures({ tally, listOf, children }: FiguresProps): ReactNode {
   return (
     <StatRow>
       <ShareFigure label={t('validated')} progress={completionIn(tally)} />
-      <CountCard label={t('late')} count={tally.late} icon={Clock} tone="late" to={listOf?.('late')} />
+      <CountCard
+        label={t('late', { count: tally.late })}
+        count={tally.late}
+        icon={Clock}
+        tone="late"
+        to={listOf?.('late')}
+      />
       <CountCard
         label={t('submitted')}
         count={tally.submitted}
