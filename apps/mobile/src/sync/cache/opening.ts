@@ -6,7 +6,7 @@ import type { Workspace } from '../workspace';
 import type { Cache, Summaries } from './cache';
 import type { CacheStore } from './cacheStore';
 
-// A tutor's or referent's list opens on stored summaries, so that a start takes as long with 200 booklets as with 5.
+// A tutor's or referent's list opens on stored summaries, so that a start does not wait for every booklet.
 
 const bookletsAtOnce = 5;
 
