@@ -1,5 +1,5 @@
 import { photoFileName, type Downloads } from '../infrastructure/device';
-import { photoIdsIn } from '../pages/activity/photos/photoCopies';
+import { photosShownIn } from '../pages/activity/photos/photoCopies';
 import { selectActivityViews, selectBooklets } from '../redux/booklets';
 import type { AppState, AppStore } from '../redux/store';
 
@@ -26,7 +26,7 @@ export function forgetDownloadsOfLostBooklets(store: AppStore, downloads: Downlo
     const state = store.getState();
     if (mayHaveLostBooklets(previous, state)) {
       const views = readableIds(state).flatMap((id) => selectActivityViews(state, id));
-      void downloads.keepOnly(new Set(views.flatMap(photoIdsIn).map(photoFileName)));
+      void downloads.keepOnly(new Set(views.flatMap(photosShownIn).map(photoFileName)));
     }
     previous = state;
   });

@@ -4,13 +4,13 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useDevice, useEngine } from '../../../hooks/useServices';
 import { selectActivityViews } from '../../../redux/booklets';
 import type { AppState } from '../../../redux/store';
-import { locatePhoto, photoIdsIn } from './photoCopies';
+import { locatePhoto, photosShownIn } from './photoCopies';
 
 function selectPhotosToReview(state: AppState): string[] {
   if (state.syncStatus.lastFailure) return [];
   return selectActivityViews(state, state.notes.chosenEnrollmentId ?? '')
     .filter(({ activity }) => activity.state !== 'validated' && activity.handedIn.length > 0)
-    .flatMap(photoIdsIn);
+    .flatMap(photosShownIn);
 }
 
 /** While there is a signal, fetches the photos handed in for review in the booklet that was opened last. */

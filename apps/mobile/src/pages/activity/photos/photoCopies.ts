@@ -1,12 +1,11 @@
 import type { ApiClient } from '@tenon/api-client';
+import { photoIdsIn } from '@tenon/domain';
 import { photoFileName, type Device } from '../../../infrastructure/device';
 import { fetchFile } from '../../../infrastructure/fetchFile';
 import type { ActivityView } from '../../../redux/booklets';
 
-export function photoIdsIn({ activity: { answers }, template }: ActivityView): string[] {
-  return template.questions.flatMap(({ id, type }) =>
-    type === 'photo' && answers[id] ? String(answers[id]) : [],
-  );
+export function photosShownIn({ activity: { answers }, template }: ActivityView): string[] {
+  return photoIdsIn(template, answers);
 }
 
 /** A photo is fetched once. From then on, as for one taken here, the phone's copy shows with no connection. */
