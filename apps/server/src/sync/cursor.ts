@@ -6,7 +6,7 @@ const stampSchema = z.int().min(0);
 const markSchema = z.object({ value: stampSchema, tag: idSchema });
 export type Mark = z.infer<typeof markSchema>;
 
-const positionSchema = z.object({ enrollmentId: idSchema, stamp: stampSchema, id: idSchema });
+const positionSchema = z.object({ enrollmentId: idSchema, stamp: stampSchema });
 export type Position = z.infer<typeof positionSchema>;
 
 const cursorSchema = z.object({

@@ -1,22 +1,22 @@
-import { activityAsSeenBy, type Activity, type SyncResponse } from '@tenon/domain';
+import { activityAsSeenBy, readsEveryForm, type Activity } from '@tenon/domain';
 import type { Caller } from '../auth/access';
 import { withSupportUrl } from '../organizations/read';
 import type { Services } from '../services';
 import { loadTemplates } from '../templates/versions';
 import { decodeCursor, encodeCursor, lastSeen, type Cursor, type Position } from './cursor';
-import { readEntries } from './pullEntries';
+import { readEntries, rowsIn } from './pullEntries';
 import { readOutline, rowsPerPage } from './pullOutline';
+import type { Page } from './sendPage';
 
 const lastSyncPrecisionMs = 10 * 60_000;
-const lowestId = '00000000-0000-0000-0000-000000000000';
-const beginning: Position = { enrollmentId: lowestId, stamp: 0, id: lowestId };
+const beginning: Position = { enrollmentId: '00000000-0000-0000-0000-000000000000', stamp: 0 };
 
 /** The next page of what has changed for a user, or has become visible to them, since a cursor. */
-export async function pull(services: Services, caller: Caller, since: string): Promise<SyncResponse> {
+export async function pull(services: Services, caller: Caller, since: string): Promise<Page> {
   await noteSync(services, caller);
   const cursor = decodeCursor(since);
   if (cursor && !cursor.paging && !cursor.wrote && cursor.upTo.tag === caller.latestTag) {
-    return { cursor: since, more: false, reset: false };
+    return { head: { cursor: since, more: false, reset: false }, entries: {} };
   }
   return pullFrom(services, caller, cursor, since !== '' && !cursor);
 }
@@ -26,7 +26,7 @@ async function pullFrom(
   caller: Caller,
   cursor: Cursor | undefined,
   reset: boolean,
-): Promise<SyncResponse> {
+): Promise<Page> {
   const { db } = services;
   const { since, after } = cursor?.paging ?? { since: cursor?.upTo.value ?? 0, after: beginning };
   const { latest, cursorKnown, ranges, last, organization, ...context } = await readOutline(db, caller, {
@@ -39,20 +39,16 @@ async function pullFrom(
   if (cursor && !cursorKnown) return pullFrom(services, caller, undefined, true);
 
   const upTo = cursor?.paging ? cursor.upTo : latest;
-  const { incomplete, activities, ...entries } = await readEntries(db, ranges, {
-    ceiling: upTo.value,
-    after,
-    last: last ?? after,
-  });
-  if (incomplete) {
+  const entries = await readEntries(db, ranges);
+  if (!entries) {
     // A write came between the two reads. It is too rare to make every pull pay for a transaction.
     const snapshot = db.transaction().setIsolationLevel('repeatable read');
     return snapshot.execute((trx) => pullFrom({ ...services, db: trx }, caller, cursor, reset));
   }
 
-  const full = ranges.reduce((rows, { count }) => rows + count, 0) === rowsPerPage;
+  const full = rowsIn(ranges) >= rowsPerPage;
   const { progress, ...stop } = last ?? { ...after, progress: 0 };
-  return {
+  const head = {
     cursor: encodeCursor({
       upTo,
       paging: full ? { since, after: stop } : undefined,
@@ -64,18 +60,22 @@ async function pullFrom(
     progress: full ? progress : undefined,
     organization: organization ? withSupportUrl(services, organization[0]) : undefined,
     ...Object.fromEntries(Object.entries(context).filter(([, records]) => records !== null)),
-    activities: activities && (await withoutPrivateAnswers(services, caller, activities)),
-    ...entries,
   };
+  if (entries.activities)
+    entries.activities = await withoutPrivateAnswers(services, caller, entries.activities);
+  return { head, entries };
 }
 
 async function withoutPrivateAnswers(
   { db }: Services,
   { role }: Caller,
-  activities: Activity[],
-): Promise<Activity[]> {
+  written: string[],
+): Promise<string[]> {
+  if (readsEveryForm(role)) return written;
+  const activities = JSON.parse(`[${written.join()}]`) as Activity[];
   const templateOf = await loadTemplates(db, activities);
-  return activities.map((activity) => activityAsSeenBy(role, templateOf(activity), activity));
+  const seen = activities.map((activity) => activityAsSeenBy(role, templateOf(activity), activity));
+  return [JSON.stringify(seen).slice(1, -1)];
 }
 
 async function noteSync({ db, now }: Services, { userId, lastSyncAt }: Caller): Promise<void> {

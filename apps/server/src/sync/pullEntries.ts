@@ -1,8 +1,7 @@
-import { activitySchema, messageSchema, ratingSchema, type SyncResponse } from '@tenon/domain';
+import { activitySchema, messageSchema, ratingSchema } from '@tenon/domain';
 import { selectList } from '../db/columns';
 import type { Db } from '../db/connect';
 import { prepared } from '../db/prepared';
-import type { Position } from './cursor';
 
 const schemas = { activities: activitySchema, ratings: ratingSchema, messages: messageSchema };
 
@@ -10,13 +9,20 @@ const schemas = { activities: activitySchema, ratings: ratingSchema, messages: m
 type EntryList = keyof typeof schemas;
 export const entryLists = Object.keys(schemas) as EntryList[];
 
-/** Where a page's rows of one list are: in these booklets, above each one's floor. */
+/** Where a page's rows of one list are: in these booklets, above each one's floor and up to its top. */
 export interface EntryRange {
   list: EntryList;
   count: number;
   enrollmentIds: string[];
   floors: number[];
+  tops: number[];
 }
+
+/**
+ * For each list and booklet, the records as JSON with commas between them. PostgreSQL writes the three lists
+ * side by side, which spares Node's one thread.
+ */
+export type WrittenEntries = Partial<Record<EntryList, string[]>>;
 
 export function shownIn(list: EntryList): string {
   return list === 'activities' ? 'not withdrawn' : 'true';
@@ -25,42 +31,29 @@ export function shownIn(list: EntryList): string {
 const readers = new Map(
   entryLists.map((list) => [
     list,
-    prepared(
+    prepared<{ count: number; json: string }>(
       `pull ${list}`,
-      `select ${selectList(list, schemas[list])}
-       from unnest($enrollmentIds::uuid[], $floors::bigint[]) as booklet (enrollment_id, floor) join ${list} using (enrollment_id)
-       where stamp > floor and stamp <= $ceiling and ${shownIn(list)}
-         and (enrollment_id, stamp, id) > ($afterEnrollment, $afterStamp, $afterId) and (enrollment_id, stamp, id) <= ($lastEnrollment, $lastStamp, $lastId)`,
+      `select written.*
+       from unnest($enrollmentIds::uuid[], $floors::bigint[], $tops::bigint[]) as booklet (id, floor, top), lateral (
+         select count(*), string_agg(row_to_json(r)::text, ',') as json from (
+           select ${selectList(list, schemas[list])} from ${list}
+           where enrollment_id = booklet.id and stamp > floor and stamp <= top and ${shownIn(list)}
+         ) as r
+       ) as written`,
     ),
   ]),
 );
 
-export function valuesOf(
-  bound: 'after' | 'last',
-  { enrollmentId, stamp, id }: Position,
-): Record<string, unknown> {
-  return { [`${bound}Enrollment`]: enrollmentId, [`${bound}Stamp`]: stamp, [`${bound}Id`]: id };
+/**
+ * Reads the rows that an outline counted. Every write raises a row's stamp, so what is still in its range
+ * is exactly as the outline's snapshot had it. If a row has moved above it, this gives nothing.
+ */
+export async function readEntries(db: Db, ranges: EntryRange[]): Promise<WrittenEntries | undefined> {
+  const lists = await Promise.all(ranges.map(({ list, ...range }) => readers.get(list)!(db, range)));
+  if (rowsIn(lists.flat()) < rowsIn(ranges)) return undefined;
+  return Object.fromEntries(ranges.map(({ list }, index) => [list, lists[index]!.map(({ json }) => json)]));
 }
 
-/**
- * Reads the rows that an outline counted. Every write raises a row's stamp, so what is still under the ceiling
- * is exactly as the outline's snapshot had it. A row that has moved above it leaves the page `incomplete`.
- */
-export async function readEntries(
-  db: Db,
-  ranges: EntryRange[],
-  { ceiling, after, last }: { ceiling: number; after: Position; last: Position },
-): Promise<Pick<SyncResponse, EntryList> & { incomplete: boolean }> {
-  const bounds = { ceiling, ...valuesOf('after', after), ...valuesOf('last', last) };
-  const lists = await Promise.all(
-    ranges.map(({ list, enrollmentIds, floors }) =>
-      readers.get(list)!(db.withoutPlugins(), { enrollmentIds, floors, ...bounds }),
-    ),
-  );
-  return {
-    ...Object.fromEntries(
-      ranges.flatMap(({ list }, index) => (lists[index]!.length > 0 ? [[list, lists[index]]] : [])),
-    ),
-    incomplete: ranges.some(({ count }, index) => lists[index]!.length < count),
-  };
+export function rowsIn(parts: { count: number }[]): number {
+  return parts.reduce((rows, { count }) => rows + count, 0);
 }

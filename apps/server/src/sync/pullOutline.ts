@@ -4,8 +4,9 @@ import type { Db } from '../db/connect';
 import { prepared } from '../db/prepared';
 import type { Mark, Position } from './cursor';
 import { contextQueries } from './pullContext';
-import { entryLists, shownIn, valuesOf, type EntryRange } from './pullEntries';
+import { entryLists, shownIn, type EntryRange } from './pullEntries';
 
+/** A page runs over this rather than split what one write did to one booklet. */
 export const rowsPerPage = 4_000;
 
 /** A booklet's `floor` is the stamp up to which the phone has it: zero when it has just become visible. */
@@ -18,16 +19,17 @@ const booklets = `
 
 const entries = entryLists.map(
   (list) => `
-    select '${list}' as list, stamp, id from ${list}
+    select '${list}' as list, stamp from ${list}
     where enrollment_id = remaining.id and stamp > remaining.floor and stamp <= asked.ceiling and ${shownIn(list)}`,
 );
 
 const page = `
   select remaining.id as enrollment_id, remaining.floor, entries.*
-  from (select booklets.* from booklets, asked where id >= after_enrollment order by id) as remaining, asked,
-    lateral (${entries.join(' union all ')} offset 0) as entries
-  where (remaining.id, entries.stamp, entries.id) > (after_enrollment, after_stamp, after_id)
-  order by remaining.id, entries.stamp, entries.id limit ${rowsPerPage}`;
+  from (
+    select id, case when id = after_enrollment then greatest(floor, after_stamp) else floor end as floor
+    from booklets, asked where id >= after_enrollment order by id
+  ) as remaining, asked, lateral (${entries.join(' union all ')} offset 0) as entries
+  order by remaining.id, entries.stamp fetch first ${rowsPerPage} rows with ties`;
 
 const contextLists = Object.entries(contextQueries).map(
   ([list, query]) =>
@@ -41,7 +43,7 @@ type Outline = { [List in ContextList]: SyncResponse[List] | null } & {
   latest: Mark;
   cursorKnown: boolean;
   ranges: EntryRange[];
-  /** The page's last row, and the share of the booklets that come before it. */
+  /** Where the page ends, and the share of the booklets that come before it. */
   last: (Position & { progress: number }) | null;
 };
 
@@ -49,21 +51,24 @@ const outline = prepared<Outline>(
   'pullOutline',
   `with asked as not materialized (
      select $userId::uuid as user_id, $orgId::uuid as org_id, $since::bigint as since, $ceiling::bigint as ceiling,
-       $firstPage::boolean as first_page, $afterEnrollment::uuid as after_enrollment, $afterStamp::bigint as after_stamp, $afterId::uuid as after_id
+       $firstPage::boolean as first_page, $afterEnrollment::uuid as after_enrollment, $afterStamp::bigint as after_stamp
    ),
    booklets as materialized (${booklets}),
    followed as materialized (select cohort_id as id, min(floor) as floor from booklets group by cohort_id),
-   page as materialized (${page})
+   parts as materialized (
+     select list, enrollment_id, floor, max(stamp) as top, count(*) from (${page}) as page group by 1, 2, 3
+   )
    select
      (select json_build_object('value', value, 'tag', tag) from sync_counters where org_id = asked.org_id) as latest,
      exists (select from sync_tags where org_id = asked.org_id and value = $seenValue and tag = $seenTag) as cursor_known,
      (select coalesce(json_agg(r), '[]') from (
-        select list, sum(count) as count, array_agg(enrollment_id) as "enrollmentIds", array_agg(floor) as floors
-        from (select list, enrollment_id, floor, count(*) from page group by 1, 2, 3) as parts group by list
+        select list, sum(count) as count, array_agg(enrollment_id) as "enrollmentIds", array_agg(floor) as floors,
+          array_agg(top) as tops
+        from parts group by list
       ) as r) as ranges,
-     (select json_build_object('enrollmentId', enrollment_id, 'stamp', stamp, 'id', id,
+     (select json_build_object('enrollmentId', enrollment_id, 'stamp', top,
         'progress', (select avg((booklets.id < last.enrollment_id)::int) from booklets))
-      from (select * from page offset (select greatest(count(*) - 1, 0) from page)) as last) as last,
+      from (select * from parts order by enrollment_id desc, top desc limit 1) as last) as last,
      ${contextLists.join(',\n')}
    from asked`,
 );
@@ -90,7 +95,8 @@ export async function readOutline(
     firstPage,
     seenValue: seen?.value,
     seenTag: seen?.tag,
-    ...valuesOf('after', after),
+    afterEnrollment: after.enrollmentId,
+    afterStamp: after.stamp,
   });
   return row!;
 }

@@ -23,9 +23,13 @@ export function canValidate(role: Role, template: Pick<Template, 'place'>): bool
   return role === 'referent' || role === supervisorRole(template);
 }
 
+export function readsEveryForm(role: Role): boolean {
+  return role !== 'tutor';
+}
+
 /** An apprentice must be able to speak freely about their company, so tutors never read these surveys. */
 export function canReadAnswers(role: Role, { kind, place }: Setting): boolean {
-  return !(role === 'tutor' && kind === 'satisfaction' && place === 'center');
+  return readsEveryForm(role) || !(kind === 'satisfaction' && place === 'center');
 }
 
 /** Admins read every form as well. */
