@@ -43,6 +43,11 @@ export function messageFrom(change: ChangeTo<'message'>, author: Author, arrival
   };
 }
 
+/** All that the sender of a change lacks in order to make this same record from it. */
+export function arrivalOf(entry: Rating | Message): Arrival {
+  return { at: 'ratedAt' in entry ? entry.ratedAt : entry.sentAt, sequence: entry.sequence };
+}
+
 /** In order of arrival, so that a message written offline is not buried among those already read. */
 export function compareMessages(one: Message, other: Message): number {
   return one.sequence - other.sequence;

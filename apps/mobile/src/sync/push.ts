@@ -1,6 +1,14 @@
 import { ApiError, failureCodeOf, isUnacceptable } from '@tenon/api-client';
-import { changesResponseSchema, type ChangeResult, type ChangesResponse } from '@tenon/domain';
+import {
+  changesResponseSchema,
+  messageFrom,
+  ratingFrom,
+  type Author,
+  type ChangeResult,
+  type ChangesResponse,
+} from '@tenon/domain';
 import { cacheReplaced } from '../redux/cache';
+import { selectAuthor } from '../redux/lookups';
 import { absorbRecords } from './cache/absorb';
 import { nextBatch } from './outbox/nextBatch';
 import { photoIdsOf, type PendingChange } from './outbox/pendingChange';
@@ -83,7 +91,7 @@ export class Push {
       payload,
       baseRev,
     }));
-    const data = { changes, deviceId, cursor: store.getState().cache.cursor };
+    const data = { changes, deviceId, cursor: store.getState().cache.cursor, brief: true };
     return api.call({ method: 'POST', url: '/changes', data, signal: this.signal }, changesResponseSchema);
   }
 
@@ -91,7 +99,8 @@ export class Push {
   private async takeIn(applied: Answered[], cursor: string | undefined): Promise<void> {
     const { store, cacheStore, notes, outbox } = this.workspace;
     const held = store.getState().cache;
-    const records = applied.flatMap(({ record }) => record ?? []);
+    const author = selectAuthor(store.getState())!;
+    const records = applied.flatMap((answered) => recordOf(answered, author) ?? []);
     const cache = absorbRecords(
       { ...held, cursor: cursor ?? held.cursor },
       {
@@ -120,6 +129,13 @@ export class Push {
       // Should the flag not be stored, the server will give it again.
       .catch(() => undefined);
   }
+}
+
+function recordOf({ record, arrival, change }: Answered, author: Author): ChangeResult['record'] {
+  if (!arrival || change.entity === 'activity') return record;
+  return change.entity === 'rating'
+    ? ratingFrom(change, author, arrival)
+    : messageFrom(change, author, arrival);
 }
 
 /** The results up to the first change that has none, since later ones must not leave the queue before it. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { messageFrom, ratingFrom } from '@tenon/domain';
 import { afterAll, expect, test } from 'vitest';
 import { createCenter } from '../../../../test/support/center';
 import { activityChange, messageChange, ratingChange } from '../../../../test/support/changes';
@@ -153,4 +154,22 @@ test('one organization’s long write holds up its own writers only', async () =
   release();
   await Promise.all(writes);
   expect(reasonsOf(await waiting)).toEqual(['accepted']);
+});
+
+test('a brief reply gives what the sender needs to make the stored record, and a repeat gets it whole', async () => {
+  const rating = ratingChange(enrollment, skills[0], 2);
+  const message = messageChange(enrollment, 'From a clock that is years ahead');
+  message.payload.sentAt = '2190-01-01T00:00:00Z';
+  const request = { changes: [rating, message], brief: true };
+
+  const { results } = await tutor.post('/changes', request);
+  expect(results.map(({ record }) => record)).toEqual([undefined, undefined]);
+  const author = { userId: tutor.id, role: 'tutor' };
+  const made = [
+    ratingFrom(rating, author, results[0].arrival),
+    messageFrom(message, author, results[1].arrival),
+  ];
+  const { ratings, messages } = await tutor.get('/sync');
+  expect([...ratings, ...messages]).toEqual(expect.arrayContaining(made));
+  expect((await tutor.post('/changes', request)).results.map(({ record }) => record)).toEqual(made);
 });

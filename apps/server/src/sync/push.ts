@@ -1,4 +1,10 @@
-import { settleChanges, type ChangesResponse } from '@tenon/domain';
+import {
+  arrivalOf,
+  settleChanges,
+  type AppliedChange,
+  type ChangeResult,
+  type ChangesResponse,
+} from '@tenon/domain';
 import { reviveSuperseded } from '../distributions/redistribute';
 import type { Services } from '../services';
 import { encodeCursor } from './cursor';
@@ -10,15 +16,31 @@ interface Waiting extends Delivery {
   reject(error: unknown): void;
 }
 
+/** A repeat keeps its record, since the phone may be past the pull that would put its own copy right. */
+function withoutEchoes(results: ChangeResult[], applied: AppliedChange[]): ChangeResult[] {
+  const entries = applied.filter((change) => change.entity !== 'activity');
+  const added = new Map(entries.map(({ clientId, record }) => [clientId, record]));
+  return results.map((result) => {
+    const { clientId, status, record } = result;
+    const entry = added.get(clientId);
+    return entry && entry === record ? { clientId, status, arrival: arrivalOf(entry) } : result;
+  });
+}
+
 /** Takes the lock, reads all, runs the rules in memory and writes all. */
 function commit(services: Services, orgId: string, deliveries: Delivery[]): Promise<ChangesResponse[]> {
   return services.writeSynced(orgId, async (write) => {
     const ledger = await readLedger(write, deliveries, services.now().toISOString());
-    const settled = deliveries.map(({ author, changes, cursor }) => {
+    const settled = deliveries.map(({ author, changes, cursor, brief }) => {
       // Revisions that a restored backup lacks say nothing of what their author has seen of this one.
       const restored = cursor && !ledger.knows(cursor);
       const based = restored ? changes.map((change) => ({ ...change, baseRev: 0 })) : changes;
-      return { ...settleChanges(ledger, author, based), cursor: restored ? undefined : cursor };
+      const { results, applied } = settleChanges(ledger, author, based);
+      return {
+        results: brief ? withoutEchoes(results, applied) : results,
+        applied,
+        cursor: restored ? undefined : cursor,
+      };
     });
     const applied = settled.flatMap((delivery) => delivery.applied);
     await storeChanges(write, applied);
@@ -49,7 +71,12 @@ export function createPusher(
     while (line.length > 0) {
       const served = takeOneCommit(line);
       await commit(services, orgId, served).then(
-        (replies) => served.forEach(({ resolve }, index) => resolve(replies[index]!)),
+        (replies) => {
+          const answer = (): void => served.forEach(({ resolve }, index) => resolve(replies[index]!));
+          // In a rush, the next commit gets a head start, so that PostgreSQL works while these are sent.
+          if (line.length > 0) setTimeout(answer, 1);
+          else answer();
+        },
         (error) => served.forEach(({ reject }) => reject(error)),
       );
     }

@@ -26,6 +26,7 @@ export interface Delivery {
   author: Author;
   changes: CheckedChange[];
   cursor?: Cursor;
+  brief?: boolean;
 }
 
 interface LedgerRows {

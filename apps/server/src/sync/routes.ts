@@ -49,7 +49,7 @@ export function syncRoutes(api: Api, services: Services): void {
       const { userId, role, sessionId, orgId } = caller;
       const author = { userId, role: role as BookletRole, deviceId: body.deviceId ?? sessionId };
       const cursor = body.cursor ? decodeCursor(body.cursor) : undefined;
-      return push(orgId, { author, changes: checkChanges(body), cursor });
+      return push(orgId, { author, changes: checkChanges(body), cursor, brief: body.brief });
     },
   );
 }

@@ -20,11 +20,11 @@ const storeRows = prepared(
    ), new_ratings as (
      insert into ratings (stamp, id, enrollment_id, skill_id, rater_id, rater_role, level, comment, activity_id,
        rated_at, sequence)
-     select $stamp, * from jsonb_to_recordset($ratings) as new (id uuid, "enrollmentId" uuid, "skillId" uuid, "raterId" uuid,
+     select $stamp, * from json_to_recordset($ratings) as new (id uuid, "enrollmentId" uuid, "skillId" uuid, "raterId" uuid,
        "raterRole" text, level smallint, comment text, "activityId" uuid, "ratedAt" timestamptz, sequence bigint)
    ), new_messages as (
      insert into messages (stamp, id, enrollment_id, author_id, body, sent_at, client_id, sequence)
-     select $stamp, * from jsonb_to_recordset($messages) as new (id uuid, "enrollmentId" uuid, "authorId" uuid, body text,
+     select $stamp, * from json_to_recordset($messages) as new (id uuid, "enrollmentId" uuid, "authorId" uuid, body text,
        "sentAt" timestamptz, "clientId" text, sequence bigint)
    )
    insert into receipts (user_id, client_id, status)

@@ -48,6 +48,8 @@ export const changesRequestSchema = z.object({
   deviceId: tokenSchema.optional(),
   /** The cursor of the copy that these changes were made on. */
   cursor: z.string().optional(),
+  /** New ratings and messages are then answered with their `arrival`, and not sent back whole. */
+  brief: z.boolean().optional(),
 });
 export type ChangesRequest = z.infer<typeof changesRequestSchema>;
 
@@ -72,6 +74,7 @@ export const changeResultSchema = z.object({
   clientId: z.string(),
   status: z.enum(['accepted', 'conflict', 'rejected']),
   record: z.union([activitySchema, ratingSchema, messageSchema]).optional(),
+  arrival: z.object({ at: instantSchema, sequence: z.int() }).optional(),
   /** A `RejectionReason`. It is read as any string, since a newer server may know more of them. */
   reason: z.string().optional(),
   /** The reason in English, with the field or limit concerned. */
