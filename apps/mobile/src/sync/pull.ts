@@ -31,13 +31,15 @@ export async function checkLostCursor(workspace: Workspace, signal: AbortSignal)
 /** Fetches pages until there are no more. Each is stored with its cursor, so a cut pull resumes. */
 export async function pull(workspace: Workspace, signal: AbortSignal): Promise<void> {
   const { api, store, cacheStore, outbox, userId } = workspace;
+  const fetchPage = (since: string): Promise<SyncResponse> =>
+    api.call({ url: '/sync', params: { since }, signal }, pageSchema);
+  let coming = fetchPage(store.getState().cache.cursor);
   for (let more = true; more;) {
     const { cache } = store.getState();
-    const page: SyncResponse = await api.call(
-      { url: '/sync', params: { since: cache.cursor }, signal },
-      pageSchema,
-    );
+    const page = await coming;
     more = page.more;
+    // The next page travels while this one is stored. Its failure is thrown when its turn comes.
+    if (more) (coming = fetchPage(page.cursor)).catch(() => undefined);
     // With nothing new this writes nothing, unless a full disk has evicted the copy.
     if (page.cursor === cache.cursor && !more && cache.complete) return cacheStore.save(cache);
     if (page.reset) await noteRestore(workspace);
