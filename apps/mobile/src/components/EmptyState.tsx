@@ -1,9 +1,8 @@
-import type { Tone } from '@tenon/brand';
+import { colors, type Tone } from '@tenon/brand';
 import type { Icon } from 'iconsax-react-nativejs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { layout } from '../theme/layout';
 import { Button, type Action } from './Button';
 import { IconSquare } from './IconSquare';
@@ -39,7 +38,7 @@ export function LoadingState({ label, children }: { label?: string; children?: R
   const { t } = useTranslation();
   return (
     <View role="status" style={[layout.centered, styles.state]}>
-      <ActivityIndicator aria-hidden size={32} />
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
       <Text muted centered style={styles.spaced}>
         {label ?? t('common.loading')}
       </Text>

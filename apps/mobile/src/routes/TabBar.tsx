@@ -4,7 +4,7 @@ import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import MedalStar from 'iconsax-react-nativejs/dist/esm/MedalStar';
 import TaskSquare from 'iconsax-react-nativejs/dist/esm/TaskSquare';
 import User from 'iconsax-react-nativejs/dist/esm/User';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../components/Text';
@@ -17,27 +17,10 @@ export type TabName = keyof typeof icons;
 
 /** The booklet's three tabs in a floating pill, and Profile as a round button beside it. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   usePreloadedTabs(navigation);
-
-  function tab(name: TabName): ReactNode {
-    const Glyph = icons[name];
-    const selected = state.routes[state.index]?.name === name;
-    const color = selected ? colors.card : colors.onTimberInactive;
-    return (
-      <Touchable
-        role="tab"
-        aria-selected={selected}
-        onPress={() => navigation.navigate(name)}
-        style={[layout.centered, styles.tab, selected && styles.selected]}
-      >
-        <Glyph size={22} color={color} variant={selected ? 'Bold' : 'Linear'} />
-        <Text size={10.5} weight={600} color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-          {t(`shell.tabs.${name}`)}
-        </Text>
-      </Touchable>
-    );
-  }
+  const tab = (name: TabName): ReactNode => (
+    <Tab name={name} selected={state.routes[state.index]?.name === name} navigation={navigation} />
+  );
 
   return (
     <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, sizes.tabInset) }]}>
@@ -50,6 +33,30 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     </View>
   );
 }
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: TabName;
+  selected: boolean;
+}
+
+const Tab = memo(function Tab({ name, selected, navigation }: TabProps): ReactNode {
+  const { t } = useTranslation();
+  const Glyph = icons[name];
+  const color = selected ? colors.card : colors.onTimberInactive;
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={() => navigation.navigate(name)}
+      style={[layout.centered, styles.tab, selected && styles.selected]}
+    >
+      <Glyph size={22} color={color} variant={selected ? 'Bold' : 'Linear'} />
+      <Text size={10.5} weight={600} color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {t(`shell.tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
 
 const borderRadius = sizes.tabPill / 2;
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AfterOpening } from '../../components/AfterOpening';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { AfterFirstSync } from '../../components/FirstSync';
 import { GroupedList } from '../../components/GroupedList';
@@ -63,24 +64,30 @@ export function ActivitiesScreen(): ReactNode {
     <Screen scroll={false} header={<ActivitiesHeader />}>
       <AfterFirstSync>
         <AfterOpening enrollmentId={enrollmentId}>
-          <GroupedList
-            key={enrollmentId}
-            groups={groups}
-            renderItem={(summary) => (
-              <ActivityRow {...summary} turn={showsTurn(summary) ? summary.turn : undefined} />
-            )}
-            header={
-              booklet && (
-                <>
-                  <BookletProgress booklet={booklet} completion={bookletCompletion(booklet, summaries)} />
-                  {hidesTask && <TaskShortcuts tasks={summaries.filter(isTask)} />}
-                </>
-              )
-            }
-            empty={
-              <EmptyState icon={TaskSquare} title={t('activities.empty')} hint={t('activities.emptyHint')} />
-            }
-          />
+          <Deferred>
+            <GroupedList
+              key={enrollmentId}
+              groups={groups}
+              renderItem={(summary) => (
+                <ActivityRow {...summary} turn={showsTurn(summary) ? summary.turn : undefined} />
+              )}
+              header={
+                booklet && (
+                  <>
+                    <BookletProgress booklet={booklet} completion={bookletCompletion(booklet, summaries)} />
+                    {hidesTask && <TaskShortcuts tasks={summaries.filter(isTask)} />}
+                  </>
+                )
+              }
+              empty={
+                <EmptyState
+                  icon={TaskSquare}
+                  title={t('activities.empty')}
+                  hint={t('activities.emptyHint')}
+                />
+              }
+            />
+          </Deferred>
         </AfterOpening>
       </AfterFirstSync>
     </Screen>

@@ -3,6 +3,7 @@ import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScrollView } from '../../components/FormScrollView';
 import { SectionLabel } from '../../components/labels';
@@ -45,29 +46,31 @@ function ReadableForm(): ReactNode {
 
   return (
     <Screen scroll={false} header={<FormHeader />} footer={<FormFooter onSubmit={submit} />}>
-      <FlatList
-        {...scrollProps}
-        {...listProps}
-        data={lines}
-        keyExtractor={(_, index) => String(index)}
-        renderItem={({ item: line }) => (
-          <View style={styles.line}>
-            {'heading' in line ? (
-              <SectionLabel>{line.heading}</SectionLabel>
-            ) : (
-              <QuestionCard question={line} mustAnswer={blocked && line.required} />
-            )}
-          </View>
-        )}
-        renderScrollComponent={(props) => <FormScrollView {...props} />}
-        ListHeaderComponent={AboveQuestions}
-        ListFooterComponent={BelowQuestions}
-        initialNumToRender={5}
-        maxToRenderPerBatch={6}
-        windowSize={5}
-        // Android takes the focus from a field that it clips.
-        removeClippedSubviews={false}
-      />
+      <Deferred>
+        <FlatList
+          {...scrollProps}
+          {...listProps}
+          data={lines}
+          keyExtractor={(_, index) => String(index)}
+          renderItem={({ item: line }) => (
+            <View style={styles.line}>
+              {'heading' in line ? (
+                <SectionLabel>{line.heading}</SectionLabel>
+              ) : (
+                <QuestionCard question={line} mustAnswer={blocked && line.required} />
+              )}
+            </View>
+          )}
+          renderScrollComponent={(props) => <FormScrollView {...props} />}
+          ListHeaderComponent={AboveQuestions}
+          ListFooterComponent={BelowQuestions}
+          initialNumToRender={5}
+          maxToRenderPerBatch={6}
+          windowSize={5}
+          // Android takes the focus from a field that it clips.
+          removeClippedSubviews={false}
+        />
+      </Deferred>
     </Screen>
   );
 }

@@ -4,13 +4,12 @@ import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import Messages2 from 'iconsax-react-nativejs/dist/esm/Messages2';
 import { useMemo, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMe } from '../../hooks/usePeople';
 import { selectMessages, type Booklet } from '../../redux/booklets';
-import { layout } from '../../theme/layout';
 import { MessageLine } from './MessageLine';
 import { threadOf, type ThreadLine } from './thread';
 import { useReadMark } from './useReadMark';
@@ -41,7 +40,7 @@ export function MessageList({ booklet, ref, onShowLatest }: Props): ReactNode {
     );
   }
   return (
-    <View style={layout.fill}>
+    <>
       <FlatList
         ref={ref}
         inverted
@@ -75,7 +74,7 @@ export function MessageList({ booklet, ref, onShowLatest }: Props): ReactNode {
           style={[layout.floating, styles.latest]}
         />
       )}
-    </View>
+    </>
   );
 }
 

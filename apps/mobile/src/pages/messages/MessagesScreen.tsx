@@ -1,14 +1,16 @@
 import { isReadOnly, memberIdsOf } from '@tenon/domain';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FlatList } from 'react-native';
+import { View, type FlatList } from 'react-native';
 import { AboveKeyboard } from '../../components/AboveKeyboard';
 import { OfflineChip } from '../../components/Chip';
+import { Deferred } from '../../components/Deferred';
 import { BackHeader } from '../../components/Header';
 import { Footer, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useMe, useNameOf } from '../../hooks/usePeople';
 import type { Booklet } from '../../redux/booklets';
+import { layout } from '../../theme/layout';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import type { ThreadLine } from './thread';
@@ -43,7 +45,11 @@ export function MessagesScreen({ booklet }: { booklet: Booklet }): ReactNode {
   return (
     <AboveKeyboard>
       <Screen scroll={false} header={header}>
-        <MessageList ref={list} booklet={booklet} onShowLatest={showLatest} />
+        <View style={layout.fill}>
+          <Deferred>
+            <MessageList ref={list} booklet={booklet} onShowLatest={showLatest} />
+          </Deferred>
+        </View>
         {footer}
       </Screen>
     </AboveKeyboard>

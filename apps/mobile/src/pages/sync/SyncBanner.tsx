@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { radii, sizes, tones } from '@tenon/brand';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import Warning2 from 'iconsax-react-nativejs/dist/esm/Warning2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
@@ -15,10 +15,10 @@ import { layout } from '../../theme/layout';
 const largestScale = 1.3;
 
 /** Under every screen's header, for as long as something about syncing needs the user. */
-export function SyncBanner(): ReactNode {
+export const SyncBanner = memo(function SyncBanner(): ReactNode {
   const alarm = useAppSelector(selectAlarm);
   return alarm && <Banner alarm={alarm} />;
-}
+});
 
 function Banner({ alarm }: { alarm: Alarm }): ReactNode {
   const { t } = useTranslation();

@@ -1,29 +1,20 @@
-import { layOutMonth, monthOf, type Day } from '@tenon/domain';
+import { monthOf } from '@tenon/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
-import { useDates } from '../../../hooks/useDates';
 import { useToday } from '../../../hooks/useToday';
 import { Legend } from '../Legend';
 import type { BookletSchedule } from '../schedule';
 import { Stepper } from '../Stepper';
 import { Swipe } from '../Swipe';
 import { useCalendarWords } from '../useCalendarWords';
-import { WeekdayInitials, WeekRow } from '../WeekRow';
+import { WeekdayInitials } from '../WeekRow';
+import { MonthGrids, openingDayOf, type MonthProps } from './MonthGrids';
 
-export interface MonthProps {
-  schedule: BookletSchedule;
-  /** The month on show is this day's. */
-  chosen: Day;
-  onChoose(day: Day): void;
-  onOpenMonth(month: Day): void;
-}
-
-export function MonthCard({ schedule, chosen, onChoose, onOpenMonth }: MonthProps): ReactNode {
+export function MonthCard({ schedule, chosen, onChoose }: MonthProps): ReactNode {
   const words = useCalendarWords();
   const today = useToday();
-  const weeks = layOutMonth(schedule, monthOf(chosen), useDates().firstWeekday);
-  const step = (direction: number): void => onOpenMonth(monthOf(chosen, direction));
+  const step = (direction: number): void => onChoose(openingDayOf(monthOf(chosen, direction), today));
 
   return (
     <Card summary style={styles.card}>
@@ -36,18 +27,11 @@ export function MonthCard({ schedule, chosen, onChoose, onOpenMonth }: MonthProp
       />
       <WeekdayInitials />
       <Swipe onStep={step}>
-        <View style={styles.weeks}>
-          {weeks.map((days, row) => (
-            <WeekRow key={row} days={days} chosen={chosen} onChoose={onChoose} />
-          ))}
-        </View>
+        <MonthGrids schedule={schedule} chosen={chosen} onChoose={onChoose} />
       </Swipe>
       <Legend />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 4, overflow: 'hidden' },
-  weeks: { gap: 4, marginTop: 2 },
-});
+const styles = StyleSheet.create({ card: { gap: 4, overflow: 'hidden' } });

@@ -4,13 +4,12 @@ import { ScrollView } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { useScrollProps } from '../../../components/Screen';
 import { DayAgenda } from './DayAgenda';
-import { MonthCard, type MonthProps } from './MonthCard';
+import { MonthCard } from './MonthCard';
+import type { MonthProps } from './MonthGrids';
 
 export function MonthView(props: MonthProps): ReactNode {
-  const { schedule, chosen } = props;
+  const { schedule } = props;
   const { t } = useTranslation();
-  // The grid answers the finger first, and the rows under it follow.
-  const listedDay = useDeferredValue(chosen);
   const planned = schedule.highlights.length + schedule.dues.length > 0;
   return (
     <ScrollView {...useScrollProps()}>
@@ -18,7 +17,12 @@ export function MonthView(props: MonthProps): ReactNode {
         <Notice tone="accent" title={t('calendar.empty.title')} message={t('calendar.empty.hint')} />
       )}
       <MonthCard {...props} />
-      {planned && <DayAgenda schedule={schedule} day={listedDay} />}
+      {planned && <FollowingAgenda {...props} />}
     </ScrollView>
   );
+}
+
+/** The grid answers the finger first, and the rows under it follow. */
+function FollowingAgenda({ schedule, chosen }: MonthProps): ReactNode {
+  return <DayAgenda schedule={schedule} day={useDeferredValue(chosen)} />;
 }
