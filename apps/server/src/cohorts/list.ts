@@ -1,7 +1,7 @@
 import { cohortSchema, type CohortListQuery, type CohortRow, type Page } from '@tenon/domain';
 import { sql } from 'kysely';
 import { fieldsOf } from '../db/columns';
-import { folded, matching, pageOf } from '../db/lists';
+import { inReadingOrder, matching, pageOf } from '../db/lists';
 import type { OrgScope } from '../db/owned';
 
 export function listCohorts({ db, orgId }: OrgScope, query: CohortListQuery): Promise<Page<CohortRow>> {
@@ -18,7 +18,7 @@ export function listCohorts({ db, orgId }: OrgScope, query: CohortListQuery): Pr
     ])
     .where((row) => row.and({ orgId, closed: query.closed }))
     .where(matching(query.search, 'name'))
-    .orderBy(query.sort === 'name' ? folded('name') : query.sort, query.order)
+    .orderBy(query.sort === 'name' ? inReadingOrder('name') : query.sort, query.order)
     .orderBy('id');
   return pageOf(cohorts, query);
 }

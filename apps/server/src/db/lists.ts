@@ -6,6 +6,11 @@ export function folded(column: string): RawBuilder<string> {
   return sql`fold(${sql.ref(column)})`;
 }
 
+/** To sort titles by: their numbers are padded, so that "Year 2" comes before "Year 10". */
+export function inReadingOrder(column: string): RawBuilder<string> {
+  return sql`regexp_replace(regexp_replace(${folded(column)}, '\\d+', '00000\\&', 'g'), '0*(\\d{6,})', '\\1', 'g')`;
+}
+
 /** True when every word of the search, whatever its case and accents, is in a text that is already folded. */
 export function holdingWords(foldedText: RawBuilder<unknown>, search: string): RawBuilder<SqlBool> {
   // As patterns, which a trigram index can serve.

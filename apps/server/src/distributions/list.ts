@@ -1,5 +1,5 @@
 import type { DistributionListQuery, DistributionRow, Page } from '@tenon/domain';
-import { folded, matching, pageOf } from '../db/lists';
+import { inReadingOrder, matching, pageOf } from '../db/lists';
 import { tallyDistributions } from '../monitoring/figures';
 import type { DayScope } from '../monitoring/scope';
 import { isItsVersion } from '../templates/versions';
@@ -19,7 +19,7 @@ export async function listDistributions(
     )
     .where('replacedBy', 'is', null)
     .where(matching(query.search, 'title'))
-    .orderBy(query.sort === 'title' ? folded('title') : 'dueDate', query.order)
+    .orderBy(query.sort === 'title' ? inReadingOrder('title') : 'dueDate', query.order)
     .orderBy('dueDate')
     .orderBy('distributions.id');
   const { items, total } = await pageOf(distributions, query);

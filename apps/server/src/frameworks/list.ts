@@ -1,6 +1,6 @@
 import type { FrameworkListQuery, FrameworkSummary, Page } from '@tenon/domain';
 import { sql } from 'kysely';
-import { folded, matching, pageOf } from '../db/lists';
+import { inReadingOrder, matching, pageOf } from '../db/lists';
 import type { OrgScope } from '../db/owned';
 
 export function listFrameworks(
@@ -23,7 +23,7 @@ export function listFrameworks(
     ])
     .where('orgId', '=', orgId)
     .where(matching(query.search, 'title'))
-    .orderBy(query.sort === 'title' ? folded('title') : query.sort, query.order)
+    .orderBy(query.sort === 'title' ? inReadingOrder('title') : query.sort, query.order)
     .orderBy('id');
   return pageOf(frameworks, query);
 }

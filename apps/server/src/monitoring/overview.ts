@@ -8,7 +8,7 @@ import {
   type OverviewQuery,
 } from '@tenon/domain';
 import { fieldsOf } from '../db/columns';
-import { folded } from '../db/lists';
+import { inReadingOrder } from '../db/lists';
 import { countPeople, tallyCohorts } from './figures';
 import type { DayScope } from './scope';
 
@@ -43,7 +43,7 @@ export async function readOverview(
     .select(fieldsOf(cohortSchema))
     .where('orgId', '=', scope.orgId)
     .where('closed', '=', query.filter === 'closed')
-    .orderBy(folded('name'))
+    .orderBy(inReadingOrder('name'))
     .orderBy('id')
     .execute();
   const ids = cohorts.map(({ id }) => id);

@@ -140,6 +140,30 @@ test('pages deliver each row once, and then what was written between them', asyn
   expect(copies.at(-1).answers).toEqual({ goal: 'Newer' });
 });
 
+test('a booklet that runs over a page goes on in the next, also for a phone that holds its beginning', async () => {
+  const { apprentice, tutor, enrollment } = await createCenter(server);
+  await apprentice.push(messageChange(enrollment, 'Already held'));
+  const pull = follower(tutor);
+  await pull();
+  const sent = [];
+  for (let batch = 0; batch < 10; batch++) {
+    const changes = Array.from({ length: 470 }, () =>
+      messageChange(enrollment, 'A "quote", a \\ and 🪵\n]}'),
+    );
+    await apprentice.push(...changes);
+    sent.push(...changes.map(({ recordId }) => recordId));
+  }
+
+  const pages = [await pull(), await pull()];
+  expect(pages.map(({ more, messages }) => [more, messages.length])).toEqual([
+    [true, 9 * 470],
+    [false, 470],
+  ]);
+  const messages = pages.flatMap((page) => page.messages);
+  expect(idsOf(messages)).toEqual(sent.sort());
+  expect(new Set(messages.map(({ body }) => body))).toEqual(new Set(['A "quote", a \\ and 🪵\n]}']));
+});
+
 test('a page is one snapshot, even of a form that is being saved all the while', async () => {
   const { apprentice, tutor, distribute } = await createCenter(server);
   const { activity } = await distribute();

@@ -10,7 +10,7 @@ import {
 } from '@tenon/domain';
 import { sql } from 'kysely';
 import { fieldsOf } from '../db/columns';
-import { folded, matching, pageOf } from '../db/lists';
+import { inReadingOrder, matching, pageOf } from '../db/lists';
 import { findOwned, type OrgScope } from '../db/owned';
 import { Refusal } from '../http/refusal';
 
@@ -43,7 +43,7 @@ export function listTemplates({ db, orgId }: OrgScope, query: TemplateListQuery)
     .select([questionCount, distributionCount.as('distributionCount')])
     .where((row) => row.and({ 'templates.orgId': orgId, archived: query.archived }))
     .where(matching(query.search, 'title'))
-    .orderBy(query.sort === 'title' ? folded('title') : query.sort, query.order)
+    .orderBy(query.sort === 'title' ? inReadingOrder('title') : query.sort, query.order)
     .orderBy('templates.id');
   return pageOf(templates, query);
 }

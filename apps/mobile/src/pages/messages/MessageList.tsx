@@ -10,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMe } from '../../hooks/usePeople';
 import { selectMessages, type Booklet } from '../../redux/booklets';
+import { layout } from '../../theme/layout';
 import { MessageLine } from './MessageLine';
 import { threadOf, type ThreadLine } from './thread';
 import { useReadMark } from './useReadMark';
