@@ -20,6 +20,9 @@ test('a year filled from a rhythm shows on the phone, then offline', async ({ ba
 
   await drag(phone, button(phone, /^Saturday 16 January/), button(phone, /^Monday 11 January/));
   await expect(heading(phone, 'February 2027')).toBeVisible();
+  await expect(heading(phone, 'Monday 1 February')).toBeVisible();
+  await button(phone, /^Tuesday 9 February/).click();
+  await expect(heading(phone, 'Tuesday 9 February')).toBeVisible();
   await tab(phone, 'Year').click();
   await phone.getByRole('switch', { name: 'Reminders' }).click();
   await expect(phone.getByText('This needs a connection.')).toBeVisible();

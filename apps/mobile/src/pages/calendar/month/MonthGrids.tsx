@@ -1,5 +1,5 @@
 import { layOutMonth, monthOf, type Day } from '@tenon/domain';
-import { Activity, memo, type ReactNode } from 'react';
+import { Activity, memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDates } from '../../../hooks/useDates';
 import { useToday } from '../../../hooks/useToday';
@@ -32,10 +32,17 @@ export function MonthGrids({ chosen, ...props }: MonthProps): ReactNode {
 
 const MonthGrid = memo(function MonthGrid({ schedule, chosen, onChoose }: MonthProps): ReactNode {
   const weeks = layOutMonth(schedule, monthOf(chosen), useDates().firstWeekday);
+  // A swipe can end as a press on the day where it began, which would undo it. A hidden grid's effects are cleaned up.
+  const shown = useRef(false);
+  useLayoutEffect(() => {
+    shown.current = true;
+    return () => void (shown.current = false);
+  }, []);
+
   return (
     <View style={styles.weeks}>
       {weeks.map((days, row) => (
-        <WeekRow key={row} days={days} chosen={chosen} onChoose={onChoose} />
+        <WeekRow key={row} days={days} chosen={chosen} onChoose={(day) => shown.current && onChoose(day)} />
       ))}
     </View>
   );
