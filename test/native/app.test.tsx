@@ -1,5 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dayIn, dayMoment, monthOf } from '@tenon/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
@@ -205,4 +206,15 @@ test('a keystroke in a form of 100 questions renders only its own', async () => 
   await type('Question 3', 'ab');
   const rendered = allWords().filter((props) => !before.has(props));
   expect(rendered.map(({ children }) => [children].flat()[0])).toEqual(['Question 3']);
+});
+
+test('a month that was drawn ahead takes a choice once it shows', async () => {
+  await install(questions);
+  fireEvent.press(await launch().findByRole('tab', { name: 'Calendar' }));
+  fireEvent.press(await screen.findByLabelText('Next month'));
+
+  const next = dayMoment(monthOf(dayIn('Europe/Paris', new Date()), 1)).format('MMMM');
+  const fifteenth = new RegExp(`15 ${next}|${next} 15`);
+  fireEvent.press(screen.getByLabelText(fifteenth));
+  expect(await screen.findByRole('heading', { name: fifteenth })).toBeOnTheScreen();
 });
