@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { useToday } from '../../../hooks/useToday';
 import { Legend } from '../Legend';
-import type { BookletSchedule } from '../schedule';
 import { Stepper } from '../Stepper';
 import { Swipe } from '../Swipe';
 import { useCalendarWords } from '../useCalendarWords';
