@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AfterOpening } from '../../components/AfterOpening';
-import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { AfterFirstSync } from '../../components/FirstSync';
 import { GroupedList } from '../../components/GroupedList';
+import { NextFrame } from '../../components/NextFrame';
 import { Screen } from '../../components/Screen';
 import { sameItems, useAppSelector } from '../../hooks/useAppSelector';
 import { useBooklet } from '../../hooks/useBooklet';
@@ -64,7 +64,7 @@ export function ActivitiesScreen(): ReactNode {
     <Screen scroll={false} header={<ActivitiesHeader />}>
       <AfterFirstSync>
         <AfterOpening enrollmentId={enrollmentId}>
-          <Deferred>
+          <NextFrame>
             <GroupedList
               key={enrollmentId}
               groups={groups}
@@ -87,7 +87,7 @@ export function ActivitiesScreen(): ReactNode {
                 />
               }
             />
-          </Deferred>
+          </NextFrame>
         </AfterOpening>
       </AfterFirstSync>
     </Screen>

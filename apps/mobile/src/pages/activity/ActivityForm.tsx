@@ -3,10 +3,10 @@ import Lock from 'iconsax-react-nativejs/dist/esm/Lock';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScrollView } from '../../components/FormScrollView';
 import { SectionLabel } from '../../components/labels';
+import { NextFrame } from '../../components/NextFrame';
 import { Screen, useScrollProps } from '../../components/Screen';
 import { useScrollToIndex } from '../../hooks/useScrollToIndex';
 import { useAccount } from '../../hooks/useServices';
@@ -46,7 +46,7 @@ function ReadableForm(): ReactNode {
 
   return (
     <Screen scroll={false} header={<FormHeader />} footer={<FormFooter onSubmit={submit} />}>
-      <Deferred>
+      <NextFrame>
         <FlatList
           {...scrollProps}
           {...listProps}
@@ -70,7 +70,7 @@ function ReadableForm(): ReactNode {
           // Android takes the focus from a field that it clips.
           removeClippedSubviews={false}
         />
-      </Deferred>
+      </NextFrame>
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View, type FlatList } from 'react-native';
 import { AboveKeyboard } from '../../components/AboveKeyboard';
 import { OfflineChip } from '../../components/Chip';
-import { Deferred } from '../../components/Deferred';
 import { BackHeader } from '../../components/Header';
+import { NextFrame } from '../../components/NextFrame';
 import { Footer, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useMe, useNameOf } from '../../hooks/usePeople';
@@ -46,9 +46,9 @@ export function MessagesScreen({ booklet }: { booklet: Booklet }): ReactNode {
     <AboveKeyboard>
       <Screen scroll={false} header={header}>
         <View style={layout.fill}>
-          <Deferred>
+          <NextFrame>
             <MessageList ref={list} booklet={booklet} onShowLatest={showLatest} />
-          </Deferred>
+          </NextFrame>
         </View>
         {footer}
       </Screen>

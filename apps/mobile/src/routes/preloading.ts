@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
-import { Deferred } from '../components/Deferred';
+import { useCallback, useDeferredValue, type ReactNode } from 'react';
 
 /** Long enough for a screen to slide in and fill its list. */
 const pauseMs = 400;
@@ -25,5 +24,7 @@ export function usePreloadedTabs(navigation: BottomTabBarProps['navigation']): v
 
 /** Draws a preloaded tab in the background, where a tap or a scroll goes first. */
 export function Unhurried({ children }: { children: ReactNode }): ReactNode {
-  return <Deferred urgent={useIsFocused()}>{children}</Deferred>;
+  const focused = useIsFocused();
+  const drawn = useDeferredValue(true, focused);
+  return (focused || drawn) && children;
 }
