@@ -20,13 +20,18 @@ const questions = [
 ];
 
 const press = async (words) => fireEvent.press(await screen.findByText(words));
-const type = (label, words) => act(async () => fireEvent.changeText(screen.getByLabelText(label), words));
 const activityOn = (server) => [...server.activities.values()][0];
+
+async function type(label, words) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, words));
+}
 
 async function openForm(formQuestions = questions) {
   const server = await install(formQuestions);
   launch();
   await press('First month');
+  await screen.findByText(formQuestions[0].label, { exact: false });
   return server;
 }
 
@@ -71,7 +76,7 @@ test('a form filled in offline survives a restart, and the background task sends
   kill();
   launch();
   await screen.findByText('Safe on this phone');
-  expect(screen.getAllByText('pending sync')).toHaveLength(2);
+  await waitFor(() => expect(screen.getAllByText('pending sync')).toHaveLength(2));
   expect(activityOn(server).state).toBe('todo');
 
   kill();
@@ -124,9 +129,12 @@ test('under VoiceOver, which cannot enter the dropdown, a single choice lists it
   const row = await launch().findByText('First month');
   await AccessibilityInfo.isScreenReaderEnabled.withImplementation(
     async () => true,
-    async () => act(async () => fireEvent.press(row)),
+    async () => {
+      fireEvent.press(row);
+      await screen.findByText('Your shift');
+    },
   );
-  expect(screen.queryAllByRole('radio')).toHaveLength(Platform.OS === 'ios' ? 2 : 0);
+  await waitFor(() => expect(screen.queryAllByRole('radio')).toHaveLength(Platform.OS === 'ios' ? 2 : 0));
 });
 
 test('a draft that could not be stored stays on screen, and is never called saved', async () => {
